@@ -1,0 +1,3 @@
+export async function startPaymentGateway() {
+  return { payments: null, close: async () => {} };
+}

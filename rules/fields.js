@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 100;
+export const MAX_TITLE_LENGTH = 150;
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+
+export const idField = z.guid('Choose a valid item.').toLowerCase();
+
+/** An ISO 8601 time with an offset. It stays a string, so forms and routes share one schema. */
+export const dateTimeField = z.iso
+  .datetime({ offset: true, error: 'Choose a date and time.' })
+  .regex(/^20\d\d/, 'Choose a year between 2000 and 2099.');
+
+/** A calendar date, YYYY-MM-DD, in the institute's time zone. */
+export const dateField = z.iso
+  .date('Choose a date.')
+  .regex(/^20\d\d/, 'Choose a year between 2000 and 2099.');
+
+export const emailField = z
+  .string('Enter an e-mail address.')
+  .trim()
+  .toLowerCase()
+  .max(254, 'This e-mail address is too long.')
+  .pipe(z.email('Enter a valid e-mail address.'));
+
+/** Trimmed text that may be empty. PostgreSQL stores neither NUL nor a lone surrogate. */
+export function createTextField(maxLength, missingMessage = 'Enter some text.') {
+  return z
+    .string(missingMessage)
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .regex(/^[^\0\uD800-\uDFFF]*$/u, 'Remove the characters that cannot be shown.');
+}
+
+export function createRequiredTextField(maxLength, missingMessage) {
+  return createTextField(maxLength, missingMessage).min(1, missingMessage);
+}
+
+export const nameField = createRequiredTextField(MAX_NAME_LENGTH, 'Enter a name.');
+export const titleField = createRequiredTextField(MAX_TITLE_LENGTH, 'Enter a title.');
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(2000).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+
+export const searchQuerySchema = pageQuerySchema.extend({
+  search: createTextField(MAX_NAME_LENGTH).default(''),
+});

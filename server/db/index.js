@@ -1,0 +1,15 @@
+import sql from 'sql-template-tag';
+
+export { default as sql, empty, join, raw } from 'sql-template-tag';
+export { findPage } from './pagination.js';
+export { runAfterCommit, withTransaction } from './transaction.js';
+
+export function isUniqueViolation(error, constraintName) {
+  return error.code === '23505' && error.constraint === constraintName;
+}
+
+/** A condition that is true when `column` contains `text` literally, ignoring case. */
+export function containsText(column, text) {
+  if (!text) return sql`true`;
+  return sql`${column} ilike ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
+}

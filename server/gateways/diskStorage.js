@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { constants, createWriteStream } from 'node:fs';
+import { access, mkdir, open, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { StartupError } from '../errors.js';
+
+export async function createDiskStorage(rootDirectory) {
+  try {
+    await mkdir(rootDirectory, { recursive: true, mode: 0o700 });
+    await access(rootDirectory, constants.W_OK);
+  } catch (error) {
+    throw new StartupError(`Set FILES_DIR to a writable directory (${error.message}).`);
+  }
+  const resolvePath = (key) => path.join(rootDirectory, key);
+
+  return {
+    async write(key, readable) {
+      const partialPath = resolvePath(`${randomUUID()}.partial`);
+      try {
+        await pipeline(readable, createWriteStream(partialPath, { flush: true }));
+        await mkdir(path.dirname(resolvePath(key)), { recursive: true });
+        await rename(partialPath, resolvePath(key));
+      } catch (error) {
+        await rm(partialPath, { force: true });
+        throw error;
+      }
+    },
+
+    async read(key, range) {
+      const fileHandle = await open(resolvePath(key));
+      return fileHandle.createReadStream(range);
+    },
+
+    async remove(key) {
+      await rm(resolvePath(key), { force: true });
+    },
+  };
+}

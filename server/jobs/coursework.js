@@ -1,0 +1,2 @@
+export const tasks = {};
+export const schedules = {};

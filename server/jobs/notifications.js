@@ -1,0 +1,4 @@
+import { sendNotificationEmails } from '../services/notifications/emails.js';
+import { fanOutToBatch, fanOutToRoles } from '../services/notifications/notify.js';
+
+export const tasks = { fanOutToBatch, fanOutToRoles, sendNotificationEmails };

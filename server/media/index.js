@@ -1,0 +1,3 @@
+export async function startMedia() {
+  return { close: async () => {} };
+}

@@ -1,0 +1,48 @@
+import { pipeline } from 'node:stream/promises';
+import { stringify } from 'csv-stringify/sync';
+
+const UNSATISFIABLE_RANGE = -1;
+
+/** Streams `{ key, size, contentType, name }` from storage, honouring a single byte range. */
+export async function sendStoredObject({ storage }, request, response, storedObject) {
+  const { key, size, contentType, name } = storedObject;
+  const ranges = request.range(size, { combine: true });
+  if (ranges === UNSATISFIABLE_RANGE) {
+    response.status(416).set('Content-Range', `bytes */${size}`).end();
+    return;
+  }
+
+  const range = ranges?.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
+  const readable = await storage.read(key, range);
+  if (range) response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${size}`);
+  response.attachment(name).set({
+    'Accept-Ranges': 'bytes',
+    'Cache-Control': 'no-store',
+    'Content-Length': range ? range.end - range.start + 1 : size,
+    'Content-Type': contentType,
+  });
+
+  try {
+    await pipeline(readable, response);
+  } catch (error) {
+    // A media player aborts its request on every seek.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  }
+}
+
+/**
+ * Sends `rows` as a CSV download. `columns` maps row keys to header labels.
+ * The BOM makes Excel read UTF-8; text that starts like a formula is escaped, numbers are not.
+ */
+export function sendCsv(response, fileName, columns, rows) {
+  const csv = stringify(rows, {
+    columns,
+    header: true,
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;]/,
+    cast: { number: (number) => ({ value: String(number), escape_formulas: false }) },
+  });
+  response.attachment(fileName.replace(/[/\\]/g, '-')).type('csv').send(csv);
+}
