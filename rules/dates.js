@@ -3,6 +3,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** In ISO order: index 0 is weekday 1. */
+export const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
 const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit', hour12: true },
   date: { day: 'numeric', month: 'short', year: 'numeric' },

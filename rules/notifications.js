@@ -1,16 +1,13 @@
-import { ROLES } from './roles.js';
-
-const FAMILY_ROLES = ['student', 'parent'];
-const CLASS_ROLES = ['student', 'teacher', 'admin'];
+import { FAMILY_ROLES, MEMBER_ROLES, ROLES } from './roles.js';
 
 /** Each kind is one row in the notification settings of the listed roles. */
 export const NOTIFICATION_KINDS = {
-  classes: { label: 'Classes and recordings', roles: CLASS_ROLES, emailByDefault: false },
-  courses: { label: 'New courses and batch updates', roles: CLASS_ROLES, emailByDefault: false },
+  classes: { label: 'Classes and recordings', roles: MEMBER_ROLES, emailByDefault: false },
+  courses: { label: 'New courses and batch updates', roles: MEMBER_ROLES, emailByDefault: false },
   material: { label: 'Study material', roles: ['student'], emailByDefault: false },
   tests: { label: 'Tests and results', roles: ROLES, emailByDefault: false },
   assignments: { label: 'Assignments', roles: ROLES, emailByDefault: false },
-  doubts: { label: 'Doubts', roles: CLASS_ROLES, emailByDefault: false },
+  doubts: { label: 'Doubts', roles: MEMBER_ROLES, emailByDefault: false },
   announcements: { label: 'Announcements', roles: ROLES, emailByDefault: true },
   attendance: { label: 'Absences', roles: ['parent'], emailByDefault: true },
   chat: { label: 'Chat messages', roles: ['parent', 'teacher', 'admin'], emailByDefault: false },

@@ -1,5 +1,8 @@
 export const ROLES = ['student', 'parent', 'teacher', 'admin'];
 export const STAFF_ROLES = ['teacher', 'admin'];
+/** The roles that can belong to a batch. */
+export const MEMBER_ROLES = ['student', ...STAFF_ROLES];
+export const FAMILY_ROLES = ['student', 'parent'];
 
 export const ROLE_LABELS = {
   student: 'Student',

@@ -22,7 +22,9 @@ export async function receiveUpload(request, response, maxBytes) {
     defParamCharset: 'utf8',
     limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 10_000 },
     fileFilter(_request, file, callback) {
-      name = normalizeFileName(file.originalname);
+      // React Native percent-encodes the multipart file name, so the app sends a `name` field.
+      const sentName = request.body.name;
+      name = normalizeFileName(typeof sentName === 'string' ? sentName : file.originalname);
       callback(null, true);
     },
   }).single('file');

@@ -13,7 +13,7 @@ const MAX_EVENTS_PER_MINUTE = 600;
 /*
  * A channel factory takes the context and returns `{ events, close? }`. `events` maps an event
  * name to `{ schema, handle(socket, payload) }`; the sender is `socket.data.user`. The client's
- * acknowledgement callback receives `{ data }` or `{ error: { message, code } }`.
+ * acknowledgement callback receives `{ data }` or `{ error: { message, code, status } }`.
  */
 const channelFactories = [createClassroomChannel];
 
@@ -53,7 +53,8 @@ export async function startRealtime(context) {
       await enforceRateLimit(socket.data.user.id);
       return { data: await handle(socket, schema.parse(payload)) };
     } catch (error) {
-      return { error: convertToRequestError(error, context.logger).toJSON() };
+      const { message, code, status } = convertToRequestError(error, context.logger);
+      return { error: { message, code, status } };
     }
   }
 

@@ -1,0 +1,29 @@
+import { client } from './client';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+
+export function useNotifications() {
+  return usePagedQuery('/notifications');
+}
+
+export function useUnreadCount() {
+  return useApiQuery('/notifications/unread-count').data?.unreadCount ?? 0;
+}
+
+export function useMarkNotificationRead() {
+  // Opening the target matters more than the read mark, so a failure here stays silent.
+  return useApiMutation((id) => client.post(`/notifications/${id}/read`), {
+    showsErrorToast: false,
+  });
+}
+
+export function useMarkAllNotificationsRead() {
+  return useApiMutation(() => client.post('/notifications/read'));
+}
+
+export function useNotificationSettings() {
+  return useApiQuery('/me/notification-settings');
+}
+
+export function useUpdateNotificationSetting(kind) {
+  return useApiMutation((changes) => client.patch(`/me/notification-settings/${kind}`, changes));
+}

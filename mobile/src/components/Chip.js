@@ -1,0 +1,26 @@
+import styles from '../styles/components/chipStyles';
+import { colors } from '../styles/theme';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+/** `role` is radio, checkbox or button. */
+export default function Chip({ label, isSelected = false, isOnDark, role = 'radio', onPress }) {
+  const surface = isOnDark ? 'dark' : 'light';
+  const unselectedColor = isOnDark ? colors.goldOnDark : colors.inkMuted;
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={[styles.chip, styles[surface], isSelected && styles[`${surface}Selected`]]}
+    >
+      <AppText
+        variant="strong"
+        numberOfLines={1}
+        color={isSelected ? colors.board : unselectedColor}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

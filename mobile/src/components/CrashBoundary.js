@@ -1,0 +1,30 @@
+import { reloadAppAsync } from 'expo';
+import { Component } from 'react';
+import { View } from 'react-native';
+import styles from '../styles/components/screenStyles';
+import { layout } from '../styles/layout';
+import Button from './Button';
+import EmptyState from './EmptyState';
+
+/** React offers error boundaries only as class components. */
+export default class CrashBoundary extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  render() {
+    if (!this.state.hasCrashed) return this.props.children;
+    return (
+      <View style={[styles.screen, layout.centered]}>
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Frontbench has stopped"
+          message="Your saved answers and drafts are safe. Restart the app to carry on."
+          action={<Button label="Restart" onPress={() => reloadAppAsync()} />}
+        />
+      </View>
+    );
+  }
+}

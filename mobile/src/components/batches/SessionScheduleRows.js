@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useIsOnline } from '../../api/hooks';
+import { useCancelSession } from '../../api/sessions';
+import { confirmAction } from '../confirmAction';
+import ListRow from '../ListRow';
+import RowGroup from '../RowGroup';
+
+const CANCEL_LABELS = { one: 'Cancel this one', following: 'Cancel this and following' };
+
+/** A teacher's actions on a session that has not started. */
+export default function SessionScheduleRows({ session }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const cancelSession = useCancelSession(session.id);
+  const scopes = session.seriesId ? ['one', 'following'] : ['one'];
+
+  async function handleCancel(scope) {
+    const isConfirmed = await confirmAction({
+      title: `${CANCEL_LABELS[scope]}?`,
+      message: 'Students will be told. A cancelled class cannot be started.',
+      confirmLabel: 'Cancel class',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (isConfirmed) cancelSession.mutate(scope);
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="create-outline"
+        title="Edit or move"
+        isDisabled={!isOnline}
+        onPress={() => navigation.navigate('SessionForm', { sessionId: session.id })}
+      />
+      {scopes.map((scope) => (
+        <ListRow
+          key={scope}
+          icon="close-circle-outline"
+          iconTone="danger"
+          title={CANCEL_LABELS[scope]}
+          hasChevron={false}
+          isDisabled={!isOnline}
+          onPress={() => handleCancel(scope)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,8 @@
+export function subscribeToConnectivity(setOnline) {
+  const reportStatus = () => setOnline(navigator.onLine);
+  const controller = new AbortController();
+  window.addEventListener('online', reportStatus, { signal: controller.signal });
+  window.addEventListener('offline', reportStatus, { signal: controller.signal });
+  reportStatus();
+  return () => controller.abort();
+}

@@ -1,0 +1,6 @@
+export async function shareStoredFile(uri, fileName) {
+  const link = document.createElement('a');
+  link.href = uri;
+  link.download = fileName;
+  link.click();
+}

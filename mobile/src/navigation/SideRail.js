@@ -1,0 +1,65 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useInstitute } from '../api/institute';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import InstituteLogo from '../components/InstituteLogo';
+import Touchable from '../components/Touchable';
+import { useIsWide } from '../hooks/useIsWide';
+import { useUser } from '../stores/authStore';
+import { layout } from '../styles/layout';
+import styles from '../styles/navigationStyles';
+import { colors } from '../styles/theme';
+import { isImmersiveScreen } from './registry';
+import { describeTab, TAB_NAMES_BY_ROLE } from './tabs';
+import { createOpenTabAction } from './useOpenScreen';
+
+function RailItem({ name, isActive, onPress }) {
+  const { label, icon } = describeTab(name, isActive);
+  const color = isActive ? colors.goldOnDark : colors.inkOnDark;
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      style={[styles.railItem, isActive && styles.activeRailItem]}
+      onPress={onPress}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <AppText variant="strong" color={color} style={layout.fill}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The tabs on a wide screen. It sits beside the stack, so it stays visible on detail screens. */
+export default function SideRail({ stackState, navigation }) {
+  const { role } = useUser();
+  const institute = useInstitute();
+  const isWide = useIsWide();
+  if (!isWide || isImmersiveScreen(stackState.routes[stackState.index].name, role)) return null;
+
+  const tabNames = TAB_NAMES_BY_ROLE[role];
+  const activeTabName = getFocusedRouteNameFromRoute(stackState.routes[0]) ?? tabNames[0];
+  return (
+    <SafeAreaView edges={['top', 'left']} role="navigation" style={styles.rail}>
+      <View style={styles.railBrand}>
+        <InstituteLogo size={36} />
+        <AppText variant="strong" color={colors.goldOnDark} numberOfLines={2} style={layout.fill}>
+          {institute.name}
+        </AppText>
+      </View>
+      <View role="tablist" style={layout.tightStack}>
+        {tabNames.map((name) => (
+          <RailItem
+            key={name}
+            name={name}
+            isActive={name === activeTabName}
+            onPress={() => navigation.dispatch(createOpenTabAction(name))}
+          />
+        ))}
+      </View>
+    </SafeAreaView>
+  );
+}

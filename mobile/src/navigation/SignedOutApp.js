@@ -1,0 +1,5 @@
+import NavigationRoot from './NavigationRoot';
+
+export default function SignedOutApp() {
+  return <NavigationRoot linkingConfig={{ screens: {} }} />;
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import Touchable from '../components/Touchable';
+import { useIsWide } from '../hooks/useIsWide';
+import styles from '../styles/navigationStyles';
+import { colors } from '../styles/theme';
+import { describeTab } from './tabs';
+
+function TabButton({ name, isActive, onPress }) {
+  const { label, icon } = describeTab(name, isActive);
+  const color = isActive ? colors.gold : colors.inkOnDark;
+  return (
+    <Touchable role="tab" aria-selected={isActive} style={styles.tab} onPress={onPress}>
+      <Icon name={icon} size={23} color={color} />
+      <AppText color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.tabLabel}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export default function TabBar({ state, navigation, insets }) {
+  if (useIsWide()) return null;
+  return (
+    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          name={name}
+          isActive={index === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../theme';
+
+export default StyleSheet.create({
+  dialog: { alignSelf: 'center' },
+  dialogSection: { paddingHorizontal: 20, gap: spacing.md },
+  dialogContent: { paddingVertical: spacing.md },
+  dialogActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.lg,
+  },
+  menuRows: { marginHorizontal: -14 },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: 420,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.creamBorder,
+    backgroundColor: colors.cream,
+    boxShadow: `0 4px 16px ${colors.backdrop}`,
+  },
+});

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../theme';
+
+export default StyleSheet.create({
+  count: {
+    position: 'absolute',
+    top: 2,
+    right: 0,
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.gold,
+  },
+});
