@@ -1,8 +1,9 @@
+import { createNetworkError } from '@frontbench/rules/apiErrors';
 import { useQuery } from '@tanstack/react-query';
 import { cacheStore, documentStore } from '../device/fileStore';
 import { createFilePart } from '../device/multipart';
 import { shareStoredFile } from '../device/shareFile';
-import { client, createNetworkError, getAuthHeaders, resolveServerUrl } from './client';
+import { client, getAuthHeaders, resolveServerUrl } from './client';
 import { useApiMutation } from './hooks';
 
 // Allows 50 MB over a slow mobile connection.

@@ -1,6 +1,6 @@
+import { ApiError, createNetworkError } from '@frontbench/rules/apiErrors';
 import { createContext, useContext, useEffect, useEffectEvent } from 'react';
 import { io } from 'socket.io-client';
-import { ApiError, createNetworkError } from './client';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
