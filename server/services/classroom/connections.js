@@ -1,0 +1,51 @@
+import { addMilliseconds, SECOND_MS } from '@frontbench/rules/dates';
+import { isStaff } from '@frontbench/rules/roles';
+import { sql } from '../../db/index.js';
+
+export const HEARTBEAT_INTERVAL_MS = 5 * SECOND_MS;
+const HEARTBEAT_TIMEOUT_MS = 4 * HEARTBEAT_INTERVAL_MS;
+
+/** The Socket.IO room of a class. It is the Session's `channelName`. */
+export const getClassRoom = (sessionId) => `session:${sessionId}`;
+
+/** A condition on class_connections: open, and held by a node that is still running. */
+export function isConnectedAt(now) {
+  return sql`(is_open and last_seen_at > ${addMilliseconds(now, -HEARTBEAT_TIMEOUT_MS)})`;
+}
+
+/** A subquery of the number of students in a class. `sessionId` is a value or a SQL column. */
+export function selectParticipantCount(sessionId, now) {
+  return sql`
+    select count(distinct user_id) from class_connections
+    where session_id = ${sessionId} and not is_teacher and ${isConnectedAt(now)}`;
+}
+
+export async function openConnection({ db, clock }, { connectionId, sessionId, user }) {
+  await db.execute(
+    sql`
+      insert into class_connections (id, session_id, user_id, is_teacher, joined_at, last_seen_at)
+      values (${connectionId}, ${sessionId}, ${user.id}, ${isStaff(user)}, ${clock.now()}, ${clock.now()})`,
+    'openConnection',
+  );
+}
+
+export async function closeConnection({ db, clock }, connectionId) {
+  await db.execute(
+    sql`
+      update class_connections set is_open = false, last_seen_at = ${clock.now()}
+      where id = ${connectionId} and is_open`,
+    'closeConnection',
+  );
+}
+
+/** Records a heartbeat, and returns those of `connectionIds` that are still open. */
+export function renewConnections({ db, clock }, connectionIds) {
+  // SKIP LOCKED avoids a deadlock with a transaction that is ending the class.
+  return db.findValues(sql`
+    with renewed as (
+      update class_connections set last_seen_at = ${clock.now()}
+      where id in (
+        select id from class_connections where id = any(${connectionIds}) and is_open
+        for update skip locked))
+    select id from class_connections where id = any(${connectionIds}) and is_open`);
+}
