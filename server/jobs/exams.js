@@ -1,2 +1,5 @@
-export const tasks = {};
-export const schedules = {};
+import { announceRanks, announceTestOpening } from '../services/exams/alerts.js';
+import { settleAbandonedAttempts, settleTest } from '../services/exams/settlement.js';
+
+export const tasks = { announceRanks, announceTestOpening, settleAbandonedAttempts, settleTest };
+export const schedules = { settleAbandonedAttempts: '* * * * *' };

@@ -1,0 +1,87 @@
+import { isStaff } from '@frontbench/rules/roles';
+import { KEY_RELEASE_DELAY_MIN } from '@frontbench/rules/tests';
+import { findPage, sql } from '../../db/index.js';
+import { assertCanViewStudent, assertRole } from '../access/index.js';
+import { selectGroupComparisons } from './comparison.js';
+import { QUESTION_COLUMNS } from './questions.js';
+import { isTestVisibleTo } from './tests.js';
+
+const SUMMARY_RESULT_COUNT = 8;
+const MAX_TOPICS = 100;
+
+/** A condition on `attempts` and `tests`: the student's submitted attempts in their batches. */
+function isResultOf(studentId) {
+  return sql`attempts.student_id = ${studentId} and submitted_at is not null
+    and ${isTestVisibleTo({ id: studentId, role: 'student' })}`;
+}
+
+function listResults({ db }, studentId, condition, page) {
+  const query = sql`
+    select test_id, tests.title, courses.title as course_title, submitted_at, score, max_score,
+      rank, ranked_count, percentile, ${selectGroupComparisons(studentId)} as groups
+    from attempts join tests on tests.id = test_id
+    join batches on batches.id = tests.batch_id join courses on courses.id = course_id
+    where ${condition}`;
+  return findPage(db, query, { ...page, orderBy: ['submitted_at', 'test_id'], descending: true });
+}
+
+/** Covers only tests whose key is released, since right and wrong answers disclose the key. */
+function selectMarkedAnswers({ clock }, condition) {
+  return sql`
+    select tests.id as test_id, tests.title as test_title, submitted_at, ${QUESTION_COLUMNS},
+      answers[position + 1] as answer
+    from attempts join tests on tests.id = attempts.test_id
+    join questions on questions.test_id = tests.id
+    where ${condition} and not is_dropped and answers[position + 1] is not null
+      and coalesce(key_released_at, closes_at + ${KEY_RELEASE_DELAY_MIN} * interval '1 minute')
+        <= ${clock.now()}`;
+}
+
+function listTopicAccuracies(context, condition) {
+  return context.db.findAll(sql`
+    select topic, count(*) as answered_count,
+      count(*) filter (where answer = correct_index) as correct_count
+    from (${selectMarkedAnswers(context, condition)}) as marked
+    where topic <> '' group by topic
+    order by avg((answer = correct_index)::integer), topic limit ${MAX_TOPICS}`);
+}
+
+/** Call before a reply shows a student the score of an attempt that the server may have closed. */
+export async function markResultsSeen({ db }, studentId, testIds) {
+  await db.execute(sql`
+    update attempts set is_result_seen = true
+    where student_id = ${studentId} and test_id = any(${testIds})
+      and is_closed_by_server and not is_result_seen`);
+}
+
+/** The latest results, newest first, in the form of the items of getPerformance. */
+export async function getPerformanceSummary(context, studentId) {
+  const page = { limit: SUMMARY_RESULT_COUNT };
+  const { items } = await listResults(context, studentId, isResultOf(studentId), page);
+  return { results: items };
+}
+
+/** A page of results, newest first. A teacher sees only the batches that they teach. */
+export async function getPerformance(context, user, studentId, page) {
+  await assertCanViewStudent(context, user, studentId);
+  const condition = isStaff(user)
+    ? sql`${isResultOf(studentId)} and ${isTestVisibleTo(user)}`
+    : isResultOf(studentId);
+  const results = await listResults(context, studentId, condition, page);
+  const testIds = results.items.map(({ testId }) => testId);
+  if (user.id === studentId) await markResultsSeen(context, studentId, testIds);
+  if (page.cursor) return results;
+
+  const student = await context.db.findOne(sql`select id, name from users where id = ${studentId}`);
+  return { ...results, student, topics: await listTopicAccuracies(context, condition) };
+}
+
+/** The questions on `topic` that the student answered wrongly, latest first. */
+export function listMistakes(context, user, { topic, ...page }) {
+  assertRole(user, 'student');
+  const query = sql`
+    select * from (${selectMarkedAnswers(context, isResultOf(user.id))}) as marked
+    where topic = ${topic} and answer <> correct_index`;
+  const orderBy = ['submitted_at', 'test_id', 'position'];
+  return findPage(context.db, query, { ...page, orderBy, descending: true });
+}
