@@ -1,3 +1,10 @@
-export async function startMedia() {
-  return { close: async () => {} };
+import { createRoomUrl } from './classTickets.js';
+
+export async function startMedia(context) {
+  return {
+    createRoomUrl: (user, session) => createRoomUrl(context, user, session),
+    enforceAccess() {},
+    closePeers() {},
+    close: async () => {},
+  };
 }

@@ -1,1 +1,3 @@
-export const routers = [];
+import { createPageAssetsRouter } from './pageAssets.js';
+
+export const publicRouters = [createPageAssetsRouter];
