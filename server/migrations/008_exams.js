@@ -8,6 +8,11 @@ export async function up(knex) {
       closes_at timestamptz not null,
       duration_min integer not null check (duration_min > 0),
       created_at timestamptz not null default now(),
+      formulae json,
+      -- Separate from formulae, because it is withheld until the key is released.
+      explanation_formulae json,
+      -- Counts the author's edits.
+      revision integer not null default 0,
       -- Null for a draft.
       published_at timestamptz,
       -- Set when a teacher releases the key before its automatic release.
@@ -34,9 +39,6 @@ export async function up(knex) {
       image_url text,
       topic text not null default '',
       explanation text not null default '',
-      formulae jsonb,
-      -- Separate from formulae, because it is withheld until the key is released.
-      explanation_formulae jsonb,
       is_dropped boolean not null default false,
       primary key (test_id, position),
       check (correct_index >= 0 and correct_index < cardinality(options))

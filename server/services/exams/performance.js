@@ -3,7 +3,7 @@ import { KEY_RELEASE_DELAY_MIN } from '@frontbench/rules/tests';
 import { findPage, sql } from '../../db/index.js';
 import { assertCanViewStudent, assertRole } from '../access/index.js';
 import { selectGroupComparisons } from './comparison.js';
-import { QUESTION_COLUMNS } from './questions.js';
+import { getPaper } from './papers.js';
 import { isTestVisibleTo } from './tests.js';
 
 const SUMMARY_RESULT_COUNT = 8;
@@ -28,7 +28,7 @@ function listResults({ db }, studentId, condition, page) {
 /** Covers only tests whose key is released, since right and wrong answers disclose the key. */
 function selectMarkedAnswers({ clock }, condition) {
   return sql`
-    select tests.id as test_id, tests.title as test_title, submitted_at, ${QUESTION_COLUMNS},
+    select tests.id, version, title, submitted_at, position, topic, correct_index,
       answers[position + 1] as answer
     from attempts join tests on tests.id = attempts.test_id
     join questions on questions.test_id = tests.id
@@ -76,12 +76,27 @@ export async function getPerformance(context, user, studentId, page) {
   return { ...results, student, topics: await listTopicAccuracies(context, condition) };
 }
 
-/** The questions on `topic` that the student answered wrongly, latest first. */
-export function listMistakes(context, user, { topic, ...page }) {
+/** The student's tests, latest first, each with the questions on `topic` that they got wrong. */
+export async function listMistakes(context, user, { topic, ...page }) {
   assertRole(user, 'student');
   const query = sql`
-    select * from (${selectMarkedAnswers(context, isResultOf(user.id))}) as marked
-    where topic = ${topic} and answer <> correct_index`;
-  const orderBy = ['submitted_at', 'test_id', 'position'];
-  return findPage(context.db, query, { ...page, orderBy, descending: true });
+    select id, version, title, submitted_at,
+      json_agg(json_build_object('position', position, 'answer', answer) order by position)
+        as mistakes
+    from (${selectMarkedAnswers(context, isResultOf(user.id))}) as marked
+    where topic = ${topic} and answer <> correct_index
+    group by id, version, title, submitted_at`;
+  const pageOptions = { ...page, orderBy: ['submitted_at', 'id'], descending: true };
+  const { items: tests, nextCursor } = await findPage(context.db, query, pageOptions);
+
+  const items = [];
+  for (const test of tests) {
+    const paper = await getPaper(context, test);
+    const questions = test.mistakes.map(({ position, answer }) => ({
+      ...paper.questions[position],
+      answer,
+    }));
+    items.push({ id: test.id, title: test.title, ...paper, questions });
+  }
+  return { items, nextCursor };
 }

@@ -3,7 +3,7 @@ import { getTestStatus } from '@frontbench/rules/tests';
 import { sql, withTransaction } from '../../db/index.js';
 import { emitToUsers } from '../broadcast.js';
 import { enqueueJob } from '../jobQueue.js';
-import { getQuestions } from './questions.js';
+import { getPaper } from './papers.js';
 import { lockTest, TEST_COLUMNS } from './tests.js';
 
 /** Locks the attempts of `test` that match `condition`, and returns a `scored (id, score)` relation. */
@@ -11,7 +11,7 @@ async function scoreAttemptsWhere(context, test, condition) {
   const attempts = await context.db.findAll(sql`
     select id, to_json(answers) as answers from attempts
     where test_id = ${test.id} and ${condition} for update`);
-  const questions = await getQuestions(context, test);
+  const { questions } = await getPaper(context, test);
   const ids = attempts.map(({ id }) => id);
   const scores = attempts.map(({ answers }) => computeScore(questions, answers));
   return sql`unnest(${ids}::uuid[], ${scores}::numeric[]) as scored (id, score)`;
