@@ -1,2 +1,10 @@
-export const tasks = {};
-export const schedules = {};
+import { deleteExpiredCodes } from '../services/accounts/codes.js';
+import { deleteExpiredTokens } from '../services/accounts/devices.js';
+import { deleteExpiredLimits } from '../services/accounts/limits.js';
+
+export const tasks = { deleteExpiredCodes, deleteExpiredLimits, deleteExpiredTokens };
+export const schedules = {
+  deleteExpiredCodes: '23 * * * *',
+  deleteExpiredLimits: '24 * * * *',
+  deleteExpiredTokens: '25 21 * * *',
+};

@@ -1,1 +1,5 @@
-export const routers = [];
+import { createAuthRouter } from './auth.js';
+import { createProfileRouter } from './profile.js';
+
+export const publicRouters = [createAuthRouter];
+export const routers = [createProfileRouter];

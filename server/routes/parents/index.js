@@ -1,1 +1,3 @@
-export const routers = [];
+import { createParentLinksRouter } from './links.js';
+
+export const routers = [createParentLinksRouter];

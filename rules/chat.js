@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { createTextField, idField } from './fields.js';
+import { fileUrlField } from './files.js';
+
+export const MAX_CHAT_MESSAGE_LENGTH = 2000;
+
+/** A parent names the teacher, and a teacher names the parent. */
+export const newChatSchema = z.object({
+  studentId: idField,
+  teacherId: idField.optional(),
+  parentId: idField.optional(),
+});
+
+/** `clientId` is an idempotency key: a retry that repeats it stores no second message. */
+export const newChatMessageSchema = z
+  .object({
+    clientId: idField.optional(),
+    text: createTextField(MAX_CHAT_MESSAGE_LENGTH).nullish(),
+    imageUrl: fileUrlField.nullish(),
+  })
+  .refine(({ text, imageUrl }) => text || imageUrl, {
+    path: ['text'],
+    message: 'Write a message or attach a photo.',
+  });
+
+export const readMarkSchema = z.object({ messageId: idField });
