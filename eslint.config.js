@@ -34,6 +34,10 @@ export default [
     },
   },
   {
+    files: ['mobile/**'],
+    languageOptions: { globals: { __DEV__: 'readonly' } },
+  },
+  {
     files: ['server/pages/**', 'test/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },

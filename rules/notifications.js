@@ -1,4 +1,9 @@
+import { z } from 'zod';
 import { FAMILY_ROLES, MEMBER_ROLES, ROLES } from './roles.js';
+
+export const notificationSettingSchema = z
+  .object({ inApp: z.boolean(), email: z.boolean() })
+  .partial();
 
 /** Each kind is one row in the notification settings of the listed roles. */
 export const NOTIFICATION_KINDS = {

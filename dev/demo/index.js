@@ -1,4 +1,5 @@
 import { sql, withTransaction } from '../../server/db/index.js';
+import { seedAnnouncements } from './announcements.js';
 import { seedBatches } from './batches.js';
 import { seedClassroom } from './classroom.js';
 import { seedCoursework } from './coursework.js';
@@ -11,6 +12,7 @@ import { DEMO_TIME_ZONE } from './support.js';
 
 // Each takes `(context, { admin, teachers, parents, students, batches })`.
 const areaSeeders = [
+  seedAnnouncements,
   seedClassroom,
   seedExams,
   seedMaterials,

@@ -1,2 +1,4 @@
-export const tasks = {};
-export const schedules = {};
+import { sendSessionReminders } from '../services/batches/sessionAlerts.js';
+
+export const tasks = { sendSessionReminders };
+export const schedules = { sendSessionReminders: '* * * * *' };

@@ -1,5 +1,5 @@
 import { client } from './client';
-import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { invalidatePath, useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 
 export function useNotifications() {
   return usePagedQuery('/notifications');
@@ -25,5 +25,12 @@ export function useNotificationSettings() {
 }
 
 export function useUpdateNotificationSetting(kind) {
-  return useApiMutation((changes) => client.patch(`/me/notification-settings/${kind}`, changes));
+  return useApiMutation(
+    async (changes) => {
+      await client.patch(`/me/notification-settings/${kind}`, changes);
+      // Staying pending until the list is fresh keeps the switch from jumping back.
+      await invalidatePath('/me/notification-settings');
+    },
+    { refetchesScreen: false },
+  );
 }

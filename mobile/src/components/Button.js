@@ -10,7 +10,11 @@ const VARIANTS = {
   secondary: { mode: 'outlined', buttonColor: colors.white, textColor: colors.board },
   text: { mode: 'text', textColor: colors.boardLight },
   dangerText: { mode: 'text', textColor: colors.danger },
-  header: { mode: 'text', textColor: colors.goldOnDark },
+  header: {
+    mode: 'text',
+    textColor: colors.goldOnDark,
+    theme: { colors: { onSurfaceDisabled: colors.borderOnDark } },
+  },
 };
 
 /** `requiresNetwork` disables the button while the device is offline. */

@@ -1,9 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SocketContext } from '../api/socket';
 import { useConnectedSocket } from '../api/useConnectedSocket';
+import { cacheAppShell } from '../device/offlineShell';
 import NotificationListener from '../notifications/NotificationListener';
 import { UserContext } from '../stores/authStore';
 import { layout } from '../styles/layout';
@@ -30,6 +31,8 @@ export default function SignedInApp({ services, token, user }) {
   const socket = useConnectedSocket(services, token);
   const notifier = useMemo(() => services.createNotifier(socket), [services, socket]);
   const linkingConfig = useMemo(() => getLinkingConfig(user.role), [user.role]);
+  // Waits for sign-in, so that a first visit downloads only the sign-in screen.
+  useEffect(cacheAppShell, []);
 
   return (
     <GestureHandlerRootView style={layout.fill}>

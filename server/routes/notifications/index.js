@@ -1,1 +1,4 @@
-export const routers = [];
+import { createAnnouncementsRouter } from './announcements.js';
+import { createNotificationsRouter } from './notifications.js';
+
+export const routers = [createNotificationsRouter, createAnnouncementsRouter];

@@ -25,6 +25,12 @@ export function selectChildIds(parentId) {
   return sql`select student_id from parent_links where parent_id = ${parentId} and status = 'active'`;
 }
 
+/** A subquery of the batches whose timetable and announcements reach `user`, parents included. */
+export function selectFollowedBatchIds(user) {
+  if (user.role !== 'parent') return selectVisibleBatchIds(user);
+  return sql`select batch_id from batch_students where student_id in (${selectChildIds(user.id)})`;
+}
+
 export function isBatchMember({ db }, user, batchId) {
   return db.hasRows(
     sql`select from (${selectVisibleBatchIds(user)}) as visible where batch_id = ${batchId}`,

@@ -1,24 +1,17 @@
 import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import styles from '../../styles/components/formStyles';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/theme';
 import AppText from '../AppText';
+import Toggle from './Toggle';
 
-export default function SwitchRow({ label, hint, value, onChange, isDisabled }) {
+export default function SwitchRow({ label, hint, ...toggleProps }) {
   return (
     <View style={styles.switchRow}>
       <View style={layout.fill}>
         <AppText variant="strong">{label}</AppText>
         {Boolean(hint) && <AppText variant="caption">{hint}</AppText>}
       </View>
-      <Switch
-        aria-label={label}
-        hitSlop={spacing.md}
-        value={value}
-        disabled={isDisabled}
-        onValueChange={onChange}
-      />
+      <Toggle label={label} {...toggleProps} />
     </View>
   );
 }

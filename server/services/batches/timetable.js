@@ -1,0 +1,29 @@
+import { addMilliseconds, MINUTE_MS } from '@frontbench/rules/dates';
+import { MAX_SESSION_MIN } from '@frontbench/rules/sessions';
+import { sql } from '../../db/index.js';
+import { selectFollowedBatchIds } from '../access/index.js';
+import { isUpcomingAt, selectSessions } from './sessions.js';
+
+export function selectActiveBatchIds(user) {
+  return sql`select id from batches where archived_at is null and id in (${selectFollowedBatchIds(user)})`;
+}
+
+export function listLiveSessions({ db }, user, limit) {
+  return db.findAll(sql`
+    ${selectSessions(user.id)}
+    where status = 'live' and batch_id in (${selectActiveBatchIds(user)})
+    order by start_at limit ${limit}`);
+}
+
+/** The next scheduled sessions of `user` (`{ id, role }`), starting before `until` if it is given. */
+export function listUpcomingSessions({ db, clock }, user, { limit, until = 'infinity' }) {
+  const now = clock.now();
+  // The lower bound lets the index skip every session that must have ended.
+  const earliestStart = addMilliseconds(now, -MAX_SESSION_MIN * MINUTE_MS);
+  return db.findAll(sql`
+    ${selectSessions(user.id)}
+    where status = 'scheduled' and cancelled_at is null and ${isUpcomingAt(now)}
+      and start_at between ${earliestStart} and ${until}
+      and batch_id in (${selectActiveBatchIds(user)})
+    order by start_at limit ${limit}`);
+}

@@ -1,0 +1,80 @@
+import { isStaff, ROLES } from '@frontbench/rules/roles';
+import { findPage, sql, withTransaction } from '../../db/index.js';
+import { ForbiddenError, NotFoundError } from '../../errors.js';
+import {
+  assertBatchMember,
+  assertBatchTeacher,
+  assertRole,
+  selectFollowedBatchIds,
+} from '../access/index.js';
+import { notifyBatchStudents, notifyRoles } from './notify.js';
+
+function selectAnnouncements(user) {
+  return sql`
+    select announcements.id, batch_id, announcements.title, body, kind, edited_at,
+      announcements.created_at, users.name as author_name, batches.name as batch_name,
+      courses.title as course_title,
+      ${user.role === 'admin'} or (${isStaff(user)} and batch_id is not null) as can_edit
+    from announcements
+    left join users on users.id = author_id
+    left join batches on batches.id = batch_id
+    left join courses on courses.id = course_id
+    where (batch_id is null or batch_id = any(array(${selectFollowedBatchIds(user)})))`;
+}
+
+export async function listAnnouncements(context, user, { batchId, ...page }) {
+  if (batchId) await assertBatchMember(context, user, batchId);
+  const query = sql`${selectAnnouncements(user)} and (${batchId}::uuid is null or batch_id = ${batchId})`;
+  return findPage(context.db, query, { ...page, orderBy: ['created_at', 'id'], descending: true });
+}
+
+export async function getAnnouncement({ db }, user, announcementId) {
+  const announcement = await db.findOne(
+    sql`${selectAnnouncements(user)} and announcements.id = ${announcementId}`,
+  );
+  if (!announcement) throw new NotFoundError('This announcement is no longer available.');
+  return announcement;
+}
+
+export async function postAnnouncement(context, user, { batchId, title, body, kind }) {
+  if (batchId) await assertBatchTeacher(context, user, batchId);
+  else assertRole(user, 'admin');
+
+  return withTransaction(context, async (transaction) => {
+    const { id } = await transaction.db.findOne(sql`
+      insert into announcements (batch_id, author_id, title, body, kind, created_at)
+      values (${batchId}, ${user.id}, ${title}, ${body}, ${kind}, ${context.clock.now()})
+      returning id`);
+    const notification = {
+      eventKey: `announcement:${id}`,
+      kind: 'announcements',
+      title,
+      body,
+      target: { type: 'announcement', id },
+    };
+    if (batchId)
+      await notifyBatchStudents(transaction, batchId, notification, { includeParents: true });
+    else await notifyRoles(transaction, ROLES, notification);
+    return getAnnouncement(transaction, user, id);
+  });
+}
+
+async function assertCanEdit(context, user, announcementId) {
+  const { canEdit } = await getAnnouncement(context, user, announcementId);
+  if (!canEdit) throw new ForbiddenError();
+}
+
+/** An edit sends no second notification. */
+export async function editAnnouncement(context, user, announcementId, { title, body, kind }) {
+  await assertCanEdit(context, user, announcementId);
+  await context.db.execute(sql`
+    update announcements
+    set title = ${title}, body = ${body}, kind = ${kind}, edited_at = ${context.clock.now()}
+    where id = ${announcementId}`);
+  return getAnnouncement(context, user, announcementId);
+}
+
+export async function deleteAnnouncement(context, user, announcementId) {
+  await assertCanEdit(context, user, announcementId);
+  await context.db.execute(sql`delete from announcements where id = ${announcementId}`);
+}

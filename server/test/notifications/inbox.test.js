@@ -1,0 +1,112 @@
+import { notifyUsers } from '../../services/notifications/notify.js';
+import { createUser } from '../support/factories.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
+import { connectSocket, waitForEvent } from '../support/sockets.js';
+
+const server = setUpTestServer();
+let student;
+
+beforeEach(async () => {
+  student = await createUser(server, 'student');
+});
+
+function notifyStudent(eventKey, kind = 'classes') {
+  const target = { type: 'session', id: 'session-1' };
+  return notifyUsers(server.context, [student.id], {
+    eventKey,
+    kind,
+    title: eventKey,
+    body: 'Details',
+    target,
+  });
+}
+
+const getInbox = async () => (await student.api.get('/notifications')).body.items;
+const getUnreadCount = async () =>
+  (await student.api.get('/notifications/unread-count')).body.unreadCount;
+const updateSetting = (kind, changes) =>
+  student.api.patch(`/me/notification-settings/${kind}`).send(changes);
+
+async function getSentEmails() {
+  await server.runJobs();
+  return server.inbox.messages.filter(({ to }) => to === student.email);
+}
+
+describe('inbox', () => {
+  test('a repeated event gives one notification and one e-mail', async () => {
+    await Promise.all([
+      notifyStudent('exam', 'announcements'),
+      notifyStudent('exam', 'announcements'),
+    ]);
+
+    expect(await getInbox()).toHaveLength(1);
+    expect(await getSentEmails()).toHaveLength(1);
+  });
+
+  test("a new notification signals the user's socket", async () => {
+    const signal = waitForEvent(await connectSocket(server, student), 'notification:new');
+
+    await notifyStudent('live');
+
+    await expect(signal).resolves.toEqual({});
+  });
+
+  test('reading one lowers the unread count', async () => {
+    await notifyStudent('first');
+    await notifyStudent('second');
+    const [{ id }] = await getInbox();
+
+    await student.api.post(`/notifications/${id}/read`).expect(204);
+
+    expect(await getUnreadCount()).toBe(1);
+  });
+
+  test('mark all read clears the unread count', async () => {
+    await notifyStudent('first');
+
+    await student.api.post('/notifications/read').expect(204);
+
+    expect(await getUnreadCount()).toBe(0);
+  });
+
+  test("nobody can mark another user's notification", async () => {
+    await notifyStudent('first');
+    const [{ id }] = await getInbox();
+    const admin = await createUser(server, 'admin');
+
+    expect((await admin.api.post(`/notifications/${id}/read`)).status).toBe(404);
+  });
+});
+
+describe('settings', () => {
+  test('a muted kind reaches the inbox without an alert', async () => {
+    await updateSetting('classes', { inApp: false });
+
+    await notifyStudent('live');
+
+    expect(await getInbox()).toMatchObject([{ showsAlert: false }]);
+  });
+
+  test.each([
+    ['classes', true, 1],
+    ['announcements', false, 0],
+  ])('kind %s with email %s sends %i e-mails', async (kind, email, expectedCount) => {
+    await updateSetting(kind, { email });
+
+    await notifyStudent('event', kind);
+
+    expect(await getSentEmails()).toHaveLength(expectedCount);
+  });
+
+  test('changing one channel keeps the other', async () => {
+    await updateSetting('classes', { inApp: false });
+
+    const { body } = await updateSetting('classes', { email: true });
+
+    expect(body).toEqual({ kind: 'classes', inApp: false, email: true });
+  });
+
+  test('an unknown kind is refused', async () => {
+    expect((await updateSetting('constructor', { email: true })).status).toBe(404);
+  });
+});
