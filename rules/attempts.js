@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageQuerySchema } from './fields.js';
 import { MAX_OPTIONS, MAX_QUESTIONS } from './tests.js';
 
 const ANSWERS_MESSAGE = 'Send one option index, or null, for each question.';
@@ -16,6 +17,10 @@ export const saveAnswersSchema = z.object({ answers: answersField, revision: z.i
 export const submitAttemptSchema = z.object({
   answers: answersField,
   changedIndexes: z.array(z.int().min(0)).max(MAX_QUESTIONS).optional(),
+});
+
+export const rankListQuerySchema = pageQuerySchema.extend({
+  isLate: z.stringbool().default(false),
 });
 
 export const lateDecisionSchema = z.object({ status: z.enum(['accepted', 'declined']) });

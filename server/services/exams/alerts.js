@@ -3,7 +3,12 @@ import { formatScore } from '@frontbench/rules/scoring';
 import { formatCount, joinDetails } from '@frontbench/rules/text';
 import { sql } from '../../db/index.js';
 import { getInstitute } from '../institute.js';
-import { notifyBatchStudents, notifyBatchTeachers, notifyEach } from '../notifications/notify.js';
+import {
+  notifyBatchStudents,
+  notifyBatchTeachers,
+  notifyEach,
+  notifyUsers,
+} from '../notifications/notify.js';
 import { TEST_COLUMNS } from './tests.js';
 
 function findPublishedTest({ db }, testId) {
@@ -92,12 +97,13 @@ export async function announceRanks(context, { testId }) {
   await notifyEach(context, parentAlerts);
 }
 
-export function announceRescoring(context, test, change) {
+/** Does not say what changed, since the key may not be released yet. */
+export function announceRescoring(context, test, position) {
   const alert = buildTestAlert(
     test,
     `test-rescored:${test.version}`,
     `Scores updated: ${test.title}`,
-    `${change}, and every attempt was scored again.`,
+    `Your teacher corrected question ${position + 1}, and every attempt was scored again.`,
   );
   return notifyParticipants(context, test, alert);
 }
@@ -110,4 +116,14 @@ export function announceLateSubmission(context, test, student) {
     `${student.name}’s answers arrived after the deadline. Choose whether they count.`,
   );
   return notifyBatchTeachers(context, test.batchId, { ...alert, subjectUserId: student.id });
+}
+
+export function announceLateDecision(context, test, studentId, status) {
+  return notifyUsers(context, [studentId], {
+    eventKey: `test-late-decision:${test.id}`,
+    kind: 'tests',
+    title: `Late answers ${status}: ${test.title}`,
+    body: status === 'accepted' ? 'Your result now includes them.' : 'Your result is unchanged.',
+    target: { type: 'testResult', id: test.id },
+  });
 }

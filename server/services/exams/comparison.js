@@ -13,19 +13,21 @@ export function selectGroupAttempts(groupId, testId) {
     where member.group_id = ${groupId}`;
 }
 
-/**
- * An expression over a row of `tests`: the student's groups as `[{ id, name, average, top }]`.
- * The figures are null below MIN_PEER_ATTEMPTS attempts.
- */
+/** A subquery over a row of `tests`: `(average, top)`, or no row below MIN_PEER_ATTEMPTS. */
+export function selectGroupFigures(groupId) {
+  return sql`
+    select avg(score)::float8 as average, max(score)::float8 as top
+    from (${selectGroupAttempts(groupId, sql`tests.id`)}) as peers
+    having count(*) >= ${MIN_PEER_ATTEMPTS}`;
+}
+
+/** An expression over a row of `tests`: the student's groups as `[{ id, name, average, top }]`. */
 export function selectGroupComparisons(studentId) {
   return sql`(
     select coalesce(json_agg(comparison order by name), '[]') from (
       select peer_groups.id, peer_groups.name, figures.average, figures.top
       from peer_group_members as own join peer_groups on peer_groups.id = own.group_id
-      left join lateral (
-        select avg(score)::float8 as average, max(score)::float8 as top
-        from (${selectGroupAttempts(sql`peer_groups.id`, sql`tests.id`)}) as peers
-        having count(*) >= ${MIN_PEER_ATTEMPTS}) as figures on true
+      left join lateral (${selectGroupFigures(sql`peer_groups.id`)}) as figures on true
       where own.student_id = ${studentId} and peer_groups.batch_id = tests.batch_id
     ) as comparison)`;
 }
