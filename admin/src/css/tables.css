@@ -1,0 +1,112 @@
+.table-frame {
+  position: relative;
+  container-type: inline-size;
+  margin: 0 calc(-1 * var(--cardPadding, 0px));
+  overflow-x: auto;
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
+
+th,
+td {
+  padding: 11px 10px;
+  text-align: left;
+}
+
+th {
+  padding-block: 6px;
+  color: var(--inkMuted);
+  font-size: 0.8125rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+td > div {
+  max-width: 60cqw;
+}
+
+tr > :first-child {
+  padding-left: var(--cardPadding, 0);
+}
+
+tr > :last-child {
+  padding-right: var(--cardPadding, 0);
+}
+
+tbody tr {
+  border-top: 1px solid var(--border);
+}
+
+[data-kind='number'] {
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+  white-space: nowrap;
+}
+
+td[data-kind='actions'] {
+  padding-block: 0;
+}
+
+td[data-kind='actions'] > div {
+  display: flex;
+  justify-content: flex-end;
+  max-width: none;
+  margin-right: -12px;
+}
+
+@container (width < 26rem) {
+  thead {
+    display: none;
+  }
+
+  table,
+  tbody,
+  tr {
+    display: block;
+  }
+
+  tbody tr {
+    padding: 10px var(--cardPadding, 0);
+  }
+
+  tbody tr > td:nth-child(n) {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 16px;
+    padding: 2px 0;
+  }
+
+  td > div {
+    min-width: 0;
+    max-width: none;
+  }
+
+  td:not(:first-child) {
+    text-align: right;
+  }
+
+  td:not(:first-child, [data-kind='actions'])::before {
+    content: attr(data-label);
+    flex: none;
+    color: var(--inkMuted);
+    font-size: 0.8125rem;
+  }
+
+  td[data-kind='actions'] > div {
+    flex: 1;
+    flex-wrap: wrap;
+  }
+}
+
+.pager {
+  display: flex;
+  align-items: center;
+  justify-content: flex-end;
+  gap: 4px;
+  margin: -8px;
+  color: var(--board);
+}
