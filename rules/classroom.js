@@ -4,7 +4,6 @@ import { createRequiredTextField, createTextField, idField } from './fields.js';
 
 export const RECONNECT_TIMEOUT_MS = 30 * SECOND_MS;
 export const TEACHER_ABSENCE_TIMEOUT_MS = 10 * MINUTE_MS;
-export const MAX_SPEAKERS = 3;
 export const MAX_CLASS_MESSAGE_LENGTH = 300;
 export const MAX_POLL_QUESTION_LENGTH = 150;
 export const SLOW_CHAT_SECONDS = 30;

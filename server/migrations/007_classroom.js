@@ -19,6 +19,7 @@ export async function up(knex) {
       id uuid primary key,
       session_id uuid not null references sessions on delete cascade,
       user_id uuid not null references users on delete cascade,
+      token_id uuid not null,
       is_teacher boolean not null,
       is_open boolean not null default true,
       joined_at timestamptz not null,

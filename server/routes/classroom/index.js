@@ -1,1 +1,6 @@
-export const routers = [];
+import { createAttendanceRouter } from './attendance.js';
+import { createLiveClassesRouter } from './liveClasses.js';
+import { createRecordingsRouter, createRecordingStreamsRouter } from './recordings.js';
+
+export const publicRouters = [createRecordingStreamsRouter];
+export const routers = [createLiveClassesRouter, createRecordingsRouter, createAttendanceRouter];

@@ -1,3 +1,4 @@
+import { hasSessionEnded } from '@frontbench/rules/attendance';
 import { isStaff } from '@frontbench/rules/roles';
 import { sql } from '../../db/index.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../errors.js';
@@ -23,7 +24,7 @@ export async function getTaughtSession(context, user, sessionId) {
   return session;
 }
 
-/** Throws unless `user` may enter the class now. Staff may enter early, for the device check. */
+/** Throws unless `user` may enter the class now. */
 export async function getJoinableSession({ db }, user, sessionId) {
   const session = await db.findOne(
     sql`
@@ -36,8 +37,8 @@ export async function getJoinableSession({ db }, user, sessionId) {
   );
   if (!session) throw new NotFoundError('This class is no longer available.');
   assertNotCancelled(session);
-  if (session.status === 'ended' || session.status === 'recorded') throw createClassEndedError();
-  if (session.status === 'scheduled' && !isStaff(user)) throw createNotStartedError();
+  if (hasSessionEnded(session)) throw createClassEndedError();
+  if (session.status === 'scheduled') throw createNotStartedError();
   if (session.isRemoved) {
     throw new ForbiddenError('The teacher removed you from this class.', 'removed_from_class');
   }

@@ -23,8 +23,10 @@ export function selectParticipantCount(sessionId, now) {
 export async function openConnection({ db, clock }, { connectionId, sessionId, user }) {
   await db.execute(
     sql`
-      insert into class_connections (id, session_id, user_id, is_teacher, joined_at, last_seen_at)
-      values (${connectionId}, ${sessionId}, ${user.id}, ${isStaff(user)}, ${clock.now()}, ${clock.now()})`,
+      insert into class_connections
+        (id, session_id, user_id, token_id, is_teacher, joined_at, last_seen_at)
+      values (${connectionId}, ${sessionId}, ${user.id}, ${user.tokenId}, ${isStaff(user)},
+        ${clock.now()}, ${clock.now()})`,
     'openConnection',
   );
 }
@@ -38,14 +40,33 @@ export async function closeConnection({ db, clock }, connectionId) {
   );
 }
 
-/** Records a heartbeat, and returns those of `connectionIds` that are still open. */
-export function renewConnections({ db, clock }, connectionIds) {
-  // SKIP LOCKED avoids a deadlock with a transaction that is ending the class.
+export function isDeviceConnected({ db, clock }, sessionId, user) {
+  return db.hasRows(
+    sql`
+      select from class_connections
+      where session_id = ${sessionId} and user_id = ${user.id} and token_id = ${user.tokenId}
+        and ${isConnectedAt(clock.now())}`,
+    'isDeviceConnected',
+  );
+}
+
+/** Returns those of `connectionIds` whose class is live and whose user may still be in it. */
+export function filterAdmittedConnections({ db }, connectionIds) {
   return db.findValues(sql`
-    with renewed as (
-      update class_connections set last_seen_at = ${clock.now()}
-      where id in (
-        select id from class_connections where id = any(${connectionIds}) and is_open
-        for update skip locked))
-    select id from class_connections where id = any(${connectionIds}) and is_open`);
+    select class_connections.id
+    from class_connections join sessions on sessions.id = session_id
+    where class_connections.id = any(${connectionIds}) and is_open and status = 'live'
+      and (is_teacher or exists (
+        select from batch_students where batch_id = sessions.batch_id and student_id = user_id))
+      and not exists (
+        select from class_removals where session_id = sessions.id and student_id = user_id)`);
+}
+
+export async function renewConnections({ db, clock }, connectionIds) {
+  // SKIP LOCKED avoids a deadlock with a transaction that is ending the class.
+  await db.execute(sql`
+    update class_connections set last_seen_at = ${clock.now()}
+    where id in (
+      select id from class_connections where id = any(${connectionIds}) and is_open
+      for update skip locked)`);
 }

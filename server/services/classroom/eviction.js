@@ -10,6 +10,7 @@ async function evictFromClass(context, sessionId, userId) {
   emitToUsers(context, [userId], 'class:closed', { sessionId, reason: 'removed' });
   runAfterCommit(context, () => {
     context.io.in(getUserRoom(userId)).socketsLeave(getClassRoom(sessionId));
+    context.media.enforceAccess(sessionId);
   });
 }
 

@@ -1,7 +1,8 @@
-import { MAX_SPEAKERS } from '@frontbench/rules/classroom';
+import { MAX_SPEAKERS } from '@frontbench/rules/media';
 import { sql, withTransaction } from '../../db/index.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { isConnectedAt } from './connections.js';
+import { lockSession } from './heldSessions.js';
 
 function isStudentConnected(now) {
   return sql`exists (
@@ -23,14 +24,6 @@ export function listHands({ db, clock }, sessionId) {
     order by raised_at, hand_raises.id`);
 }
 
-export function getSpeakerIds(hands) {
-  return hands.filter(({ state }) => state === 'allowed').map(({ studentId }) => studentId);
-}
-
-export async function listSpeakerIds(context, sessionId) {
-  return getSpeakerIds(await listHands(context, sessionId));
-}
-
 export async function raiseHand({ db, clock }, sessionId, studentId) {
   await db.execute(sql`
     insert into hand_raises (session_id, student_id, raised_at)
@@ -38,8 +31,11 @@ export async function raiseHand({ db, clock }, sessionId, studentId) {
     on conflict do nothing`);
 }
 
-export async function lowerHand({ db }, sessionId, studentId) {
-  await db.execute(sql`delete from hand_raises where ${isActiveHandOf(sessionId, studentId)}`);
+export async function lowerHand({ db, media }, sessionId, studentId) {
+  const [state] = await db.findValues(
+    sql`delete from hand_raises where ${isActiveHandOf(sessionId, studentId)} returning state`,
+  );
+  if (state === 'allowed') media.enforceAccess(sessionId);
 }
 
 /** Lowers the hand unless another device of the student is in the class. */
@@ -58,21 +54,21 @@ async function setHandState({ db }, sessionId, studentId, state) {
   );
 }
 
+/** A dropped student keeps their position, but their microphone does not reopen by itself. */
+export async function muteAbsentSpeakers({ db, clock }, sessionId) {
+  await db.execute(sql`
+    update hand_raises set state = 'raised'
+    where session_id = ${sessionId} and state = 'allowed' and not ${isStudentConnected(clock.now())}`);
+}
+
 export function allowHand(context, sessionId, studentId) {
   return withTransaction(context, async (transaction) => {
-    const { db, clock } = transaction;
     // The lock serializes the speaker count between teachers.
-    await db.execute(sql`select from sessions where id = ${sessionId} for no key update`);
-    // A disconnected speaker is muted, so that their return cannot exceed MAX_SPEAKERS.
-    await db.execute(sql`
-      update hand_raises set state = 'raised'
-      where session_id = ${sessionId} and state = 'allowed'
-        and not ${isStudentConnected(clock.now())}`);
-
+    await lockSession(transaction, sessionId);
     const hands = await listHands(transaction, sessionId);
     const otherHands = hands.filter((hand) => hand.studentId !== studentId);
     if (otherHands.length === hands.length) throw new NotFoundError('This hand is no longer up.');
-    if (getSpeakerIds(otherHands).length >= MAX_SPEAKERS) {
+    if (otherHands.filter(({ state }) => state === 'allowed').length >= MAX_SPEAKERS) {
       throw new ConflictError(`${MAX_SPEAKERS} students can speak at once. Mute one first.`);
     }
     await setHandState(transaction, sessionId, studentId, 'allowed');
@@ -80,10 +76,12 @@ export function allowHand(context, sessionId, studentId) {
 }
 
 /** The student keeps their position in the queue. */
-export function muteHand(context, sessionId, studentId) {
-  return setHandState(context, sessionId, studentId, 'raised');
+export async function muteHand(context, sessionId, studentId) {
+  await setHandState(context, sessionId, studentId, 'raised');
+  context.media.enforceAccess(sessionId);
 }
 
-export function dismissHand(context, sessionId, studentId) {
-  return setHandState(context, sessionId, studentId, 'dismissed');
+export async function dismissHand(context, sessionId, studentId) {
+  await setHandState(context, sessionId, studentId, 'dismissed');
+  context.media.enforceAccess(sessionId);
 }

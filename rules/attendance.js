@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { idField, pageQuerySchema } from './fields.js';
+import { canStartSession } from './sessions.js';
+
+/** The share of a class, or of its recording, that counts as attending or watching it. */
+export const ATTENDED_FRACTION = 0.5;
+const MAX_MARKS_PER_SAVE = 5000;
+
+export const registerSchema = z.object({
+  marks: z.array(z.object({ studentId: idField, isPresent: z.boolean() })).max(MAX_MARKS_PER_SAVE),
+});
+
+export const attendanceQuerySchema = pageQuerySchema.extend({
+  month: z
+    .string()
+    .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose a month.')
+    .optional(),
+});
+
+/** Adds `monthCount` months to a YYYY-MM month. */
+export function addMonths(month, monthCount) {
+  const [year, monthNumber] = month.split('-').map(Number);
+  return new Date(Date.UTC(year, monthNumber - 1 + monthCount)).toISOString().slice(0, 7);
+}
+
+export function hasSessionEnded(session) {
+  return session.status === 'ended' || session.status === 'recorded';
+}
+
+/** True for a session that has ended, or whose time has come and may have been taught elsewhere. */
+export function canMarkAsHeld(session, now) {
+  return hasSessionEnded(session) || canStartSession(session, now);
+}

@@ -1,0 +1,48 @@
+import { addMilliseconds, DAY_MS, formatDateTime } from '@frontbench/rules/dates';
+import { joinDetails } from '@frontbench/rules/text';
+import { sql } from '../../db/index.js';
+import { selectSessions } from '../batches/sessions.js';
+import { getInstitute } from '../institute.js';
+import { enqueueJob } from '../jobQueue.js';
+import { notifyEach } from '../notifications/notify.js';
+
+// Filling in the register of an older class alerts nobody.
+const MAX_ALERT_AGE_MS = 7 * DAY_MS;
+
+export function scheduleAbsenceAlerts(context, sessionId) {
+  return enqueueJob(context, 'sendAbsenceAlerts', { sessionId });
+}
+
+/** Tells parents of each absence once, and of a correction if they were told of the absence. */
+export async function sendAbsenceAlerts(context, { sessionId }) {
+  const { db, clock } = context;
+  const session = await db.findOne(sql`${selectSessions(null)} where sessions.id = ${sessionId}`);
+  if (!session) return;
+  const isRecent = session.startAt > addMilliseconds(clock.now(), -MAX_ALERT_AGE_MS);
+  const keyPrefix = `absence:${sessionId}:`;
+
+  const recipients = await db.findAll(sql`
+    select parent_id, student_id, users.name, is_present
+    from attendance join parent_links using (student_id) join users on users.id = student_id
+    where session_id = ${sessionId} and parent_links.status = 'active'
+      and case when is_present then exists (
+        select from notifications
+        where user_id = parent_id and event_key = ${keyPrefix}::text || student_id
+      ) else ${isRecent} end`);
+  if (recipients.length === 0) return;
+
+  const { timeZone } = await getInstitute(context);
+  const startTime = formatDateTime(session.startAt, timeZone);
+  await notifyEach(
+    context,
+    recipients.map(({ parentId, studentId, name, isPresent }) => ({
+      userId: parentId,
+      subjectUserId: studentId,
+      eventKey: `${keyPrefix}${studentId}${isPresent ? ':corrected' : ''}`,
+      kind: 'attendance',
+      title: isPresent ? `Correction: ${name} was present` : `${name} missed a class`,
+      body: joinDetails(session.title, session.courseTitle, startTime),
+      target: { type: 'attendance', id: studentId },
+    })),
+  );
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { MEGABYTE } from '@frontbench/rules/files';
+import { sql } from '../../db/index.js';
+import { announceSessionStatus } from '../classroom/alerts.js';
+import { scheduleObjectRemoval } from '../files/cleanup.js';
+
+/** `trackName` is video or audio. */
+export const getRecordingKey = (recordingId, trackName) => `recordings/${recordingId}-${trackName}`;
+
+/** Copies the remuxer's output to storage, under a new id. */
+export async function storeRecordingFiles({ storage }, { videoPath, audioPath, ...details }) {
+  const id = randomUUID();
+  async function storeFile(filePath, trackName) {
+    const readable = createReadStream(filePath, { highWaterMark: MEGABYTE });
+    await storage.write(getRecordingKey(id, trackName), readable);
+    return (await stat(filePath)).size;
+  }
+  return {
+    ...details,
+    id,
+    videoSize: await storeFile(videoPath, 'video'),
+    audioSize: audioPath ? await storeFile(audioPath, 'audio') : null,
+  };
+}
+
+export function discardRecordingFiles(context, recordingIds) {
+  const getKeys = (id) => [getRecordingKey(id, 'video'), getRecordingKey(id, 'audio')];
+  return scheduleObjectRemoval(context, recordingIds.flatMap(getKeys));
+}
+
+export async function deleteStoredRecording(transaction, sessionId) {
+  const recordingIds = await transaction.db.findValues(
+    sql`delete from recordings where session_id = ${sessionId} returning id`,
+  );
+  await discardRecordingFiles(transaction, recordingIds);
+}
+
+/** Makes `recording` the session's recording. The caller holds the lock on the session's row. */
+export async function publishRecording(transaction, sessionId, recording) {
+  const { id, videoType, videoSize, audioSize, seconds } = recording;
+  await deleteStoredRecording(transaction, sessionId);
+  await transaction.db.execute(sql`
+    insert into recordings (id, session_id, video_type, video_size, audio_size)
+    values (${id}, ${sessionId}, ${videoType}, ${videoSize}, ${audioSize})`);
+  await transaction.db.execute(sql`
+    update sessions set status = 'recorded', recording_url = ${`/recordings/${id}/video`},
+      recording_seconds = ${Math.max(1, Math.round(seconds))}
+    where id = ${sessionId}`);
+  await announceSessionStatus(transaction, sessionId);
+}
