@@ -16,6 +16,14 @@ export const PAYMENT_METHOD_LABELS = {
   bank_transfer: 'Bank transfer',
 };
 
+export const AGE_BUCKETS = [
+  { label: 'Not yet due' },
+  { label: '1–30 days', minDaysOverdue: 0 },
+  { label: '31–60 days', minDaysOverdue: 30 },
+  { label: '61–90 days', minDaysOverdue: 60 },
+  { label: 'Over 90 days', minDaysOverdue: 90 },
+];
+
 const STATUS_BADGES = {
   processing: { label: 'Processing', tone: 'warning' },
   failed: { label: 'Payment failed', tone: 'danger' },

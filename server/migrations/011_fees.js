@@ -124,7 +124,8 @@ const PAYMENT_TABLES = `
 
   create table payment_reviews (
     payment_id uuid primary key references payments on delete cascade,
-    reason text not null check (reason in ('duplicate', 'after_cancel', 'invoice_changed')),
+    reason text not null
+      check (reason in ('duplicate', 'after_cancel', 'invoice_changed', 'refund_failed')),
     decision text
   );
   create index payment_reviews_open_index on payment_reviews (payment_id) where decision is null;

@@ -1,0 +1,118 @@
+import { sumBy } from 'es-toolkit/math';
+import express, { Router } from 'express';
+import { z } from 'zod';
+
+const CANCELLABLE_STATUSES = [
+  'requires_payment_method',
+  'requires_confirmation',
+  'requires_customer_action',
+  'requires_capture',
+];
+
+// Hyperswitch rejects unknown fields.
+const gatewayIdField = z.string().regex(/^[\w-]{30}$/);
+const newPaymentSchema = z.strictObject({
+  payment_id: gatewayIdField,
+  amount: z.int().positive(),
+  currency: z.string().length(3),
+  description: z.string().max(255).optional(),
+  payment_link: z.literal(true),
+  return_url: z.url(),
+  session_expiry: z.int().min(60).max(7_890_000).default(900),
+  profile_id: z.string().optional(),
+});
+const newRefundSchema = z.strictObject({
+  refund_id: gatewayIdField,
+  payment_id: gatewayIdField,
+  amount: z.int().positive(),
+  reason: z.string().max(255).optional(),
+});
+
+class ApiError extends Error {
+  constructor(status, code, message) {
+    super(message);
+    Object.assign(this, { status, code });
+  }
+}
+
+function getRecord(records, id) {
+  if (!records.has(id)) throw new ApiError(404, 'HE_02', `${id} does not exist in our records`);
+  return records.get(id);
+}
+
+function insertRecord(records, id, record) {
+  if (records.has(id)) throw new ApiError(400, 'HE_01', `${id} already exists in our records`);
+  records.set(id, record);
+  return record;
+}
+
+function assertRefundable(store, refund) {
+  const payment = getRecord(store.payments, refund.payment_id);
+  if (payment.status !== 'succeeded') {
+    throw new ApiError(400, 'IR_14', `A payment with status ${payment.status} cannot be refunded`);
+  }
+  const refunds = store.listRefunds(refund.payment_id).filter(({ status }) => status !== 'failed');
+  if (sumBy([...refunds, refund], ({ amount }) => amount) > payment.amount) {
+    throw new ApiError(400, 'IR_13', 'The refund amount exceeds the amount captured');
+  }
+}
+
+/** The part of the Hyperswitch API v1 that the adapter uses. */
+export function createApiRouter(store, settings, faults) {
+  const router = Router();
+
+  router.use(express.json(), (request, response, next) => {
+    if (faults.isDown) throw new ApiError(500, 'HE_00', 'Something went wrong');
+    if (request.get('api-key') !== settings.HYPERSWITCH_API_KEY) {
+      throw new ApiError(401, 'IR_01', 'API key not provided or invalid API key used');
+    }
+    next();
+  });
+
+  router.post('/payments', (request, response) => {
+    const input = newPaymentSchema.parse(request.body);
+    const payment = {
+      ...input,
+      status: 'requires_payment_method',
+      expires_on: new Date(Date.now() + input.session_expiry * 1000).toISOString(),
+      payment_link: { link: `${settings.HYPERSWITCH_URL}/payment_link/${input.payment_id}` },
+    };
+    response.json(insertRecord(store.payments, payment.payment_id, payment));
+  });
+
+  router.get('/payments/:id', (request, response) => {
+    response.json(getRecord(store.payments, request.params.id));
+  });
+
+  router.post('/payments/:id/cancel', async (request, response) => {
+    const payment = getRecord(store.payments, request.params.id);
+    if (!CANCELLABLE_STATUSES.includes(payment.status)) {
+      throw new ApiError(
+        400,
+        'IR_16',
+        `A payment with status ${payment.status} cannot be cancelled`,
+      );
+    }
+    await store.updatePayment(payment.payment_id, { status: 'cancelled' });
+    response.json(payment);
+  });
+
+  router.post('/refunds', async (request, response) => {
+    const refund = { ...newRefundSchema.parse(request.body), status: 'pending' };
+    // As in Hyperswitch, the amount is checked before the id.
+    assertRefundable(store, refund);
+    insertRecord(store.refunds, refund.refund_id, refund);
+    if (!faults.delaysRefunds) await store.updateRefund(refund.refund_id, { status: 'succeeded' });
+    response.json(refund);
+  });
+
+  router.get('/refunds/:id', (request, response) => {
+    response.json(getRecord(store.refunds, request.params.id));
+  });
+
+  router.use(({ status = 400, code = 'IR_06', message }, request, response, _next) => {
+    response.status(status).json({ error: { type: 'invalid_request', message, code } });
+  });
+
+  return router;
+}

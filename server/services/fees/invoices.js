@@ -1,0 +1,95 @@
+import { calculatePrice, UNPAID_STATUSES } from '@frontbench/rules/invoices';
+import { omit } from 'es-toolkit/object';
+import { findPage, sql, withTransaction } from '../../db/index.js';
+import { ValidationError } from '../../errors.js';
+import { assertCanViewFees, assertCanViewInvoice } from '../access/fees.js';
+import { canViewStudent } from '../access/index.js';
+import { getInstitute } from '../institute.js';
+import { notifyNewInvoices } from './familyAlerts.js';
+import { insertInvoices, selectStudentIdsByName } from './invoiceRecords.js';
+import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
+import { listInvoicePayments } from './payments.js';
+import { ACTIVE_SESSION_STATUSES } from './sessionRecords.js';
+import { INVOICE_COLUMNS } from './summaries.js';
+
+/** `relation` is the invoices table or a view of it. */
+export function selectInvoicesWithNames(relation = sql`invoices`) {
+  return sql`
+    select ${INVOICE_COLUMNS}, (select name from users where id = student_id) as student_name,
+      (select courses.title || ', ' || batches.name from batches
+        join courses on courses.id = course_id where batches.id = batch_id) as batch_name
+    from ${relation} as invoices`;
+}
+
+function omitOfficeNotes({ reviewDecision, refunds, ...payment }) {
+  return { ...payment, refunds: refunds.map((refund) => omit(refund, ['reason'])) };
+}
+
+export async function getInvoice(context, user, invoiceId) {
+  await assertCanViewInvoice(context, user, invoiceId);
+  const invoice = await context.db.findOne(sql`
+    select *, exists (
+      select from payment_sessions as sessions
+      where invoice_id = ${invoiceId} and sessions.status = any(${ACTIVE_SESSION_STATUSES})
+    ) as has_open_payment
+    from (${selectInvoicesWithNames()} where id = ${invoiceId}) as invoice`);
+  const payments = await listInvoicePayments(context, invoiceId);
+  return { ...invoice, payments: user.role === 'admin' ? payments : payments.map(omitOfficeNotes) };
+}
+
+/** Unpaid invoices, earliest first, then the others, latest first. Each page has the totals. */
+export async function listStudentInvoices(context, user, studentId, page) {
+  await assertCanViewFees(context, user, studentId);
+  const query = sql`
+    select ${INVOICE_COLUMNS}, is_closed,
+      extract(epoch from due_at) * case when is_closed then -1 else 1 end as sort_key
+    from invoices, lateral (select status <> all(${UNPAID_STATUSES}) as is_closed) as state
+    where student_id = ${studentId}`;
+  const orderBy = ['is_closed', 'sort_key', 'id'];
+  const { items, nextCursor } = await findPage(context.db, query, { ...page, orderBy });
+  const totals = await context.db.findOne(sql`
+    select coalesce(sum(amount_minor), 0) as outstanding_minor,
+      coalesce(sum(amount_minor) filter (where due_at < ${context.clock.now()}), 0) as overdue_minor
+    from unpaid_invoices where student_id = ${studentId}`);
+  const invoices = items.map((item) => omit(item, ['isClosed', 'sortKey']));
+  return { items: invoices, nextCursor, ...totals };
+}
+
+function selectInvoicesByStatus(status, now) {
+  const unpaidQuery = selectInvoicesWithNames(sql`unpaid_invoices`);
+  if (status === 'unpaid') return sql`${unpaidQuery} where true`;
+  if (status === 'overdue') return sql`${unpaidQuery} where due_at < ${now}`;
+  return sql`${selectInvoicesWithNames()} where (${status === 'all'} or status = ${status})`;
+}
+
+/** The office's list: the oldest first among unpaid invoices, otherwise the latest first. */
+export function listInvoices({ db, clock }, { status, batchId, search, ...page }) {
+  const query = sql`
+    ${selectInvoicesByStatus(status, clock.now())}
+      and (${batchId}::uuid is null or batch_id = ${batchId})
+      and (${!search} or student_id in (${selectStudentIdsByName(search)}))`;
+  const descending = status !== 'unpaid' && status !== 'overdue';
+  return findPage(db, query, { ...page, orderBy: ['due_at', 'id'], descending });
+}
+
+export async function createInvoice(context, admin, input) {
+  const { currency } = await getInstitute(context);
+  if ((input.currency ?? currency) !== currency) {
+    throw new ValidationError(`This institute charges in ${currency}.`, 'currency');
+  }
+  if (!(await canViewStudent(context, admin, input.studentId))) {
+    throw new ValidationError('Choose a student.', 'studentId');
+  }
+
+  const price = calculatePrice({ ...input, baseMinor: input.amountMinor });
+  return withTransaction(context, async (transaction) => {
+    const [invoice] = await insertInvoices(transaction, [{ ...input, ...price, currency }]);
+    // A repeated request inserts nothing.
+    if (!invoice) return getInvoice(transaction, admin, input.id);
+
+    const summary = `Raised an invoice for ${formatAmountOf(invoice)}`;
+    await recordMoneyAudit(transaction, admin, invoice.studentId, summary);
+    await notifyNewInvoices(transaction, [invoice]);
+    return getInvoice(transaction, admin, invoice.id);
+  });
+}
