@@ -1,0 +1,88 @@
+import { findFileProblem, PDF_TYPE } from '@frontbench/rules/files';
+import { formatCount } from '@frontbench/rules/text';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { cacheStore } from '../../device/fileStore';
+import { useUploadQueue } from './useUploadQueue';
+
+/** Converts a server file, `{ url, name, contentType, size }`, to an uploaded item. */
+export function toUploadItem({ url, name, contentType, size }) {
+  return { id: url, url, name, contentType, size };
+}
+
+async function createItem(fileStore, { uri, name, contentType, size }) {
+  const id = randomUUID();
+  const storeKey = `/uploads/${id}.${contentType === PDF_TYPE ? 'pdf' : 'jpg'}`;
+  await fileStore.copyFrom(storeKey, uri);
+  return { id, storeKey, name, contentType, size };
+}
+
+/** useUploads for a caller that keeps `items` itself. `setItems` receives an updater function. */
+export function useControlledUploads({ items, setItems, fileStore, maxCount, limits }) {
+  const [problems, setProblems] = useState([]);
+  const { getUploadState, retryUpload } = useUploadQueue({
+    items,
+    fileStore,
+    onUploaded: (id, { url, contentType }) =>
+      setItems((list) =>
+        list.map((item) => (item.id === id ? { ...item, url, contentType } : item)),
+      ),
+  });
+
+  function findCountProblem(file, itemCount) {
+    if (itemCount < maxCount) return null;
+    return `“${file.name}” was not added. You can attach up to ${formatCount(maxCount, 'file')}.`;
+  }
+
+  async function addFiles(localFiles) {
+    const newItems = [];
+    const newProblems = [];
+    for (const file of localFiles) {
+      const problem =
+        findFileProblem(file, limits) ?? findCountProblem(file, items.length + newItems.length);
+      try {
+        if (problem) newProblems.push(problem);
+        else newItems.push(await createItem(fileStore, file));
+      } catch {
+        newProblems.push(`“${file.name}” could not be saved. Free some space and try again.`);
+      }
+    }
+    if (newItems.length > 0) setItems((list) => [...list, ...newItems]);
+    setProblems(newProblems);
+  }
+
+  async function removeItem({ id, storeKey }) {
+    setItems((list) => list.filter((item) => item.id !== id));
+    setProblems([]);
+    if (storeKey) await fileStore.remove(storeKey);
+  }
+
+  function moveItem(fromIndex, toIndex) {
+    setItems((list) => {
+      const reorderedItems = list.filter((item, index) => index !== fromIndex);
+      reorderedItems.splice(toIndex, 0, list[fromIndex]);
+      return reorderedItems;
+    });
+  }
+
+  return {
+    items: items.map((item) => ({ ...item, ...getUploadState(item) })),
+    fileUrls: items.map((item) => item.url).filter(Boolean),
+    isComplete: items.every((item) => item.url),
+    problems,
+    addProblems: (newProblems) => setProblems((list) => [...new Set([...list, ...newProblems])]),
+    addFiles,
+    removeItem,
+    moveItem,
+    retryItem: (item) => retryUpload(item.id),
+  };
+}
+
+/**
+ * A list of attachments that upload as they are added. `addFiles(localFiles)` puts the reason for
+ * each refused file in `problems`. `limits` is `{ maxBytes, types }`. Show `items` with UploadRow.
+ */
+export function useUploads({ initialFiles = [], maxCount, limits }) {
+  const [items, setItems] = useState(() => initialFiles.map(toUploadItem));
+  return useControlledUploads({ items, setItems, fileStore: cacheStore, maxCount, limits });
+}

@@ -1,0 +1,4 @@
+import { createUserStore } from './createUserStore';
+
+/** `recoveryTarget` names the draft that an open picker belongs to. See PhotoRecovery. */
+export const usePickerStore = createUserStore('picker', () => ({ recoveryTarget: null }));
