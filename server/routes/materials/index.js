@@ -1,1 +1,3 @@
-export const routers = [];
+import { createMaterialsRouter } from './materials.js';
+
+export const routers = [createMaterialsRouter];

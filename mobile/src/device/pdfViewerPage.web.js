@@ -1,0 +1,3 @@
+export async function getPdfViewerUrl() {
+  return `${process.env.EXPO_BASE_URL}/generated/pdf-viewer/index.html`;
+}
