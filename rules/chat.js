@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { createTextField, idField } from './fields.js';
+import { createTextField, idField, searchQuerySchema } from './fields.js';
 import { fileUrlField } from './files.js';
+import { STAFF_ROLES } from './roles.js';
 
+export const CHAT_ROLES = ['parent', ...STAFF_ROLES];
 export const MAX_CHAT_MESSAGE_LENGTH = 2000;
 
 /** A parent names the teacher, and a teacher names the parent. */
@@ -23,4 +25,6 @@ export const newChatMessageSchema = z
     message: 'Write a message or attach a photo.',
   });
 
-export const readMarkSchema = z.object({ messageId: idField });
+export const chatContactQuerySchema = searchQuerySchema.extend({ studentId: idField.optional() });
+
+export const readMarkSchema = z.object({ messageId: idField, searchQuerySchema });

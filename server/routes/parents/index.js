@@ -1,3 +1,5 @@
+import { createChatsRouter } from './chats.js';
 import { createParentLinksRouter } from './links.js';
+import { createChildOverviewRouter } from './overview.js';
 
-export const routers = [createParentLinksRouter];
+export const routers = [createParentLinksRouter, createChildOverviewRouter, createChatsRouter];
