@@ -12,7 +12,10 @@ export const courseSchema = z.object({
 export const batchChangesSchema = z.object({ name: nameField });
 export const newBatchSchema = batchChangesSchema.extend({ courseId: z.guid('Choose a course.') });
 
-export const batchQuerySchema = searchQuerySchema.extend({ courseId: idField.optional() });
+export const batchQuerySchema = searchQuerySchema.extend({
+  courseId: idField.optional(),
+  status: z.enum(['active', 'archived']).optional(),
+});
 
 export const joinBatchSchema = z.object({
   joinCode: createTextField(50, 'Enter the code from your teacher.')

@@ -100,6 +100,11 @@ export function getIsoWeekday(localDate) {
   return new Date(localDate).getUTCDay() || 7;
 }
 
+/** The Monday on or before a YYYY-MM-DD date. */
+export function getWeekStart(localDate) {
+  return addDays(localDate, 1 - getIsoWeekday(localDate));
+}
+
 export function addMilliseconds(time, durationMs) {
   return new Date(new Date(time).getTime() + durationMs);
 }

@@ -4,6 +4,8 @@ import { connectDatabase } from './db/connection.js';
 import { migrateDatabase } from './db/migrate.js';
 import { StartupError } from './errors.js';
 import { systemClock } from './gateways/clock.js';
+import { createHyperswitchPayments } from './gateways/hyperswitch.js';
+import { createKannelSms } from './gateways/kannelSms.js';
 import { createSmtpMail } from './gateways/smtpMail.js';
 import { createStorage } from './gateways/storage.js';
 import { startJobRunner } from './jobs/runner.js';
@@ -43,8 +45,8 @@ await runMain(async () => {
     clock: systemClock,
     storage: await createStorage(settings),
     mail: createSmtpMail(settings),
-    sms: null,
-    payments: null,
+    sms: settings.KANNEL_URL ? createKannelSms(settings) : null,
+    payments: settings.HYPERSWITCH_URL ? createHyperswitchPayments(settings) : null,
   });
   await app.listen();
   const jobRunner = await startJobRunner(app.context);

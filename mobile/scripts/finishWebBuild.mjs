@@ -18,6 +18,7 @@ async function writeServiceWorker() {
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     navigateFallback: 'index.html',
+    navigateFallbackDenylist: [/\.html/],
     swDest: path.join(OUTPUT_DIRECTORY, 'service-worker.js'),
     clientsClaim: true,
     skipWaiting: true,

@@ -16,5 +16,8 @@ export function emitToUsers(context, userIds, eventName, payload) {
 
 export function disconnectTokens(context, tokenIds) {
   if (tokenIds.length === 0) return;
-  runAfterCommit(context, () => context.io.in(tokenIds.map(getTokenRoom)).disconnectSockets(true));
+  runAfterCommit(context, () => {
+    context.io.in(tokenIds.map(getTokenRoom)).disconnectSockets(true);
+    context.media.closePeers({ tokenIds });
+  });
 }

@@ -59,3 +59,39 @@ export const session = {
   recordingUrl: null,
   cancelledAt: null,
 };
+
+export const announcement = {
+  id: 'announcement-1',
+  batchId: batch.id,
+  batchName: batch.name,
+  courseTitle: course.title,
+  authorName: teacher.name,
+  kind: 'special_class',
+  title: 'Revision on Saturday',
+  body: 'Bring your doubts.',
+  createdAt: '2027-01-07T10:00:00.000Z',
+};
+
+export const notification = {
+  id: 'notification-1',
+  kind: 'announcements',
+  title: 'News from your teacher',
+  body: 'Tap to read it.',
+  target: { type: 'announcement', id: announcement.id },
+  showsAlert: true,
+  createdAt: '2027-01-07T11:00:00.000Z',
+  readAt: null,
+};
+
+export const emptyHome = {
+  batches: [],
+  announcements: [],
+  liveSessions: [],
+  sessions: [],
+  busyDates: [],
+  assignments: [],
+  tests: [],
+  invoices: [],
+  assignmentsToGrade: [],
+  openDoubtCount: 0,
+};

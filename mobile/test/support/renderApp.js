@@ -16,6 +16,7 @@ export async function renderApp({ user, path = '', routes, socketReplies }) {
     'GET /institute': institute,
     'GET /me': user,
     'GET /notifications/unread-count': { unreadCount: 0 },
+    'GET /chats/unread-count': { unreadCount: 0 },
     ...routes,
   });
   const socket = createMemorySocket(socketReplies);
@@ -50,4 +51,9 @@ export async function typeInto(label, text) {
 
 export function setOnline(isOnline) {
   return act(async () => onlineManager.setOnline(isOnline));
+}
+
+export async function setSwitch(label, isOn) {
+  const toggle = await screen.findByLabelText(label);
+  await act(async () => fireEvent(toggle, 'valueChange', isOn));
 }

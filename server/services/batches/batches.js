@@ -21,11 +21,12 @@ function selectBatches(user) {
     where batches.id in (${selectVisibleBatchIds(user)})`;
 }
 
-export function listBatches({ db }, user, { search, courseId, ...page }) {
+export function listBatches({ db }, user, { search, courseId, status, ...page }) {
   const query = sql`
     ${selectBatches(user)}
       and ${containsText(sql`courses.title || ' ' || batches.name`, search)}
-      and (${courseId}::uuid is null or course_id = ${courseId})`;
+      and (${courseId}::uuid is null or course_id = ${courseId})
+      and (${!status} or (archived_at is null) = ${status === 'active'})`;
   return findPage(db, query, { ...page, orderBy: ['is_archived', 'course_title', 'name', 'id'] });
 }
 

@@ -1,16 +1,26 @@
 import { containsText, findPage, sql, withTransaction } from '../../db/index.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
 import { assertBatchTeacher, assertRole } from '../access/index.js';
+import { evictFromBatchClasses } from '../classroom/eviction.js';
+import { raiseInvoicesForStudents } from '../fees/planInvoices.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { getBatch } from './batches.js';
 
-/** The only writer of new enrollments. It checks no permission and readmits removed students. */
-export async function enrollStudents(context, batchId, studentIds) {
-  await context.db.execute(sql`
-    insert into enrollments (batch_id, student_id, joined_at)
-    select ${batchId}, unnest(${[...new Set(studentIds)]}::uuid[]), ${context.clock.now()}
-    on conflict (batch_id, student_id) do update set removed_at = null
-    where enrollments.removed_at is not null`);
+/**
+ * The only writer of new enrollments. It checks no permission and readmits removed students.
+ * Returns the ids of the students who were not in the batch before.
+ */
+export function enrollStudents(context, batchId, studentIds) {
+  return withTransaction(context, async (transaction) => {
+    const enrolledIds = await transaction.db.findValues(sql`
+      insert into enrollments (batch_id, student_id, joined_at)
+      select ${batchId}, unnest(${[...new Set(studentIds)]}::uuid[]), ${context.clock.now()}
+      on conflict (batch_id, student_id) do update set removed_at = null
+      where enrollments.removed_at is not null
+      returning student_id`);
+    await raiseInvoicesForStudents(transaction, batchId, enrolledIds);
+    return enrolledIds;
+  });
 }
 
 export async function joinBatch(context, user, { joinCode }) {
@@ -39,6 +49,7 @@ export async function removeStudent(context, user, batchId, studentId) {
       returning batches.name, course_id, courses.title as course_title`);
     if (!batch) throw new NotFoundError('This student is not in the batch.');
 
+    await evictFromBatchClasses(transaction, batchId, studentId);
     await notifyUsers(transaction, [studentId], {
       eventKey: `batch-removed:${batchId}:${now.getTime()}`,
       kind: 'courses',

@@ -2,15 +2,17 @@ import { addMilliseconds, MINUTE_MS } from '@frontbench/rules/dates';
 import { MAX_SESSION_MIN } from '@frontbench/rules/sessions';
 import { sql } from '../../db/index.js';
 import { selectFollowedBatchIds } from '../access/index.js';
+import { selectParticipantCount } from '../classroom/connections.js';
 import { isUpcomingAt, selectSessions } from './sessions.js';
 
 export function selectActiveBatchIds(user) {
   return sql`select id from batches where archived_at is null and id in (${selectFollowedBatchIds(user)})`;
 }
 
-export function listLiveSessions({ db }, user, limit) {
+export function listLiveSessions({ db, clock }, user, limit) {
   return db.findAll(sql`
-    ${selectSessions(user.id)}
+    select *, (${selectParticipantCount(sql`session.id`, clock.now())}) as participant_count
+    from (${selectSessions(user.id)}) as session
     where status = 'live' and batch_id in (${selectActiveBatchIds(user)})
     order by start_at limit ${limit}`);
 }

@@ -1,0 +1,39 @@
+import { toLocalDateTime } from '@frontbench/rules/dates';
+import { useNavigation } from '@react-navigation/native';
+import { useHome } from '../../api/home';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useNow } from '../../hooks/useNow';
+import { useUser } from '../../stores/authStore';
+import Screen from '../Screen';
+import WeekStrip from './WeekStrip';
+
+function getGreeting(now, timeZone) {
+  const clockTime = toLocalDateTime(now, timeZone).slice(-5);
+  if (clockTime < '12:00') return 'Good morning';
+  return clockTime < '17:00' ? 'Good afternoon' : 'Good evening';
+}
+
+/** The greeting and week strip of Home and Today. `children` is a function of GET /home. */
+export default function HomeFrame({ children }) {
+  const navigation = useNavigation();
+  const [givenName] = useUser().name.split(' ');
+  const home = useHome();
+  const now = useNow();
+  const { timeZone, formatLongDate, toLocalDate } = useDateFormat();
+  return (
+    <Screen
+      overline={formatLongDate(now)}
+      title={`${getGreeting(now, timeZone)}, ${givenName}`}
+      query={home}
+      headerContent={
+        <WeekStrip
+          today={toLocalDate(now)}
+          busyDates={home.data?.busyDates ?? []}
+          onSelectDate={(date) => navigation.navigate('Timetable', { date })}
+        />
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
