@@ -1,5 +1,6 @@
 import { MAX_SPEAKERS } from '@frontbench/rules/media';
 import { signTicket, verifyTicket } from '../services/tickets.js';
+import { createIceServers } from './network.js';
 
 const TICKET_LIFETIME_SECONDS = 10 * 60;
 const getTicketScope = (sessionId) => `class:${sessionId}`;
@@ -9,8 +10,8 @@ export function createRoomUrl(context, user, session) {
   const parameters = new URLSearchParams({
     sessionId: session.id,
     role: user.role,
-    isRecordingEnabled: session.isRecordingEnabled,
     speakerCount: MAX_SPEAKERS,
+    iceServers: JSON.stringify(createIceServers(context, user)),
     ticket: signTicket(context, user, getTicketScope(session.id), TICKET_LIFETIME_SECONDS),
   });
   return `${context.settings.PUBLIC_URL}/pages/room/#${parameters}`;

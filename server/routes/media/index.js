@@ -1,3 +1,4 @@
 import { createPageAssetsRouter } from './pageAssets.js';
+import { createPeersRouter } from './peers.js';
 
-export const publicRouters = [createPageAssetsRouter];
+export const publicRouters = [createPeersRouter, createPageAssetsRouter];

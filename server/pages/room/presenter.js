@@ -1,0 +1,133 @@
+import { createRecorder } from '../recorder/index.js';
+import { setBoardDocument } from './board/index.js';
+import { openConnection } from './connection.js';
+import { describeDeviceProblem, openDevice } from './devices.js';
+import { addRenditionSenders, sendTracks } from './renditions.js';
+import { roomParameters } from './roomParameters.js';
+import { publishRoomState, reportProblem, roomState, updateRoomState } from './roomState.js';
+import { setPictureTrack } from './stage.js';
+import { captureVideoSource } from './videoSources.js';
+import { getStudentTracks, listenToStudentTracks } from './viewer.js';
+
+const SOURCE_STORAGE_KEY = `frontbench.source.${roomParameters.sessionId}`;
+
+const recorder = createRecorder();
+let connection = null;
+let senders = null;
+let microphoneTrack = null;
+let isMicrophoneOn = true;
+/** One track per rendition: with a shared track, one encoder's downscaling would affect both. */
+let videoTracks = [];
+let lastOperation = Promise.resolve();
+
+/** Serialises changes of tracks, each of which waits for a device or a sender. */
+function enqueueOperation(operation) {
+  lastOperation = lastOperation.then(operation).catch(reportError);
+}
+
+function distributeTracks() {
+  const audioTracks = roomState.isPresenting ? [microphoneTrack, ...getStudentTracks()] : [];
+  recorder.setAudioTracks(audioTracks.filter(Boolean));
+  recorder.setVideoTrack(videoTracks[0] ?? null);
+  // Fails only on a closed peer connection, whose replacement gets the tracks once it is accepted.
+  sendTracks(senders, microphoneTrack, videoTracks).catch(() => {});
+}
+
+async function updateMicrophone() {
+  if (!roomState.isPresenting) return;
+  if (microphoneTrack?.readyState !== 'live') {
+    const { track, problem } = await openDevice('microphone');
+    if (problem) {
+      reportProblem(describeDeviceProblem('microphone', problem));
+      updateRoomState({ microphone: problem });
+      return;
+    }
+    microphoneTrack = track;
+    // An unplugged headset is replaced by the built-in microphone.
+    track.addEventListener('ended', () => enqueueOperation(updateMicrophone));
+    distributeTracks();
+  }
+  microphoneTrack.enabled = isMicrophoneOn;
+  updateRoomState({ microphone: isMicrophoneOn ? 'on' : 'off' });
+}
+
+async function switchSource(source) {
+  const hasLiveVideo = videoTracks[0]?.readyState === 'live';
+  const isCurrent = hasLiveVideo && source === roomState.source && source !== 'screen';
+  if (!roomState.isPresenting || isCurrent) return;
+  const track = await captureVideoSource(source);
+  if (!track) {
+    if (!hasLiveVideo) await switchSource('board');
+    return;
+  }
+
+  const previousTracks = videoTracks;
+  videoTracks = [track, track.clone()];
+  track.addEventListener('ended', () => enqueueOperation(restoreSource));
+  if (source !== 'screen') sessionStorage.setItem(SOURCE_STORAGE_KEY, source);
+  distributeTracks();
+  for (const previousTrack of previousTracks) previousTrack.stop();
+  setPictureTrack('local', track);
+  roomState.source = source;
+  publishRoomState();
+}
+
+/** A teacher who had left the camera for the board is not put back on camera by a reload. */
+function restoreSource() {
+  return switchSource(sessionStorage.getItem(SOURCE_STORAGE_KEY) ?? 'camera');
+}
+
+/** Devices open only after the server has accepted this page as the presenter. */
+async function startCapture() {
+  if (roomState.isPresenting) return;
+  updateRoomState({ isPresenting: true });
+  await updateMicrophone();
+  await restoreSource();
+}
+
+function stopCapture() {
+  const tracks = [microphoneTrack, ...videoTracks];
+  microphoneTrack = null;
+  videoTracks = [];
+  updateRoomState({ isPresenting: false, source: null, microphone: 'off' });
+  distributeTracks();
+  for (const track of tracks) track?.stop();
+}
+
+/** `intent` is 'takeover' to replace another device's presenter, or 'join' to yield to it. */
+export function startPresenting(intent) {
+  if (roomState.isPresenting) return;
+  connection?.close();
+  listenToStudentTracks(distributeTracks);
+  connection = openConnection('presenter', {
+    intent,
+    setUp(peerConnection) {
+      senders = addRenditionSenders(peerConnection);
+    },
+    onAccepted() {
+      distributeTracks();
+      enqueueOperation(startCapture);
+    },
+    onRefused: () => enqueueOperation(stopCapture),
+  });
+}
+
+export function setMicrophone(isOn) {
+  isMicrophoneOn = isOn;
+  enqueueOperation(updateMicrophone);
+}
+
+export function setSource(source) {
+  enqueueOperation(() => switchSource(source));
+}
+
+export async function openDocument(url) {
+  try {
+    await setBoardDocument(url);
+  } catch {
+    reportProblem('This PDF could not be opened. Try again, or choose another.');
+    return;
+  }
+  updateRoomState({ hasDocument: Boolean(url) });
+  setSource('board');
+}
