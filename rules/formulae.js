@@ -1,5 +1,5 @@
 export const MAX_FORMULA_LENGTH = 1000;
-export const MAX_FORMULAE_PER_PAPER = 2000;
+export const MAX_FORMULAE_PER_PAPER = 3000;
 
 // Follows Pandoc's rule, which keeps prices as text: the TeX has no outer spaces, and no digit
 // follows the closing dollar sign. Spaces on both sides are accepted around unmistakable TeX.

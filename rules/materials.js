@@ -51,6 +51,7 @@ export const materialChangesSchema = z
   .partial();
 
 export const materialQuerySchema = searchQuerySchema.extend({
+  type: z.enum(['pdf', 'image', 'note']).optional(),
   filter: z.enum(['all', 'unread']).default('all'),
 });
 

@@ -1,1 +1,4 @@
-export const routers = [];
+import { createQuestionToolsRouter } from './questionTools.js';
+import { createTestAuthoringRouter } from './tests.js';
+
+export const routers = [createTestAuthoringRouter, createQuestionToolsRouter];

@@ -2,13 +2,15 @@ import { MEGABYTE } from '@frontbench/rules/files';
 import { maxBy } from 'es-toolkit/array';
 import { fileTypeFromBuffer } from 'file-type';
 import { ValidationError } from '../../errors.js';
+import { parseCsv } from './csv.js';
 import { decodeText } from './decodeText.js';
-import { parseCsv, parseWorkbook } from './sheetFormats.js';
+import { parseWorkbook } from './workbook.js';
 
 export const MAX_IMPORT_BYTES = 2 * MEGABYTE;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_ABOVE_HEADER = 50;
+const ERROR_VALUE_PATTERN = /^#(N\/A|NAME\?|(DIV\/0|VALUE|REF|NUM|NULL|ERROR)!)$/;
 const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
 const UNSUPPORTED_EXTENSIONS = ['cfb', 'ods', 'docx', 'odt', 'rtf', 'pdf', 'jpg', 'png', 'gz'];
 
@@ -50,12 +52,21 @@ export async function isWorkbook(buffer) {
 }
 
 /** The delimiter is the one that yields the best header, whatever the title or the cells hold. */
+function findCsvHeader(text, columns) {
+  const headers = DELIMITERS.map((delimiter) => {
+    const { records } = parseCsv(text, delimiter, MAX_ROWS_ABOVE_HEADER + 1);
+    return { ...findHeader(records, columns), delimiter };
+  });
+  return maxBy(headers, ({ matchCount }) => matchCount);
+}
+
+export function hasCsvHeader(text, columns) {
+  return findCsvHeader(text, columns).missingLabels.length === 0;
+}
+
 function readCsv(buffer, columns) {
   const text = decodeText(buffer);
-  const delimiter = maxBy(DELIMITERS, (candidate) => {
-    const { records } = parseCsv(text, candidate, MAX_ROWS_ABOVE_HEADER + 1);
-    return findHeader(records, columns).matchCount;
-  });
+  const { delimiter } = findCsvHeader(text, columns);
   const { records, unclosedQuoteLine } = parseCsv(text, delimiter);
   if (unclosedQuoteLine) {
     const message = `Line ${unclosedQuoteLine} has a quotation mark (") that is never closed.`;
@@ -84,9 +95,13 @@ function findRecordProblem({ cells }, header) {
   if (strayCell) {
     return `“${strayCell}” is beyond the last column. Put quotation marks around text that contains the separator.`;
   }
-  const dateIndex = cells.findIndex((cell, index) => cell instanceof Date && header.keys[index]);
-  if (dateIndex === -1) return null;
-  return `The spreadsheet turned the value under “${header.cells[dateIndex]}” into a date. Format the cell as Text and type it again.`;
+  const index = header.keys.findIndex(
+    (key, column) =>
+      key && (cells[column] instanceof Date || ERROR_VALUE_PATTERN.test(cells[column])),
+  );
+  if (index === -1) return null;
+  const result = cells[index] instanceof Date ? 'a date or time' : cells[index];
+  return `The spreadsheet turned the value under “${header.cells[index]}” into ${result}. Format the cell as Text and type it again.`;
 }
 
 function mapCellsToColumns({ cells }, header, columns) {

@@ -34,7 +34,7 @@ function matchesSearch(search) {
 }
 
 /** Lists the newest chapter first. In a list, `body` is the start of the note. */
-export async function listMaterials(context, user, batchId, { search, filter, ...page }) {
+export async function listMaterials(context, user, batchId, { search, type, filter, ...page }) {
   await assertBatchMember(context, user, batchId);
   const unreadMark = selectUnreadMark(user);
   const query = sql`
@@ -42,6 +42,7 @@ export async function listMaterials(context, user, batchId, { search, filter, ..
       substr(body, 1, ${EXCERPT_LENGTH}) as body
     from materials join (${selectChapters(batchId)}) as chapters using (chapter)
     where batch_id = ${batchId} and ${matchesSearch(search)}
+      and (${type}::text is null or type = ${type})
       and (${filter === 'all'} or ${unreadMark} is not null)`;
   const { items, nextCursor } = await findPage(context.db, query, {
     ...page,
