@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MINUTE_MS } from './dates.js';
 import { pageQuerySchema } from './fields.js';
 import { MAX_OPTIONS, MAX_QUESTIONS } from './tests.js';
 
@@ -38,4 +39,15 @@ export function mergeAnswers(savedAnswers, deviceAnswers, changedIndexes) {
   return savedAnswers.map((savedAnswer, index) =>
     changedIndexes.includes(index) ? deviceAnswers[index] : savedAnswer,
   );
+}
+
+export function countMinutesLate({ lateArrivedAt, deadline }) {
+  return Math.ceil((new Date(lateArrivedAt) - new Date(deadline)) / MINUTE_MS);
+}
+
+/** "Arrived 4 min late", "Arrived 2 h 5 min late" */
+export function describeLateness(attempt) {
+  const minutes = countMinutesLate(attempt);
+  const hours = minutes >= 60 ? `${Math.floor(minutes / 60)} h ` : '';
+  return `Arrived ${hours}${minutes % 60} min late`;
 }

@@ -1,4 +1,5 @@
-import { formatDateTime, MINUTE_MS } from '@frontbench/rules/dates';
+import { countMinutesLate } from '@frontbench/rules/attempts';
+import { formatDateTime } from '@frontbench/rules/dates';
 import { computeScore } from '@frontbench/rules/scoring';
 import { range, round } from 'es-toolkit/math';
 import { findPage, sql } from '../../db/index.js';
@@ -118,8 +119,7 @@ export async function exportRankList(context, user, testId) {
     maxScore: test.maxScore,
     percentile: attempt.percentile && round(attempt.percentile, 2),
     submittedAt: formatDateTime(attempt.submittedAt, timeZone),
-    minutesLate:
-      attempt.lateArrivedAt && Math.ceil((attempt.lateArrivedAt - attempt.deadline) / MINUTE_MS),
+    minutesLate: attempt.lateArrivedAt && countMinutesLate(attempt),
   }));
   return { fileName: `${test.title} ranks.csv`, columns: RANK_LIST_COLUMNS, rows };
 }

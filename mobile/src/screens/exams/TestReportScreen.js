@@ -1,0 +1,61 @@
+import { getTestStatus, isKeyReleased } from '@frontbench/rules/tests';
+import { useNavigation } from '@react-navigation/native';
+import { useTest } from '../../api/exams';
+import Button from '../../components/Button';
+import { CloseTestButton, ReleaseKeyButton } from '../../components/exams/TestControls';
+import TestProgress from '../../components/exams/TestProgress';
+import TestSummaryCard from '../../components/exams/TestSummaryCard';
+import { useServerNow } from '../../components/exams/useServerNow';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+
+const UNOPENED_MESSAGES = {
+  draft: 'Students cannot see this test until you publish it.',
+  upcoming: 'Students and parents are notified when the test opens. Progress then appears here.',
+};
+
+function TestReport({ test }) {
+  const navigation = useNavigation();
+  const now = useServerNow(test.serverTime);
+  const status = getTestStatus(test, now);
+  const params = { testId: test.id };
+
+  if (status in UNOPENED_MESSAGES) {
+    return (
+      <>
+        <TestSummaryCard test={test} status={status}>
+          <Button
+            label="Edit test"
+            requiresNetwork
+            onPress={() => navigation.navigate('TestEditor', params)}
+          />
+          <Button
+            variant="secondary"
+            label="Preview"
+            onPress={() => navigation.navigate('TestPreview', params)}
+          />
+        </TestSummaryCard>
+        <Notice tone="success" message={UNOPENED_MESSAGES[status]} />
+      </>
+    );
+  }
+  const isOpen = status === 'open';
+  return (
+    <>
+      <TestSummaryCard test={test} status={status}>
+        {isOpen && <CloseTestButton test={test} />}
+        {!isOpen && !isKeyReleased(test, now) && <ReleaseKeyButton test={test} />}
+      </TestSummaryCard>
+      <TestProgress testId={test.id} isOpen={isOpen} />
+    </>
+  );
+}
+
+export default function TestReportScreen({ route }) {
+  const testQuery = useTest(route.params.testId);
+  return (
+    <Screen title="Test" query={testQuery}>
+      {(test) => <TestReport test={test} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { formatPercentile, formatScore } from '@frontbench/rules/scoring';
+import { joinDetails } from '@frontbench/rules/text';
+import { useNavigation } from '@react-navigation/native';
+import { usePerformance } from '../../api/exams';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import ListRow from '../../components/ListRow';
+import PagedList from '../../components/PagedList';
+import GroupComparisonCard from '../../components/performance/GroupComparisonCard';
+import ResultTiles from '../../components/performance/ResultTiles';
+import ScoreTrendCard from '../../components/performance/ScoreTrendCard';
+import TopicAccuracies from '../../components/performance/TopicAccuracies';
+import { hasUsableData } from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
+import { useUser } from '../../stores/authStore';
+
+// A parent has no screen for a test.
+const TEST_SCREENS = { student: 'TestResult', teacher: 'TestDetail', admin: 'TestDetail' };
+
+function ResultRow({ result }) {
+  const openScreen = useOpenScreen();
+  const { formatDay } = useDateFormat();
+  const screenName = TEST_SCREENS[useUser().role];
+  const { testId, rank, percentile } = result;
+  return (
+    <ListRow
+      icon="ribbon-outline"
+      title={result.title}
+      subtitle={joinDetails(result.courseTitle, formatDay(result.submittedAt))}
+      trailing={<AppText variant="strong">{formatScore(result)}</AppText>}
+      onPress={screenName && (() => openScreen(screenName, { testId }))}
+    >
+      <AppText variant="caption">
+        {rank === null
+          ? 'Rank to come'
+          : `Rank ${rank} · Percentile ${formatPercentile(percentile)}`}
+      </AppText>
+    </ListRow>
+  );
+}
+
+function PerformanceOverview({ performance: { items: results, topics, student }, isOwn }) {
+  const navigation = useNavigation();
+  const [latestResult] = results;
+  const studentLabel = isOwn ? 'You' : student.name.split(' ')[0];
+  return (
+    <>
+      <ResultTiles result={latestResult} scoreLabel="Last score" tone="cream" />
+      <ScoreTrendCard results={results} studentLabel={studentLabel} />
+      {latestResult.groups.map((group) => (
+        <GroupComparisonCard
+          key={group.id}
+          title={joinDetails(group.name, latestResult.title)}
+          result={latestResult}
+          group={group}
+          studentLabel={studentLabel}
+        />
+      ))}
+      <TopicAccuracies
+        topics={topics}
+        onOpenTopic={isOwn ? (topic) => navigation.navigate('Mistakes', { topic }) : undefined}
+      />
+      <Section title="Tests" />
+    </>
+  );
+}
+
+/** A student's own tab, and with `studentId` the view of a parent or a teacher. */
+export default function PerformanceScreen({ navigation, route }) {
+  const user = useUser();
+  const isOwn = user.role === 'student';
+  const performanceQuery = usePerformance(isOwn ? user.id : route.params.studentId);
+  const performance = hasUsableData(performanceQuery) ? performanceQuery.data : null;
+  return (
+    <Screen
+      title="Performance"
+      subtitle={!isOwn && performance?.student.name}
+      isScrollable={false}
+      headerActions={
+        isOwn && (
+          <Button
+            isCompact
+            variant="header"
+            icon="people-outline"
+            label="Groups"
+            onPress={() => navigation.navigate('Groups')}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={performanceQuery}
+        header={
+          performance?.items.length > 0 && (
+            <PerformanceOverview performance={performance} isOwn={isOwn} />
+          )
+        }
+        getItemKey={({ testId }) => testId}
+        renderItem={(result) => <ResultRow result={result} />}
+        emptyState={
+          <EmptyState
+            icon="stats-chart-outline"
+            title="No results yet"
+            message="Scores, ranks and topics appear here after the first test."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { HOUR_MS } from '@frontbench/rules/dates';
+import { listOpenAndUpcomingTests } from '../../services/exams/summaries.js';
+import { ANSWERS_SCORING, createBatchWithTest, createTest, takeTest } from '../support/exams.js';
+import {
+  createBatchWithMembers,
+  createLinkedParent,
+  createStudentInBatch,
+  insertRow,
+} from '../support/factories.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
+
+const server = setUpTestServer();
+let batch, student;
+
+const getPerformance = (user) => user.api.get(`/students/${student.id}/performance`);
+
+// The student scored 7 in a test whose key is out.
+beforeEach(async () => {
+  const fixture = await createBatchWithTest(server);
+  ({ batch, student } = fixture);
+  await takeTest(student, fixture.exam, ANSWERS_SCORING[7]);
+  server.clock.advance(3 * HOUR_MS);
+  await server.runJobs();
+});
+
+test('lists results newest first, with rank and percentile once known', async () => {
+  await takeTest(student, await createTest(server, batch), ANSWERS_SCORING[12]);
+  expect((await getPerformance(student)).body.items).toMatchObject([
+    { score: 12, maxScore: 12, rank: null, percentile: null },
+    { score: 7, maxScore: 12, rank: 1, percentile: 100 },
+  ]);
+});
+
+test('lists topics weakest first', async () => {
+  expect((await getPerformance(student)).body.topics).toEqual([
+    { topic: 'Optics', correctCount: 0, answeredCount: 1 },
+    { topic: 'Mechanics', correctCount: 2, answeredCount: 2 },
+  ]);
+});
+
+test('a topic leads to the questions that were answered wrongly', async () => {
+  const { body } = await student.api.get('/me/mistakes?topic=Optics').expect(200);
+  expect(body.items).toMatchObject([{ questions: [{ position: 2, answer: 0, correctIndex: 2 }] }]);
+});
+
+test('a teacher sees no results from batches that they do not teach', async () => {
+  const other = await createBatchWithMembers(server);
+  await insertRow(server, 'enrollments', { batchId: other.batch.id, studentId: student.id });
+  const { body } = await getPerformance(other.teacher).expect(200);
+  expect(body).toMatchObject({ items: [], topics: [] });
+});
+
+test.each([
+  ['a classmate', () => createStudentInBatch(server, batch)],
+  [
+    'a parent with a pending link',
+    () => createLinkedParent(server, student, { status: 'pending' }),
+  ],
+])('is hidden from %s', async (_, createViewer) => {
+  await getPerformance(await createViewer()).expect(404);
+});
+
+test('the summary for Home omits closed, submitted and draft tests', async () => {
+  await takeTest(student, await createTest(server, batch), ANSWERS_SCORING[12]);
+  await createTest(server, batch, { publishedAt: null });
+  const { id } = await createTest(server, batch);
+  expect(await listOpenAndUpcomingTests(server.context, student.id, 10)).toMatchObject([{ id }]);
+});
