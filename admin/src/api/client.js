@@ -4,7 +4,7 @@ import { saveAs } from 'file-saver';
 import { endSession, useSessionStore } from './sessionStore';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-export const TRANSFER_TIMEOUT_MS = 180_000;
+const TRANSFER_TIMEOUT_MS = 180_000;
 
 /** Calls resolve to the response body and reject with an ApiError. */
 export const client = axios.create({ timeout: REQUEST_TIMEOUT_MS });
@@ -28,6 +28,10 @@ client.interceptors.response.use(
     throw apiError;
   },
 );
+
+export function uploadFile(path, file) {
+  return client.postForm(path, { file }, { timeout: TRANSFER_TIMEOUT_MS });
+}
 
 export async function downloadFile(path, params, fileName) {
   const options = { params, responseType: 'blob', timeout: TRANSFER_TIMEOUT_MS };

@@ -1,4 +1,4 @@
-import { client, TRANSFER_TIMEOUT_MS } from './client';
+import { client, uploadFile } from './client';
 import { useApiQuery } from './hooks';
 
 export function useInstituteQuery() {
@@ -12,5 +12,9 @@ export function useInstitute() {
 
 export const updateInstitute = (values) => client.put('/institute', values);
 
-export const uploadLogo = (file) =>
-  client.postForm('/files', { file }, { timeout: TRANSFER_TIMEOUT_MS });
+export const removeLogo = () => client.put('/institute/logo', { logoUrl: null });
+
+export async function uploadLogo(file) {
+  const { url } = await uploadFile('/files', file);
+  return client.put('/institute/logo', { logoUrl: url });
+}

@@ -79,6 +79,10 @@ svg {
   outline-offset: 2px;
 }
 
+.multiline {
+  white-space: pre-line;
+}
+
 .muted {
   color: var(--inkMuted);
 }

@@ -82,6 +82,14 @@ textarea.input {
   flex: 6 1 16rem;
 }
 
+.filter-date {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding-left: 4px;
+  color: var(--inkMuted);
+}
+
 .search-box {
   position: relative;
 }
@@ -122,6 +130,11 @@ textarea.input {
 .picker-option:hover,
 .picker-option:has(:checked) {
   background: var(--selected);
+}
+
+.picker-option:has(:disabled) {
+  color: var(--inkMuted);
+  pointer-events: none;
 }
 
 .picker-option input {

@@ -8,6 +8,10 @@
   outline: none;
 }
 
+.site > main > .notice {
+  margin: 24px;
+}
+
 .skip-link {
   position: fixed;
   z-index: 2;

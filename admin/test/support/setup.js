@@ -26,3 +26,8 @@ Object.assign(HTMLDialogElement.prototype, {
     this.open = false;
   },
 });
+Blob.prototype.arrayBuffer = function readArrayBuffer() {
+  const reader = new FileReader();
+  reader.readAsArrayBuffer(this);
+  return new Promise((resolve) => reader.addEventListener('load', () => resolve(reader.result)));
+};

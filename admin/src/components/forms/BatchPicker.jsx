@@ -1,20 +1,20 @@
 import { formatCount } from '@frontbench/rules/text';
 import { PickerField } from './PickerField';
 
-function describeBatch({ courseTitle, name, isArchived, studentCount }) {
+function describeBatch({ courseTitle, name, studentCount }) {
   return {
     title: `${courseTitle} · ${name}`,
-    detail: isArchived ? 'Archived' : formatCount(studentCount, 'student'),
+    detail: formatCount(studentCount, 'student'),
   };
 }
 
-export function BatchPicker({ name, label }) {
+export function BatchPicker(pickerProps) {
   return (
     <PickerField
-      name={name}
-      label={label}
+      {...pickerProps}
       searchLabel="Search batches"
       path="/batches"
+      params={{ status: 'active' }}
       describeItem={describeBatch}
       emptyMessage="There are no batches yet. Create one under Batches."
     />

@@ -44,9 +44,15 @@ export function Form({
     }, showServerError);
   }
 
+  function handleSubmit(event) {
+    // React events bubble through portals, which would also submit the form behind a dialog.
+    event.stopPropagation();
+    return form.handleSubmit(submitValues)(event);
+  }
+
   return (
     <FormProvider {...form}>
-      <form className="form" noValidate onSubmit={form.handleSubmit(submitValues)}>
+      <form className="form" noValidate onSubmit={handleSubmit}>
         {children}
         {errors.root && <Notice tone="danger">{errors.root.message}</Notice>}
         <div className="form-actions">

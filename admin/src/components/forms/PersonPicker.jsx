@@ -1,14 +1,18 @@
+import { PhoneNumber } from '../PhoneNumber';
 import { PickerField } from './PickerField';
 
-export function PersonPicker({ name, label, role }) {
+function describePerson({ name, phone, email }) {
+  return { title: name, detail: phone ? <PhoneNumber phone={phone} /> : email };
+}
+
+export function PersonPicker({ role, ...pickerProps }) {
   return (
     <PickerField
-      name={name}
-      label={label}
+      {...pickerProps}
       searchLabel="Search by name, phone or e-mail"
       path="/users"
       params={{ role, status: 'active' }}
-      describeItem={(person) => ({ title: person.name, detail: person.phone ?? person.email })}
+      describeItem={describePerson}
       emptyMessage={`There are no ${role}s yet. Add one under People.`}
     />
   );

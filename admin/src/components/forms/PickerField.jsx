@@ -9,6 +9,7 @@ import { FieldMessage, useFieldError } from './Field';
 /**
  * Chooses from the searchable list at `path`. The field's value is an id, or an array of ids if
  * its default value is an array. `describeItem(item)` returns `{ title, detail? }`.
+ * Items in `includedIds` are shown as already added.
  */
 export function PickerField({
   name,
@@ -18,6 +19,7 @@ export function PickerField({
   params,
   describeItem,
   emptyMessage,
+  includedIds = [],
 }) {
   const { field } = useController({ name });
   const [search, setSearch] = useState('');
@@ -36,6 +38,7 @@ export function PickerField({
 
   function renderOption(item, index) {
     const { title, detail } = describeItem(item);
+    const isIncluded = includedIds.includes(item.id);
     return (
       <label key={item.id} className="picker-option">
         <input
@@ -44,9 +47,10 @@ export function PickerField({
           name={name}
           value={item.id}
           checked={selectedIds.includes(item.id)}
+          disabled={isIncluded}
           onChange={handleChange}
         />
-        <span>{title}</span> <span className="detail">{detail}</span>
+        <span>{title}</span> <span className="detail">{isIncluded ? 'Already added' : detail}</span>
       </label>
     );
   }

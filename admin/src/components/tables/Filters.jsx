@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@frontbench/rules/fields';
+import { dateField, MAX_NAME_LENGTH } from '@frontbench/rules/fields';
 import { useEffect, useState } from 'react';
 import { IoSearch } from 'react-icons/io5';
 import { useDebouncedCallback } from 'use-debounce';
@@ -67,5 +67,19 @@ export function FilterSelect({ label, options, value = '', onChange }) {
     >
       <SelectOptions options={options} />
     </select>
+  );
+}
+
+/** Ignores a partly typed year, such as 0020. */
+export function FilterDate({ label, value = '', onChange }) {
+  function handleChange({ target }) {
+    if (target.value === '' || dateField.safeParse(target.value).success) onChange(target.value);
+  }
+
+  return (
+    <label className="filter-date">
+      {label}
+      <input type="date" className="input" defaultValue={value} onChange={handleChange} />
+    </label>
   );
 }

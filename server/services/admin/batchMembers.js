@@ -1,0 +1,108 @@
+import { STAFF_ROLES } from '@frontbench/rules/roles';
+import { findPage, sql, withTransaction } from '../../db/index.js';
+import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
+import { USER_COLUMNS } from '../accounts/users.js';
+import { getBatch } from '../batches/batches.js';
+import { enrollStudents, removeStudent } from '../batches/enrollments.js';
+import { evictFromBatchClasses } from '../classroom/eviction.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { matchesPersonSearch } from './directory.js';
+import { recordAccessChange } from './people.js';
+
+const formatBatchName = (batch) => `${batch.courseTitle}, ${batch.name}`;
+
+/** The share lock makes a concurrent role change wait, and then end the new membership. */
+async function lockUsersWithRole({ db }, userIds, roles, refusalMessage) {
+  const rowCount = await db.execute(
+    sql`select from users where id = any(${userIds}) and role = any(${roles}) order by id for share`,
+  );
+  if (rowCount < userIds.length) throw new ValidationError(refusalMessage);
+}
+
+function notifyNewMembers(context, batch, userIds, title) {
+  return notifyUsers(context, userIds, {
+    eventKey: `batch-added:${batch.id}:${context.clock.now().getTime()}`,
+    kind: 'courses',
+    title,
+    body: 'The office added you to this batch.',
+    target: { type: 'batch', id: batch.id },
+  });
+}
+
+export async function enrollAndNotifyStudents(context, batch, studentIds) {
+  const enrolledIds = await enrollStudents(context, batch.id, studentIds);
+  await notifyNewMembers(context, batch, enrolledIds, `You are now in ${formatBatchName(batch)}`);
+}
+
+export function addStudents(context, admin, batchId, { studentIds }) {
+  return withTransaction(context, async (transaction) => {
+    const batch = await getBatch(transaction, admin, batchId);
+    if (batch.isArchived) throw new ConflictError('This batch is archived. Restore it first.');
+    await lockUsersWithRole(
+      transaction,
+      studentIds,
+      ['student'],
+      'Only students can join a batch.',
+    );
+    await enrollAndNotifyStudents(transaction, batch, studentIds);
+  });
+}
+
+/** The old enrollment stays as history, with its marks and attendance. */
+export function moveStudent(context, admin, { studentId, fromBatchId, toBatchId }) {
+  if (fromBatchId === toBatchId) throw new ValidationError('Choose another batch.', 'batchId');
+  return withTransaction(context, async (transaction) => {
+    await removeStudent(transaction, admin, fromBatchId, studentId);
+    await addStudents(transaction, admin, toBatchId, { studentIds: [studentId] });
+  });
+}
+
+export function listEnrollments({ db }, { batchId, status, search, ...page }) {
+  const query = sql`
+    select ${USER_COLUMNS}, lower(name) as sort_name, joined_at, removed_at
+    from enrollments join users on users.id = student_id
+    where batch_id = ${batchId} and ${matchesPersonSearch(search)}
+      and ${status === 'current' ? sql`removed_at is null` : sql`removed_at is not null`}`;
+  return findPage(db, query, { ...page, orderBy: ['sort_name', 'id'] });
+}
+
+export function listTeachers({ db }, batchId, page) {
+  const query = sql`
+    select ${USER_COLUMNS} from batch_teachers join users on users.id = teacher_id
+    where batch_id = ${batchId}`;
+  return findPage(db, query, { ...page, orderBy: ['name', 'id'] });
+}
+
+export function assignTeachers(context, admin, batchId, { teacherIds }) {
+  return withTransaction(context, async (transaction) => {
+    const batch = await getBatch(transaction, admin, batchId);
+    await lockUsersWithRole(
+      transaction,
+      teacherIds,
+      STAFF_ROLES,
+      'Only teachers and admins can teach.',
+    );
+    const assignedIds = await transaction.db.findValues(sql`
+      insert into batch_teachers (batch_id, teacher_id)
+      select ${batchId}, unnest(${teacherIds}::uuid[])
+      on conflict do nothing returning teacher_id`);
+
+    const batchName = formatBatchName(batch);
+    await notifyNewMembers(transaction, batch, assignedIds, `You now teach ${batchName}`);
+    for (const teacherId of assignedIds) {
+      await recordAccessChange(transaction, admin, teacherId, `Assigned to teach ${batchName}`);
+    }
+  });
+}
+
+export function unassignTeacher(context, admin, batchId, teacherId) {
+  return withTransaction(context, async (transaction) => {
+    const batchName = formatBatchName(await getBatch(transaction, admin, batchId));
+    const wasAssigned = await transaction.db.hasRows(
+      sql`delete from batch_teachers where batch_id = ${batchId} and teacher_id = ${teacherId}`,
+    );
+    if (!wasAssigned) throw new NotFoundError('This teacher does not teach the batch.');
+    await evictFromBatchClasses(transaction, batchId, teacherId);
+    await recordAccessChange(transaction, admin, teacherId, `No longer teaches ${batchName}`);
+  });
+}
