@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { drawingSchema } from './drawings.js';
+import { strokesField } from './drawings.js';
 import {
   createRequiredTextField,
   createTextField,
@@ -11,8 +11,8 @@ import {
 import { fileUrlField } from './files.js';
 
 export const MAX_ASSIGNMENT_FILES = 5;
-export const MAX_INSTRUCTIONS_LENGTH = 5000;
-export const MAX_COMMENT_LENGTH = 2000;
+const MAX_INSTRUCTIONS_LENGTH = 5000;
+const MAX_COMMENT_LENGTH = 2000;
 const MAX_MARKS_LIMIT = 1000;
 
 /** A submission's status as its student sees it. `late` is submitted after the due date. */
@@ -23,6 +23,11 @@ export const WORK_STATUS_LABELS = {
   returned: 'Returned',
   graded: 'Graded',
 };
+
+export function getWorkStatus(submission) {
+  if (!submission) return 'pending';
+  return submission.status === 'submitted' && submission.late ? 'late' : submission.status;
+}
 
 export const GRADING_FILTER_LABELS = {
   all: 'All',
@@ -90,7 +95,7 @@ export const returnSchema = z.object({
   version: versionField,
 });
 
-export const markedPageSchema = drawingSchema.extend({ version: versionField });
+export const markedPageSchema = z.object({ strokes: strokesField, version: versionField });
 
 export const gradingQuerySchema = searchQuerySchema.extend({
   filter: z.enum(Object.keys(GRADING_FILTER_LABELS)).default('all'),

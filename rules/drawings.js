@@ -3,7 +3,7 @@ import { fileUrlField } from './files.js';
 import { colors } from './palette.js';
 
 export const PEN_COLORS = { red: colors.danger, green: colors.boardLight, yellow: colors.gold };
-export const MAX_DRAWING_POINTS = 20_000;
+const MAX_DRAWING_POINTS = 20_000;
 const PEN_WIDTH_RATIO = 0.004;
 
 const fractionField = z.number().min(0).max(1);
@@ -14,15 +14,14 @@ const strokeSchema = z.object({
   points: z.array(z.tuple([fractionField, fractionField])).min(1),
 });
 
-export const drawingSchema = z.object({
-  fileUrl: fileUrlField,
-  strokes: z
-    .array(strokeSchema)
-    .refine(
-      (strokes) => strokes.flatMap((stroke) => stroke.points).length <= MAX_DRAWING_POINTS,
-      'This drawing has too many lines. Undo some and try again.',
-    ),
-});
+export const strokesField = z
+  .array(strokeSchema)
+  .refine(
+    (strokes) => strokes.flatMap((stroke) => stroke.points).length <= MAX_DRAWING_POINTS,
+    'This drawing has too many lines. Undo some and try again.',
+  );
+
+export const drawingSchema = z.object({ fileUrl: fileUrlField, strokes: strokesField });
 
 /** SVG path attributes for `stroke` on an image of the given size, for the app and the server. */
 export function buildStrokePath({ color, points }, { width, height }) {

@@ -1,2 +1,4 @@
-export const tasks = {};
-export const schedules = {};
+import { sendAssignmentReminders } from '../services/coursework/reminders.js';
+
+export const tasks = { sendAssignmentReminders };
+export const schedules = { sendAssignmentReminders: '*/5 * * * *' };

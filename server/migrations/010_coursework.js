@@ -59,7 +59,6 @@ export async function up(knex) {
       status text not null default 'open' check (status in ('open', 'answered', 'closed')),
       created_at timestamptz not null default now(),
       status_changed_at timestamptz not null default now(),
-      published_at timestamptz,
       unique (student_id, client_id)
     );
     create index doubts_student_index on doubts (student_id, status_changed_at, id);

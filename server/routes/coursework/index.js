@@ -1,1 +1,5 @@
-export const routers = [];
+import { createAssignmentsRouter } from './assignments.js';
+import { createDoubtsRouter } from './doubts.js';
+import { createSubmissionsRouter } from './submissions.js';
+
+export const routers = [createAssignmentsRouter, createSubmissionsRouter, createDoubtsRouter];

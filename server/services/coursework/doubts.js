@@ -1,0 +1,77 @@
+import { IMAGE_TYPES } from '@frontbench/rules/files';
+import { findPage, sql, withTransaction } from '../../db/index.js';
+import { NotFoundError } from '../../errors.js';
+import { isWorkVisibleTo } from '../access/coursework.js';
+import { assertBatchStudent } from '../access/index.js';
+import { attachFiles } from '../files/attachments.js';
+import { notifyBatchTeachers } from '../notifications/notify.js';
+
+function selectDoubts(user) {
+  return sql`
+    select id, student_id, batch_id, image_url, note, status, created_at, status_changed_at,
+      (select name from users where id = student_id) as student_name,
+      (select name from batches where id = batch_id) as batch_name,
+      (select title from batches join courses on courses.id = course_id where batches.id = batch_id)
+        as course_title
+    from doubts where ${isWorkVisibleTo(user)}`;
+}
+
+/** Open doubts come longest wait first; any other list comes most recent first. */
+export function listDoubts({ db }, user, { status, batchId, ...page }) {
+  const query = sql`
+    ${selectDoubts(user)}
+      and (${status}::text is null or status = ${status})
+      and (${batchId}::uuid is null or batch_id = ${batchId})`;
+  const orderBy = ['status_changed_at', 'id'];
+  return findPage(db, query, { ...page, orderBy, descending: status !== 'open' });
+}
+
+/** Includes every reply, which MAX_REPLY_COUNT bounds. */
+export async function getDoubt({ db }, user, doubtId) {
+  const doubt = await db.findOne(sql`${selectDoubts(user)} and id = ${doubtId}`);
+  if (!doubt) throw new NotFoundError('This doubt is no longer available.');
+  const replies = await db.findAll(sql`
+    select doubt_replies.id, author_id, name as author_name, text, image_url,
+      doubt_replies.created_at as at
+    from doubt_replies join users on users.id = author_id
+    where doubt_id = ${doubtId} order by doubt_replies.id`);
+  return { ...doubt, replies };
+}
+
+/** A repeat with the same `clientId` returns the doubt that the first request created. */
+export async function askDoubt(context, user, { batchId, imageUrl, note, clientId }) {
+  await assertBatchStudent(context, user, batchId);
+  const now = context.clock.now();
+  return withTransaction(context, async (transaction) => {
+    const doubt = await transaction.db.findOne(sql`
+      insert into doubts
+        (batch_id, student_id, client_id, image_url, note, created_at, status_changed_at)
+      values (${batchId}, ${user.id}, ${clientId}, ${imageUrl}, ${note || null}, ${now}, ${now})
+      on conflict (student_id, client_id) do update set client_id = excluded.client_id
+      returning id, batch_id, image_url, note`);
+    const record = { type: 'doubt', id: doubt.id };
+    await attachFiles(transaction, user, record, [doubt.imageUrl], { types: IMAGE_TYPES });
+    await notifyBatchTeachers(transaction, doubt.batchId, {
+      eventKey: `doubt-asked:${doubt.id}`,
+      kind: 'doubts',
+      title: `New doubt from ${user.name}`,
+      body: doubt.note ?? 'Sent a photo of a question.',
+      target: record,
+      subjectUserId: user.id,
+    });
+    return getDoubt(transaction, user, doubt.id);
+  });
+}
+
+/** Keeps `status_changed_at` if the status is the same, so a follow-up keeps its queue position. */
+export async function setDoubtStatus({ db, clock }, doubtId, status) {
+  await db.execute(sql`
+    update doubts set status = ${status}, status_changed_at = ${clock.now()}
+    where id = ${doubtId} and status <> ${status}`);
+}
+
+export async function closeDoubt(context, user, doubtId) {
+  await getDoubt(context, user, doubtId);
+  await setDoubtStatus(context, doubtId, 'closed');
+  return getDoubt(context, user, doubtId);
+}
