@@ -7,6 +7,7 @@ export const TEACHER_ABSENCE_TIMEOUT_MS = 10 * MINUTE_MS;
 export const MAX_CLASS_MESSAGE_LENGTH = 300;
 export const MAX_POLL_QUESTION_LENGTH = 150;
 export const SLOW_CHAT_SECONDS = 30;
+export const REMOVAL_MESSAGE = 'The teacher removed you from this class.';
 export const POLL_OPTIONS = ['A', 'B', 'C', 'D'];
 
 export const classEventSchema = z.object({ sessionId: idField });
@@ -23,10 +24,9 @@ export const chatModeSchema = classEventSchema.extend({
   chatMode: z.enum(['open', 'slow', 'closed']),
 });
 
-export const pollFormSchema = z.object({
+export const newPollSchema = classEventSchema.extend({
   question: createTextField(MAX_POLL_QUESTION_LENGTH).default(''),
 });
-export const newPollSchema = classEventSchema.extend(pollFormSchema.shape);
 export const pollEventSchema = classEventSchema.extend({ pollId: idField });
 export const pollVoteSchema = pollEventSchema.extend({
   optionIndex: z.int().min(0).lt(POLL_OPTIONS.length),

@@ -7,6 +7,8 @@ export const MAX_VIDEO_BYTES = 2000 * MEGABYTE;
 export const VIDEO_TYPES = ['video/mp4', 'video/quicktime', 'video/webm'];
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 2];
 export const SKIP_SECONDS = 10;
+/** How long after a class a device that was offline can still deliver its chunks. */
+export const LATE_CHUNK_WINDOW_MS = DAY_MS;
 const MAX_POSITION_SECONDS = 86_400;
 const FINISHED_MARGIN_SECONDS = 2;
 

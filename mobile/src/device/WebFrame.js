@@ -2,8 +2,10 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 import { layout } from '../styles/layout';
 
+const LOCAL_PAGE_PROPS = { allowFileAccess: true, originWhitelist: ['file://*'], textZoom: 100 };
+
 /**
- * Shows one of the server's pages and exchanges JSON messages with its pages/hostBridge.js.
+ * Shows a server or file:// page and exchanges JSON messages with it (see pages/hostBridge.js).
  * `ref.postMessage(message)` sends and `onMessage(message)` receives.
  */
 export default function WebFrame({ ref, url, title, onMessage, onError, style }) {
@@ -21,6 +23,7 @@ export default function WebFrame({ ref, url, title, onMessage, onError, style })
       key={crashCount}
       ref={webViewRef}
       source={{ uri: url }}
+      {...(url.startsWith('file:') && LOCAL_PAGE_PROPS)}
       aria-label={title}
       style={[layout.fill, style]}
       allowsInlineMediaPlayback
@@ -28,7 +31,7 @@ export default function WebFrame({ ref, url, title, onMessage, onError, style })
       mediaPlaybackRequiresUserAction={false}
       mediaCapturePermissionGrantType="grantIfSameHostElseDeny"
       bounces={false}
-      onMessage={({ nativeEvent }) => onMessage(JSON.parse(nativeEvent.data))}
+      onMessage={({ nativeEvent }) => onMessage?.(JSON.parse(nativeEvent.data))}
       onError={onError}
       onHttpError={onError}
       onRenderProcessGone={handleCrash}

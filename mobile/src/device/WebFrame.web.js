@@ -15,7 +15,7 @@ export default function WebFrame({ ref, url, title, onMessage, style }) {
 
   const handleMessage = useEffectEvent((event) => {
     const isFromFrame = event.source === frameRef.current?.contentWindow && event.origin === origin;
-    if (isFromFrame) onMessage(JSON.parse(event.data));
+    if (isFromFrame) onMessage?.(JSON.parse(event.data));
   });
 
   useEffect(() => {

@@ -1,17 +1,23 @@
 const DATABASE_NAME = 'frontbench-recorder';
 const STORE_NAME = 'chunks';
 
-function waitForRequest(request) {
+function openDatabase() {
   return new Promise((resolve, reject) => {
+    const request = indexedDB.open(DATABASE_NAME);
+    request.onupgradeneeded = () =>
+      request.result.createObjectStore(STORE_NAME, { keyPath: 'path' });
     request.onsuccess = () => resolve(request.result);
     request.onerror = () => reject(request.error);
   });
 }
 
-function openDatabase() {
-  const request = indexedDB.open(DATABASE_NAME);
-  request.onupgradeneeded = () => request.result.createObjectStore(STORE_NAME, { keyPath: 'path' });
-  return waitForRequest(request);
+function runTransaction(database, createRequest) {
+  return new Promise((resolve, reject) => {
+    const transaction = database.transaction(STORE_NAME, 'readwrite');
+    const request = createRequest(transaction.objectStore(STORE_NAME));
+    transaction.oncomplete = () => resolve(request.result);
+    transaction.onabort = () => reject(transaction.error);
+  });
 }
 
 /** Keeps chunks on the device until they are uploaded, so that they survive a reload. */
@@ -21,8 +27,7 @@ export function createChunkStore() {
   async function runRequest(createRequest) {
     try {
       databasePromise ??= openDatabase();
-      const transaction = (await databasePromise).transaction(STORE_NAME, 'readwrite');
-      return await waitForRequest(createRequest(transaction.objectStore(STORE_NAME)));
+      return await runTransaction(await databasePromise, createRequest);
     } catch {
       // With storage full or blocked, the uploader's in-memory queue still delivers the chunk.
       return undefined;

@@ -22,7 +22,7 @@ export function createRecorder() {
   const isSupported = Boolean(window.MediaRecorder?.isTypeSupported(MIME_TYPE));
   const mixer = createVoiceMixer();
   const uploader = createUploader(reportState);
-  // A stopped MediaRecorder stays here until it has delivered its last chunk.
+  // A stopped MediaRecorder stays here until its last chunk is saved.
   const activeRecorders = new Set();
   let uploadTarget = null;
   let videoTrack = null;
@@ -43,12 +43,14 @@ export function createRecorder() {
       RECORDER_OPTIONS,
     );
     let chunkIndex = 0;
+    let lastSave;
     recorder.ondataavailable = ({ data: blob }) => {
       if (blob.size === 0) return;
       const path = `${segmentPath}/${chunkIndex++}`;
-      uploader.uploadChunk({ path, ticket, capturedAt: Date.now(), blob });
+      lastSave = uploader.uploadChunk({ path, ticket, capturedAt: Date.now(), blob });
     };
-    recorder.onstop = () => {
+    recorder.onstop = async () => {
+      await lastSave;
       activeRecorders.delete(recorder);
       reportState();
     };

@@ -48,9 +48,10 @@ export function createUploader(onProgress) {
 
   return {
     getPendingCount: () => queue.length,
+    /** Resolves once the chunk is saved on the device. */
     uploadChunk(chunk) {
-      store.saveChunk(chunk);
       enqueueChunk(chunk);
+      return store.saveChunk(chunk);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { classEventSchema, classJoinSchema } from '@frontbench/rules/classroom';
 import { mapValues } from 'es-toolkit/object';
 import { assertRole } from '../../services/access/index.js';
+import { createClassEndedError } from '../../services/classroom/admission.js';
 import { listRecentMessages } from '../../services/classroom/chat.js';
 import { findOwnVote } from '../../services/classroom/polls.js';
 import { createMemberEvents } from './memberEvents.js';
@@ -13,7 +14,9 @@ export function createClassroomChannel(context) {
     const { sessionId, user, localClass } = await membership.joinClass(socket, request);
     const messages = await listRecentMessages(context, sessionId);
     const ownVote = await findOwnVote(context, sessionId, user.id);
-    return { state: await localClass.getState(), messages, ownVote };
+    const state = await localClass.getState();
+    if (!state) throw createClassEndedError();
+    return { state, messages, ownVote };
   }
 
   const memberEvents = mapValues(createMemberEvents(context), ({ roles, schema, handle }) => ({

@@ -30,7 +30,8 @@ export async function listStudentAttendance(context, user, studentId, { month, .
     where student_id = ${studentId} ${batchFilter} ${await buildMonthFilter(context, month)}`;
 
   const counts = await context.db.findOne(sql`
-    select count(*) as session_count, count(*) filter (where is_present) as present_count,
+    select (select name from users where id = ${studentId}) as student_name,
+      count(*) as session_count, count(*) filter (where is_present) as present_count,
       count(*) filter (where is_watched_later) as watched_count
     from (${entries}) as entries`);
   const orderBy = ['start_at', 'session_id'];

@@ -1,4 +1,5 @@
 import { hasSessionEnded } from '@frontbench/rules/attendance';
+import { REMOVAL_MESSAGE } from '@frontbench/rules/classroom';
 import { isStaff } from '@frontbench/rules/roles';
 import { sql } from '../../db/index.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../errors.js';
@@ -40,7 +41,7 @@ export async function getJoinableSession({ db }, user, sessionId) {
   if (hasSessionEnded(session)) throw createClassEndedError();
   if (session.status === 'scheduled') throw createNotStartedError();
   if (session.isRemoved) {
-    throw new ForbiddenError('The teacher removed you from this class.', 'removed_from_class');
+    throw new ForbiddenError(REMOVAL_MESSAGE, 'removed_from_class');
   }
   return session;
 }

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { addMilliseconds, DAY_MS, SECOND_MS } from '@frontbench/rules/dates';
 import { MEGABYTE } from '@frontbench/rules/files';
+import { LATE_CHUNK_WINDOW_MS } from '@frontbench/rules/recordings';
 import { sql, withTransaction } from '../../db/index.js';
 import { ConflictError } from '../../errors.js';
 import { getTaughtSession } from '../classroom/admission.js';
@@ -8,8 +9,6 @@ import { scheduleObjectRemoval } from '../files/cleanup.js';
 import { enqueueJob } from '../jobQueue.js';
 import { signTicket, verifyTicket } from '../tickets.js';
 
-// How long after a class a device that was offline can still deliver its chunks.
-const LATE_CHUNK_WINDOW_MS = DAY_MS;
 const TICKET_LIFETIME_SECONDS = (1.5 * DAY_MS) / SECOND_MS;
 // Lets the last chunks arrive first, so that the usual class is joined once.
 const JOIN_DELAY_MS = 1500;

@@ -38,7 +38,7 @@ export async function deleteStoredRecording(transaction, sessionId) {
 }
 
 /** Makes `recording` the session's recording. The caller holds the lock on the session's row. */
-export async function publishRecording(transaction, sessionId, recording) {
+export async function attachRecording(transaction, sessionId, recording) {
   const { id, videoType, videoSize, audioSize, seconds } = recording;
   await deleteStoredRecording(transaction, sessionId);
   await transaction.db.execute(sql`
@@ -48,5 +48,9 @@ export async function publishRecording(transaction, sessionId, recording) {
     update sessions set status = 'recorded', recording_url = ${`/recordings/${id}/video`},
       recording_seconds = ${Math.max(1, Math.round(seconds))}
     where id = ${sessionId}`);
+}
+
+export async function publishRecording(transaction, sessionId, recording) {
+  await attachRecording(transaction, sessionId, recording);
   await announceSessionStatus(transaction, sessionId);
 }

@@ -1,0 +1,61 @@
+import { useQuery } from '@tanstack/react-query';
+import { client } from './client';
+import { uploadFile } from './files';
+import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+
+// For replies that hold a ticket or must be current: fetched once per visit and never cached.
+const SINGLE_USE_OPTIONS = { gcTime: 0, staleTime: 'static', meta: { isPersisted: false } };
+
+export function useStartSession(sessionId) {
+  return useApiMutation(() => client.post(`/sessions/${sessionId}/start`));
+}
+
+export function useEndSession(sessionId) {
+  return useApiMutation(() => client.post(`/sessions/${sessionId}/end`));
+}
+
+/** Resolves to `{ roomUrl, recorder }`. */
+export function fetchRoomAccess(sessionId) {
+  return client.post(`/sessions/${sessionId}/join`);
+}
+
+export function useRoomAccess(sessionId, isEnabled) {
+  return useQuery({
+    ...SINGLE_USE_OPTIONS,
+    queryKey: ['roomAccess', sessionId],
+    queryFn: () => fetchRoomAccess(sessionId),
+    enabled: isEnabled,
+    retry: (failureCount, error) => error.isRetryable,
+    retryDelay: 2000,
+  });
+}
+
+export function useRecordingLinks(sessionId) {
+  return useApiQuery(`/sessions/${sessionId}/recording`, SINGLE_USE_OPTIONS);
+}
+
+export function useSavedPosition(sessionId) {
+  return useApiQuery(`/sessions/${sessionId}/position`, SINGLE_USE_OPTIONS);
+}
+
+export function savePosition(sessionId, seconds) {
+  return client.put(`/sessions/${sessionId}/position`, { seconds });
+}
+
+export function uploadRecording(sessionId, localFile, options) {
+  return uploadFile(localFile, { ...options, path: `/sessions/${sessionId}/recording` });
+}
+
+export function useDeleteRecording(sessionId) {
+  return useApiMutation(() => client.delete(`/sessions/${sessionId}/recording`), {
+    successMessage: 'Recording deleted',
+  });
+}
+
+export function useBatchPdfs(batchId) {
+  return usePagedQuery(`/batches/${batchId}/materials`, { params: { type: 'pdf' } });
+}
+
+export function useFileLink() {
+  return useApiMutation((fileUrl) => client.get(`${fileUrl}/link`), { refetchesScreen: false });
+}

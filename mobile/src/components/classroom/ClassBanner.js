@@ -1,0 +1,71 @@
+import { isStaff } from '@frontbench/rules/roles';
+import { formatOrdinal } from '@frontbench/rules/text';
+import { View } from 'react-native';
+import { useUser } from '../../stores/authStore';
+import styles from '../../styles/classroom/roomStyles';
+import { layout } from '../../styles/layout';
+import { tones } from '../../styles/theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+
+const MICROPHONE_PROBLEMS = {
+  denied: 'The microphone is blocked. Allow it in your device settings to be heard.',
+  missing: 'No microphone was found. Use the chat instead.',
+  busy: 'Another app is using the microphone. Close it to be heard.',
+};
+const UPLOAD_BACKLOG_CHUNK_COUNT = 15;
+
+function findTeacherBanner({ isPresenting, recorder }) {
+  if (isPresenting && !recorder.isSupported) {
+    const message = 'This device cannot record. Teach from Chrome, or upload a video afterwards.';
+    return { icon: 'alert-circle', tone: 'danger', message };
+  }
+  if (recorder.pendingCount < UPLOAD_BACKLOG_CHUNK_COUNT) return null;
+  return {
+    icon: 'cloud-upload',
+    message: 'Your upload is slow. The recording is kept on this device until it is sent.',
+  };
+}
+
+function findStudentBanner({ ownHand, isTeacherPresent, hasTeacherJoined }, { microphone }) {
+  if (!isTeacherPresent) {
+    const message = hasTeacherJoined
+      ? 'The teacher’s connection dropped. Stay here: the class continues when they are back.'
+      : 'The teacher is not connected. Stay here: the class continues when they join.';
+    return { icon: 'hourglass', message };
+  }
+  if (!ownHand) return null;
+  if (ownHand.state === 'raised') {
+    const message = `Your hand is up. You are ${formatOrdinal(ownHand.position)} in line.`;
+    return { icon: 'hand-right', message };
+  }
+  const message =
+    microphone === 'on'
+      ? 'Your microphone is on. Ask your question.'
+      : 'Turning your microphone on…';
+  return { icon: 'mic', tone: 'success', message };
+}
+
+function findBanner(user, liveClass, room) {
+  if (liveClass.status === 'reconnecting') return { icon: 'sync', message: 'Reconnecting…' };
+  if (!liveClass.isJoined) return null;
+  const isSpeaking = room.isPresenting || liveClass.ownHand?.state === 'allowed';
+  const problem = isSpeaking && MICROPHONE_PROBLEMS[room.microphone];
+  if (problem) return { icon: 'mic-off', tone: 'danger', message: problem };
+  return isStaff(user) ? findTeacherBanner(room) : findStudentBanner(liveClass, room);
+}
+
+/** The most urgent fact about this user's place in the class, below the video. */
+export default function ClassBanner({ liveClass, room }) {
+  const banner = findBanner(useUser(), liveClass, room);
+  if (!banner) return null;
+  const { background, foreground } = tones[banner.tone ?? 'warning'];
+  return (
+    <View role="status" aria-live="polite" style={[styles.banner, { backgroundColor: background }]}>
+      <Icon name={banner.icon} size={18} color={foreground} />
+      <AppText variant="strong" color={foreground} maxFontSizeMultiplier={1.4} style={layout.fill}>
+        {banner.message}
+      </AppText>
+    </View>
+  );
+}

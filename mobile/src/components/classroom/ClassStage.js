@@ -1,0 +1,66 @@
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import styles, { VIDEO_ASPECT_RATIO } from '../../styles/classroom/stageStyles';
+import { layout } from '../../styles/layout';
+import { colors } from '../../styles/theme';
+import Badge from '../Badge';
+import Button from '../Button';
+import FullScreenButton from './FullScreenButton';
+import HandButton from './HandButton';
+import MediaFrame from './MediaFrame';
+
+const BOARD_TOOLBAR_HEIGHT = 52;
+const COLLAPSED_HEIGHT = 120;
+
+export default function ClassStage({
+  session,
+  liveClass,
+  room,
+  fillsHeight,
+  isCollapsed,
+  isFullScreen,
+  onFullScreenChange,
+}) {
+  const { width } = useWindowDimensions();
+  const isDrawing = room.isPresenting && room.source === 'board';
+  const naturalHeight = width / VIDEO_ASPECT_RATIO + (isDrawing ? BOARD_TOOLBAR_HEIGHT : 0);
+  const height = isCollapsed ? COLLAPSED_HEIGHT : naturalHeight;
+  const isRecording = room.isPresenting
+    ? room.recorder.isRecording
+    : session.isRecordingEnabled && Boolean(room.isTeacherLive);
+
+  return (
+    <View style={[styles.surface, fillsHeight ? layout.fill : { height }]}>
+      {room.url ? (
+        <MediaFrame
+          ref={room.frameRef}
+          url={room.url}
+          title="Live class video"
+          onMessage={room.handleMessage}
+        />
+      ) : (
+        <ActivityIndicator aria-label="Joining" color={colors.gold} style={layout.fill} />
+      )}
+      {isRecording && (
+        <View style={styles.badgeOverlay}>
+          <Badge label="Recording" tone="live" icon="ellipse" />
+        </View>
+      )}
+      <View style={styles.actionsOverlay}>
+        {isFullScreen && liveClass.poll?.status === 'open' && (
+          <Button
+            variant="gold"
+            isCompact
+            label="See the poll"
+            onPress={() => onFullScreenChange(false)}
+          />
+        )}
+        {isFullScreen && <HandButton liveClass={liveClass} />}
+        <FullScreenButton
+          isFullScreen={isFullScreen}
+          onChange={onFullScreenChange}
+          style={styles.overlayButton}
+        />
+      </View>
+    </View>
+  );
+}

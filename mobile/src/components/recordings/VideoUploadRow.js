@@ -1,0 +1,89 @@
+import { describeOversizedFile } from '@frontbench/rules/files';
+import { MAX_VIDEO_BYTES, VIDEO_TYPES } from '@frontbench/rules/recordings';
+import { useRef, useState } from 'react';
+import { uploadRecording } from '../../api/classroom';
+import { useApiMutation, useIsOnline } from '../../api/hooks';
+import { pickDocuments } from '../../device/documentPicker';
+import uploadStyles from '../../styles/files/uploadStyles';
+import { colors } from '../../styles/theme';
+import AppText from '../AppText';
+import { confirmAction } from '../confirmAction';
+import IconButton from '../IconButton';
+import ListRow from '../ListRow';
+import ProgressBar from '../ProgressBar';
+
+function confirmReplacement(file) {
+  return confirmAction({
+    title: 'Replace the recording?',
+    message: `“${file.name}” takes its place, and the current recording is deleted.`,
+    confirmLabel: 'Replace',
+    isDestructive: true,
+  });
+}
+
+/** Lets a teacher make a video file the session's recording. The upload outlives the screen. */
+export default function VideoUploadRow({ session }) {
+  const isOnline = useIsOnline();
+  const [progress, setProgress] = useState(0);
+  const controllerRef = useRef(null);
+  const isReplacement = session.status === 'recorded';
+
+  const upload = useApiMutation(
+    async (file) => {
+      if (file.size > MAX_VIDEO_BYTES)
+        throw new Error(describeOversizedFile(file.name, MAX_VIDEO_BYTES));
+      controllerRef.current = new AbortController();
+      const { signal } = controllerRef.current;
+      setProgress(0);
+      return uploadRecording(session.id, file, { signal, onProgress: setProgress });
+    },
+    { successMessage: 'Video uploaded', showsErrorToast: false },
+  );
+
+  async function chooseVideo() {
+    const [file] = await pickDocuments({ types: VIDEO_TYPES });
+    if (file && (!isReplacement || (await confirmReplacement(file)))) upload.mutate(file);
+  }
+
+  if (upload.isPending) {
+    return (
+      <ListRow
+        icon="cloud-upload-outline"
+        title={upload.variables.name}
+        subtitle={
+          progress < 1 ? `Uploading, ${Math.floor(progress * 100)}%` : 'Preparing the video…'
+        }
+        action={
+          progress < 1 && (
+            <IconButton
+              icon="close"
+              label="Cancel upload"
+              onPress={() => controllerRef.current.abort()}
+            />
+          )
+        }
+      >
+        <ProgressBar
+          label="Uploading the video"
+          fraction={progress}
+          style={uploadStyles.progress}
+        />
+      </ListRow>
+    );
+  }
+  return (
+    <ListRow
+      icon="cloud-upload-outline"
+      title={isReplacement ? 'Replace with a video' : 'Upload a video'}
+      subtitle="MP4 or WebM, for a class taught elsewhere"
+      isDisabled={!isOnline}
+      onPress={chooseVideo}
+    >
+      {upload.isError && upload.error.code !== 'cancelled' && (
+        <AppText variant="caption" role="alert" color={colors.danger}>
+          {upload.error.message}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,42 @@
+// The video surface of the app's recording player. The controls are in the app.
+import { listenToHost, postToHost } from '../hostBridge.js';
+
+const STATUS_EVENTS = ['timeupdate', 'play', 'pause', 'waiting', 'canplay', 'seeking', 'seeked'];
+const video = document.querySelector('video');
+
+function postStatus() {
+  // Until the metadata loads, currentTime is not the position that playback will start from.
+  if (video.readyState < video.HAVE_METADATA) return;
+  postToHost({
+    type: 'status',
+    seconds: video.currentTime,
+    isPlaying: !video.paused,
+    isBuffering: !video.paused && video.readyState < video.HAVE_FUTURE_DATA,
+  });
+}
+
+const commands = {
+  load({ url, seconds, rate }) {
+    video.src = `${url}#t=${seconds}`;
+    commands.setRate({ rate });
+    commands.play();
+  },
+  // The autoplay policy can refuse. The video then stays paused until it is tapped.
+  play: () => video.play().catch(postStatus),
+  pause: () => video.pause(),
+  seek({ seconds }) {
+    video.currentTime = seconds;
+  },
+  setRate({ rate }) {
+    video.playbackRate = rate;
+  },
+};
+
+for (const eventName of STATUS_EVENTS) video.addEventListener(eventName, postStatus);
+video.addEventListener('loadeddata', () => video.classList.add('is-loaded'));
+video.addEventListener('error', () => postToHost({ type: 'error' }));
+video.addEventListener('contextmenu', (event) => event.preventDefault());
+video.addEventListener('click', () => (video.paused ? commands.play() : commands.pause()));
+
+listenToHost((message) => commands[message.type]?.(message));
+postToHost({ type: 'ready' });

@@ -1,0 +1,5 @@
+// Delivers the chunks that were still on this device when the room page closed.
+import { postToHost } from '../hostBridge.js';
+import { createUploader } from './uploader.js';
+
+const uploader = createUploader(() => postToHost({ pendingCount: uploader.getPendingCount() }));
