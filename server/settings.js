@@ -43,7 +43,6 @@ const settingsSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   MEDIA_PORT: createIntegerSetting(1, 65000).default(40000),
   MEDIA_WORKERS: createIntegerSetting(1, 64).default(Math.min(availableParallelism(), 8)),
-  MEDIA_PEERS_PER_WORKER: createIntegerSetting(1, 10_000).default(250),
   MEDIA_PUBLIC_IP: z.union([z.ipv4(), z.ipv6()], 'an IP address').optional(),
   TURN_URL: optionalText,
   TURN_SECRET: optionalText,

@@ -1,4 +1,5 @@
 import { sql, withTransaction } from '../../server/db/index.js';
+import { refreshConcerns } from '../../server/services/admin/concerns.js';
 import { seedAnnouncements } from './announcements.js';
 import { seedBatches } from './batches.js';
 import { seedClassroom } from './classroom.js';
@@ -36,5 +37,6 @@ export function loadDemoInstitute(context) {
     const people = await seedPeople(transaction);
     const demo = { ...people, batches: await seedBatches(transaction, people) };
     for (const seedArea of areaSeeders) await seedArea(transaction, demo);
+    await refreshConcerns(transaction);
   });
 }

@@ -1,4 +1,5 @@
 import * as accounts from './accounts.js';
+import * as admin from './admin.js';
 import * as batches from './batches.js';
 import * as classroom from './classroom.js';
 import * as coursework from './coursework.js';
@@ -10,6 +11,7 @@ import * as parents from './parents.js';
 
 const areas = [
   accounts,
+  admin,
   batches,
   classroom,
   coursework,
