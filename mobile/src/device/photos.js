@@ -74,11 +74,7 @@ export function preparePhoto(sourceImage, maxEdge = MAX_PHOTO_EDGE) {
   return convertToJpeg(sourceImage, maxEdge);
 }
 
-export function rotatePhoto(photo, degrees) {
-  return convertToJpeg(photo, Infinity, (context) => context.rotate(degrees));
-}
-
-/** `rectangle` is `{ originX, originY, width, height }` in the pixels of `photo`. */
-export function cropPhoto(photo, rectangle) {
-  return convertToJpeg(photo, MAX_PHOTO_EDGE, (context) => context.crop(rectangle));
+/** Rotates clockwise, then crops to `rectangle`, `{ originX, originY, width, height }` in pixels. */
+export function cropPhoto(photo, degrees, rectangle) {
+  return convertToJpeg(photo, MAX_PHOTO_EDGE, (context) => context.rotate(degrees).crop(rectangle));
 }

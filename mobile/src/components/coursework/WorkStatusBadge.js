@@ -9,6 +9,7 @@ const STATUS_TONES = {
 };
 
 export default function WorkStatusBadge({ status, marks, maxMarks }) {
-  if (status === 'graded') return <Badge tone="gold" label={`${marks} / ${maxMarks}`} />;
+  if (status === 'graded')
+    return <Badge tone="success" icon="checkmark" label={`${marks} / ${maxMarks}`} />;
   return <Badge tone={STATUS_TONES[status]} label={WORK_STATUS_LABELS[status]} />;
 }

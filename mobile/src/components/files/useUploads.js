@@ -10,11 +10,22 @@ export function toUploadItem({ url, name, contentType, size }) {
   return { id: url, url, name, contentType, size };
 }
 
-async function createItem(fileStore, { uri, name, contentType, size }) {
+/** Copies a local file into `fileStore` and returns its item, which is queued for upload. */
+export async function createUploadItem(fileStore, { uri, name, contentType, size }) {
   const id = randomUUID();
   const storeKey = `/uploads/${id}.${contentType === PDF_TYPE ? 'pdf' : 'jpg'}`;
   await fileStore.copyFrom(storeKey, uri);
   return { id, storeKey, name, contentType, size };
+}
+
+/** Numbers a repeated name, as every camera photo has: "Photo.jpg", "Photo 2.jpg". */
+export function appendUploadItem(items, newItem) {
+  const usedNames = new Set(items.map((item) => item.name));
+  let { name } = newItem;
+  for (let number = 2; usedNames.has(name); number++) {
+    name = newItem.name.replace(/(\.\w+)?$/, ` ${number}$1`);
+  }
+  return [...items, { ...newItem, name }];
 }
 
 /** useUploads for a caller that keeps `items` itself. `setItems` receives an updater function. */
@@ -42,12 +53,12 @@ export function useControlledUploads({ items, setItems, fileStore, maxCount, lim
         findFileProblem(file, limits) ?? findCountProblem(file, items.length + newItems.length);
       try {
         if (problem) newProblems.push(problem);
-        else newItems.push(await createItem(fileStore, file));
+        else newItems.push(await createUploadItem(fileStore, file));
       } catch {
         newProblems.push(`“${file.name}” could not be saved. Free some space and try again.`);
       }
     }
-    if (newItems.length > 0) setItems((list) => [...list, ...newItems]);
+    if (newItems.length > 0) setItems((list) => newItems.reduce(appendUploadItem, list));
     setProblems(newProblems);
   }
 

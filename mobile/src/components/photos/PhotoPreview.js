@@ -12,7 +12,13 @@ export default function PhotoPreview({ fileUrl, label, isThumbnail, style = styl
       style={[styles.frame, style]}
       onPress={() => navigation.navigate('ImageViewer', { fileUrl })}
     >
-      <RemoteImage fileUrl={fileUrl} label={label} isThumbnail={isThumbnail} style={styles.image} />
+      <RemoteImage
+        fileUrl={fileUrl}
+        label={label}
+        isThumbnail={isThumbnail}
+        resizeMode="contain"
+        style={styles.image}
+      />
     </Touchable>
   );
 }

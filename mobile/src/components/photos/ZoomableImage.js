@@ -15,10 +15,12 @@ const ZOOM_STEP = 1.6;
 function createGesture(zoom, pen) {
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange((event) => zoom.zoomBy(event.scaleChange, { x: event.focalX, y: event.focalY }));
+    .onTouchesMove(zoom.trackTouches)
+    .onChange(zoom.pinchBy);
   const pan = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
+    .enableTrackpadTwoFingerGesture(true)
     .minPointers(pen ? 2 : 1)
     .onChange(zoom.panBy);
   if (!pen) {

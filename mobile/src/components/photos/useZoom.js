@@ -1,3 +1,4 @@
+import { meanBy } from 'es-toolkit/math';
 import { useRef, useState } from 'react';
 import { Animated } from 'react-native';
 import { clampTransform, IDENTITY_TRANSFORM, scaleTransform, toImagePoint } from './zoomGeometry';
@@ -5,6 +6,7 @@ import { clampTransform, IDENTITY_TRANSFORM, scaleTransform, toImagePoint } from
 /** Zoom state for `sizes`, `{ stageSize, imageSize }`. Changes animate without a React render. */
 export function useZoom(sizes) {
   const transformRef = useRef(IDENTITY_TRANSFORM);
+  const pinchFocusRef = useRef(undefined);
   const [scale] = useState(() => new Animated.Value(1));
   const [translation] = useState(() => new Animated.ValueXY());
   const stageCenter = { x: sizes.stageSize.width / 2, y: sizes.stageSize.height / 2 };
@@ -17,6 +19,14 @@ export function useZoom(sizes) {
 
   function zoomBy(factor, focus = stageCenter) {
     applyTransform(scaleTransform(transformRef.current, factor, focus, sizes));
+  }
+
+  // A pinch event's own focal point is relative to the view on phones but to the page on the web.
+  function trackTouches({ allTouches }) {
+    pinchFocusRef.current = {
+      x: meanBy(allTouches, (touch) => touch.x),
+      y: meanBy(allTouches, (touch) => touch.y),
+    };
   }
 
   function panBy({ changeX, changeY }) {
@@ -32,6 +42,8 @@ export function useZoom(sizes) {
   return {
     style: { transform: [...translation.getTranslateTransform(), { scale }] },
     zoomBy,
+    trackTouches,
+    pinchBy: ({ scaleChange }) => zoomBy(scaleChange, pinchFocusRef.current),
     panBy,
     toggleZoom,
     toImagePoint: (point) => toImagePoint(point, transformRef.current, sizes),

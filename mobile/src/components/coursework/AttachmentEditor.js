@@ -1,0 +1,68 @@
+import { MAX_ASSIGNMENT_FILES } from '@frontbench/rules/assignments';
+import { getUploadLimits, MEGABYTE, UPLOAD_TYPES } from '@frontbench/rules/files';
+import { View } from 'react-native';
+import { pickDocuments } from '../../device/documentPicker';
+import { useUser } from '../../stores/authStore';
+import { layout } from '../../styles/layout';
+import AppText from '../AppText';
+import SourceTiles from '../files/SourceTiles';
+import UploadRow from '../files/UploadRow';
+import IconButton from '../IconButton';
+import Notice from '../Notice';
+import { usePhotoPicker } from '../photos/usePhotoPicker';
+import RowGroup from '../RowGroup';
+
+/** Adds, previews, reorders and removes the items of `uploads` (from useUploads). */
+export default function AttachmentEditor({ uploads, recoveryTarget }) {
+  const { maxBytes } = getUploadLimits(useUser());
+  const picker = usePhotoPicker({
+    allowsMultiple: true,
+    maxGalleryBytes: maxBytes,
+    recoveryTarget,
+    onPicked: uploads.addFiles,
+    onProblems: uploads.addProblems,
+  });
+
+  async function addDocuments() {
+    try {
+      await uploads.addFiles(await pickDocuments({ types: UPLOAD_TYPES, allowsMultiple: true }));
+    } catch {
+      uploads.addProblems(['Could not open that file. Try again, or choose another.']);
+    }
+  }
+
+  return (
+    <View style={layout.stack}>
+      {uploads.items.length > 0 && (
+        <RowGroup>
+          {uploads.items.map((item, index) => (
+            <UploadRow
+              key={item.id}
+              item={item}
+              uploads={uploads}
+              extraAction={
+                index > 0 && (
+                  <IconButton
+                    icon="arrow-up"
+                    label={`Move ${item.name} up`}
+                    onPress={() => uploads.moveItem(index, index - 1)}
+                  />
+                )
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      {uploads.problems.map((problem, index) => (
+        <Notice key={index} tone="danger" message={problem} />
+      ))}
+      <SourceTiles
+        picker={picker}
+        extraSources={[{ label: 'Files', icon: 'document-outline', onPress: addDocuments }]}
+      />
+      <AppText variant="caption">
+        Up to {MAX_ASSIGNMENT_FILES} photos or PDFs, {maxBytes / MEGABYTE} MB each.
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { formatCount } from '@frontbench/rules/text';
+import { View } from 'react-native';
+import styles from '../../styles/coursework/reviewStyles';
+import { layout } from '../../styles/layout';
+import AppText from '../AppText';
+import Button from '../Button';
+import NumberField from '../forms/NumberField';
+import TextField from '../forms/TextField';
+import Notice from '../Notice';
+
+/** The marks form: a column beside the pages when `isWide`, otherwise two compact rows. */
+export default function GradePanel({ form, submission, isWide, onReturn }) {
+  const { previousComment, maxMarks, nextSubmissionId, remainingCount } = submission;
+  return (
+    <>
+      {Boolean(previousComment) && (
+        <AppText variant="caption" numberOfLines={isWide ? undefined : 2}>
+          {`Returned earlier with: “${previousComment}”`}
+        </AppText>
+      )}
+      <View style={isWide ? layout.stack : styles.fieldRow}>
+        <NumberField
+          form={form}
+          name="marks"
+          label="Marks"
+          allowsDecimals
+          autoFocus={isWide}
+          trailing={<AppText style={styles.maxMarks}>{`/ ${maxMarks}`}</AppText>}
+          style={styles.marksField}
+          inputStyle={!isWide && styles.footerInput}
+          onSubmitEditing={form.submit}
+        />
+        <TextField
+          form={form}
+          name="comment"
+          label="Comment"
+          placeholder="Optional"
+          multiline
+          style={!isWide && layout.fill}
+          inputStyle={isWide ? styles.tallComment : styles.footerInput}
+        />
+      </View>
+      {form.submitError && <Notice tone="danger" message={form.submitError.message} />}
+      <View style={layout.row}>
+        <Button variant="secondary" label="Return" requiresNetwork onPress={onReturn} />
+        <Button
+          label={nextSubmissionId ? 'Save and next' : 'Save'}
+          requiresNetwork
+          isLoading={form.formState.isSubmitting}
+          style={layout.fill}
+          onPress={form.submit}
+        />
+      </View>
+      {isWide && remainingCount > 0 && (
+        <AppText
+          variant="caption"
+          isCentered
+        >{`${formatCount(remainingCount, 'other submission')} to grade`}</AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import Button from '../Button';
+import { confirmAction } from '../confirmAction';
+import Notice from '../Notice';
+
+const EXPIRED_UPLOAD_MESSAGE = 'Your files are being uploaded again. Tap Submit when they finish.';
+
+export default function SubmitFooter({ draft, submission }) {
+  const { uploads, submitError } = draft;
+  if (!draft.isEditing) {
+    const isReturned = submission.status === 'returned';
+    return (
+      <Button
+        variant={isReturned ? 'primary' : 'secondary'}
+        label={isReturned ? 'Revise my work' : 'Change files'}
+        onPress={draft.startEditing}
+      />
+    );
+  }
+
+  async function handleCancel() {
+    const hasNewFiles = uploads.items.some((item) => item.storeKey);
+    const canDiscard =
+      !hasNewFiles ||
+      (await confirmAction({
+        title: 'Discard the new files?',
+        message: 'Your earlier submission stays as it is.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canDiscard) await draft.discard();
+  }
+
+  return (
+    <>
+      {submitError && (
+        <Notice
+          tone="danger"
+          message={
+            submitError.code === 'file_missing' ? EXPIRED_UPLOAD_MESSAGE : submitError.message
+          }
+        />
+      )}
+      <View style={layout.row}>
+        {submission && <Button variant="text" label="Cancel" onPress={handleCancel} />}
+        <Button
+          label="Submit"
+          requiresNetwork
+          isDisabled={uploads.items.length === 0 || !uploads.isComplete}
+          isLoading={draft.isSubmitting}
+          style={layout.fill}
+          onPress={draft.submit}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import styles from '../../styles/files/uploadStyles';
+import { colors } from '../../styles/theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import LoadingState from '../LoadingState';
+import Touchable from '../Touchable';
+
+/** Tiles for the camera and gallery of `picker` (from usePhotoPicker), then `extraSources`. */
+export default function SourceTiles({ picker, extraSources = [] }) {
+  if (picker.isPreparing) return <LoadingState />;
+  const sources = [
+    { label: 'Camera', icon: 'camera-outline', onPress: picker.openCamera },
+    { label: 'Gallery', icon: 'images-outline', onPress: picker.openGallery },
+    ...extraSources,
+  ];
+  return (
+    <View style={styles.sources}>
+      {sources.map(({ label, icon, onPress }) => (
+        <Touchable key={label} aria-label={label} style={styles.source} onPress={onPress}>
+          <Icon name={icon} size={26} />
+          <AppText variant="strong" color={colors.board}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,127 @@
+import {
+  createOrientedPhoto,
+  readStoredImage,
+  askDoubt,
+} from '../../server/test/coursework/support.js';
+import {
+  createBatchWithMembers,
+  createStudentInBatch,
+} from '../../server/test/support/factories.js';
+import { createImage, uploadFile } from '../../server/test/support/files.js';
+import { LAPTOP_VIEWPORT } from '../support/chromium.js';
+import {
+  expect,
+  expectNoSeriousAxeFindings,
+  getButton,
+  getField,
+  getVisibleText,
+  test,
+} from '../support/fixtures.js';
+import { chooseFiles, dragWithFingers, dragWithMouse } from '../support/photos.js';
+
+async function takePhoto(page, width, height) {
+  const buffer = await createOrientedPhoto(6, width, height);
+  await chooseFiles(page, 'Camera', [{ name: 'IMG_0412.jpg', mimeType: 'image/jpeg', buffer }]);
+}
+
+async function submitDoubt(page, student) {
+  await getButton(page, 'Submit doubt').click();
+  await expect(getVisibleText(page, 'Open')).toBeVisible();
+  const [doubt] = (await student.api.get('/doubts')).body.items;
+  return readStoredImage(student, doubt.imageUrl);
+}
+
+test('acceptance check 7: a photographed doubt is open, then answered with a notification', async ({
+  server,
+  openApp,
+}) => {
+  const { teacher, student } = await createBatchWithMembers(server);
+  const studentPage = await openApp(student, 'doubts');
+  await getButton(studentPage, 'Ask a doubt').click();
+  await getField(studentPage, 'Note (optional)').fill('Why up the slope?');
+  await takePhoto(studentPage, 2400, 1800);
+  await getButton(studentPage, 'Use photo').click();
+  await expect(getVisibleText(studentPage, '17 / 500')).toBeVisible();
+  await expectNoSeriousAxeFindings(studentPage);
+  await studentPage.reload();
+  expect(await submitDoubt(studentPage, student)).toMatchObject({ width: 1600, height: 1200 });
+  await studentPage.goto('doubts');
+  await expect(getButton(studentPage, /Why up the slope.*Open/)).toBeVisible();
+
+  const teacherPage = await openApp(teacher, 'doubts', { viewport: LAPTOP_VIEWPORT });
+  await getButton(teacherPage, /Asha Verma.*Waiting/).click();
+  await getField(teacherPage, 'Write an answer').fill('Take torques about the centre.');
+  await expectNoSeriousAxeFindings(teacherPage);
+  await getField(teacherPage, 'Write an answer').press('Enter');
+
+  await expect(getVisibleText(studentPage, 'Meera Iyer answered your doubt')).toBeVisible();
+  await getButton(studentPage, /Why up the slope.*Answered/).click();
+  await expect(
+    getVisibleText(studentPage.getByRole('main'), 'Take torques about the centre.'),
+  ).toBeVisible();
+});
+
+const DRAG_METHODS = {
+  mouse: dragWithMouse,
+  touch: (locator, start, end) => dragWithFingers(locator, [start], [end]),
+};
+
+for (const [inputName, drag] of Object.entries(DRAG_METHODS)) {
+  test(`a photo is rotated and cropped by ${inputName}`, async ({ server, openApp }) => {
+    const { student } = await createBatchWithMembers(server);
+    const page = await openApp(student, 'ask-doubt', { hasTouch: inputName === 'touch' });
+    await takePhoto(page, 800, 600);
+
+    await getButton(page, 'Rotate').click();
+    await drag(page.getByTestId('crop-frame'), [1, 1], [0.5, 0.5]);
+    await getButton(page, 'Use photo').click();
+
+    const { width, height, quadrants } = await submitDoubt(page, student);
+    expect(width / 600).toBeCloseTo(0.5, 1);
+    expect(height / 800).toBeCloseTo(0.5, 1);
+    // A clockwise turn brings the bottom left quadrant to the top left.
+    expect(quadrants).toEqual(['blue', 'blue', 'blue', 'blue']);
+  });
+}
+
+test('a teacher pinches to zoom, draws an answer by touch and publishes it', async ({
+  server,
+  openApp,
+}) => {
+  const { teacher, student, batch } = await createBatchWithMembers(server);
+  const classmate = await createStudentInBatch(server, batch);
+  const imageUrl = await uploadFile(
+    student,
+    await createImage(1600, 1600).toBuffer(),
+    'question.jpg',
+  );
+  const doubt = await askDoubt(student, batch, { imageUrl });
+  const page = await openApp(teacher, `doubts/${doubt.id}`, { hasTouch: true });
+
+  await getButton(page, 'Draw on this photo').click();
+  const photo = getField(page, 'Photo to draw on');
+  await dragWithFingers(
+    photo,
+    [
+      [0.35, 0.5],
+      [0.65, 0.5],
+    ],
+    [
+      [0.15, 0.5],
+      [0.85, 0.5],
+    ],
+  );
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(500);
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+  await dragWithFingers(photo, [[0.4, 0.4]], [[0.6, 0.4]]);
+  await getField(page, 'Add an explanation').fill('Asha, friction acts along this line.');
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Publish to material').click();
+  await getField(page, 'Title').fill('Friction in rolling');
+  await getButton(page, 'Publish').click();
+  await expect(getButton(page, 'See it in material')).toBeVisible();
+
+  const { replies } = (await teacher.api.get(`/doubts/${doubt.id}`)).body;
+  const [red] = (await readStoredImage(classmate, replies[0].imageUrl)).getPixel(0.5, 0.4);
+  expect(red).toBeGreaterThan(100);
+});
