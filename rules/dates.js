@@ -127,6 +127,13 @@ export function formatDayAndTime(time, timeZone, now) {
   return `${formatDay(time, timeZone, now)}, ${formatTime(time, timeZone)}`;
 }
 
+/** "today, 7:30 pm", to follow a word such as "Due". */
+export function formatDayAndTimeInSentence(time, timeZone, now) {
+  return formatDayAndTime(time, timeZone, now).replace(/^(Today|Tomorrow|Yesterday)/, (word) =>
+    word.toLowerCase(),
+  );
+}
+
 /** "Just now", "5 min ago", "2 hours ago", then the day. */
 export function formatTimeAgo(time, timeZone, now) {
   const elapsedMs = new Date(now) - new Date(time);

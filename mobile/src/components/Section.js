@@ -10,7 +10,7 @@ export default function Section({ title, action, children }) {
         <AppText variant="heading" role="heading" aria-level={2} style={layout.shrink}>
           {title}
         </AppText>
-        {action}
+        {Boolean(action) && <View style={styles.sectionAction}>{action}</View>}
       </View>
       {children}
     </View>

@@ -16,6 +16,7 @@ export function useDateFormat() {
       formatDateTime: bindFormatter(dates.formatDateTime),
       formatDay: bindFormatter(dates.formatDay),
       formatDayAndTime: bindFormatter(dates.formatDayAndTime),
+      formatDayAndTimeInSentence: bindFormatter(dates.formatDayAndTimeInSentence),
       formatTimeAgo: bindFormatter(dates.formatTimeAgo),
       toLocalDate: bindFormatter(dates.toLocalDate),
     };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useUnreadCount } from '../api/notifications';
 import AppText from '../components/AppText';
 import IconButton from '../components/IconButton';
-import styles from '../styles/notifications/bellStyles';
+import styles from '../styles/notifications/unreadStyles';
 import { colors } from '../styles/theme';
 
 const MAX_DISPLAYED_COUNT = 99;

@@ -12,16 +12,17 @@ import Section from '../Section';
 
 function UpcomingTestRow({ test }) {
   const navigation = useNavigation();
-  const { formatDayAndTime } = useDateFormat();
+  const { formatDayAndTime, formatDayAndTimeInSentence } = useDateFormat();
   const isOpen = new Date(test.opensAt) <= useNow();
   return (
     <ListRow
       icon="timer-outline"
       title={test.title}
-      subtitle={joinDetails(
-        isOpen ? `Closes: ${formatDayAndTime(test.closesAt)}` : formatDayAndTime(test.opensAt),
-        formatCount(test.questionCount, 'question'),
-      )}
+      subtitle={
+        isOpen
+          ? `Closes ${formatDayAndTimeInSentence(test.closesAt)}`
+          : joinDetails(formatDayAndTime(test.opensAt), formatCount(test.questionCount, 'question'))
+      }
       trailing={isOpen && <Badge label="Open" tone="success" />}
       onPress={() => navigation.navigate('TestDetail', { testId: test.id })}
     />

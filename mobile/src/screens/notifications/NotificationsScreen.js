@@ -1,10 +1,10 @@
+import { View } from 'react-native';
 import {
   useMarkAllNotificationsRead,
   useNotifications,
   useUnreadCount,
 } from '../../api/notifications';
 import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
@@ -12,6 +12,7 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useOpenNotification } from '../../notifications/useOpenNotification';
+import styles from '../../styles/notifications/unreadStyles';
 
 const KIND_ICONS = {
   classes: 'videocam-outline',
@@ -56,7 +57,11 @@ export default function NotificationsScreen() {
             icon={KIND_ICONS[notification.kind]}
             title={notification.title}
             subtitle={notification.body}
-            trailing={!notification.readAt && <Badge label="New" tone="warning" />}
+            trailing={
+              !notification.readAt && (
+                <View role="img" aria-label="Unread" style={styles.unreadDot} />
+              )
+            }
             onPress={() => openNotification(notification)}
           >
             <AppText variant="caption">{formatTimeAgo(notification.createdAt)}</AppText>

@@ -6,6 +6,8 @@ export default StyleSheet.create({
   white: { backgroundColor: colors.white },
   cream: { backgroundColor: colors.cream, borderWidth: 1, borderColor: colors.creamBorder },
   section: { gap: spacing.sm, marginTop: spacing.xs },
+  // The touch target overlaps the margins, so that a heading is spaced alike with or without it.
+  sectionAction: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
   statRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   statTile: {
     flexGrow: 1,

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 
 export default StyleSheet.create({
+  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.goldDeep },
   count: {
     position: 'absolute',
     top: 2,
