@@ -27,4 +27,4 @@ export const newChatMessageSchema = z
 
 export const chatContactQuerySchema = searchQuerySchema.extend({ studentId: idField.optional() });
 
-export const readMarkSchema = z.object({ messageId: idField, searchQuerySchema });
+export const readMarkSchema = z.object({ messageId: idField });

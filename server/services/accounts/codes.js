@@ -37,7 +37,7 @@ async function deliverMessage(context, { channel, address, purpose }, text) {
   const { name } = await getInstitute(context);
   try {
     await (channel === 'phone'
-      ? context.sms.send({ to: address, text: `${text}\n${name}` })
+      ? context.sms.send({ to: address, text: `${text} - ${name}` })
       : context.mail.send({ to: address, subject: `${name}: ${PURPOSE_LABELS[purpose]}`, text }));
   } catch (error) {
     context.logger.error({ error, channel }, 'code delivery failed');

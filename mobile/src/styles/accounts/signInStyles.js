@@ -27,7 +27,7 @@ export default StyleSheet.create({
     backgroundColor: colors.cream,
   },
   wideName: { fontSize: 42, lineHeight: 54 },
-  diagram: { position: 'absolute', top: -52, right: -24, width: 170, height: 170 },
+  diagram: { position: 'absolute', top: -70, right: -28, width: 170, height: 170 },
   wideDiagram: { position: 'absolute', top: -80, right: -40, width: 360, height: 360 },
   circle: {
     flex: 1,

@@ -1,0 +1,6 @@
+import { useUserRefresh } from '../../api/profile';
+
+export default function UserRefresher() {
+  useUserRefresh();
+  return null;
+}

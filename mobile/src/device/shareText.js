@@ -1,0 +1,6 @@
+import { Share } from 'react-native';
+
+export async function shareText(message) {
+  await Share.share({ message });
+  return { wasCopied: false };
+}
