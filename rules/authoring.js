@@ -4,6 +4,8 @@ import { MAX_FORMULAE_PER_PAPER } from './formulae.js';
 import { MAX_NOTE_LENGTH } from './materials.js';
 import { OPTION_LETTERS, questionSchema, testSchema } from './tests.js';
 
+export const CLOSED_MESSAGE = 'The closing time has passed. Choose a later one.';
+
 const FIELD_LABELS = { text: 'Question', topic: 'Topic', explanation: 'Explanation' };
 
 /** A client-generated `id` makes a repeated request update the first one's test. */
@@ -18,6 +20,11 @@ export const markingSchema = z.object({
   marks: questionSchema.shape.marks,
   negativeMarks: questionSchema.shape.negativeMarks,
 });
+
+export function createQuestionNumberSchema(questionCount) {
+  const message = `Enter a number from 1 to ${questionCount}.`;
+  return z.object({ number: z.int(message).min(1, message).max(questionCount, message) });
+}
 
 export const formulaPreviewSchema = z.object({
   texts: z.array(createTextField(MAX_NOTE_LENGTH)).max(MAX_FORMULAE_PER_PAPER),

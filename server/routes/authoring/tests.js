@@ -2,13 +2,7 @@ import { newTestSchema, testCopySchema, testEditSchema } from '@frontbench/rules
 import { Router } from 'express';
 import { getIdParam } from '../../middleware/params.js';
 import { getTestSource, listTopics } from '../../services/authoring/sources.js';
-import {
-  copyTest,
-  createTest,
-  deleteTest,
-  publishTest,
-  updateTest,
-} from '../../services/authoring/tests.js';
+import { copyTest, createTest, deleteTest, updateTest } from '../../services/authoring/tests.js';
 
 export function createTestAuthoringRouter(context) {
   const router = Router();
@@ -29,10 +23,6 @@ export function createTestAuthoringRouter(context) {
   router.put('/tests/:id', async (request, response) => {
     const edit = testEditSchema.parse(request.body);
     response.json(await updateTest(context, request.user, getIdParam(request), edit));
-  });
-
-  router.post('/tests/:id/publish', async (request, response) => {
-    response.json(await publishTest(context, request.user, getIdParam(request)));
   });
 
   router.post('/tests/:id/copy', async (request, response) => {

@@ -1,15 +1,10 @@
-import { isPaperRearranged } from '@frontbench/rules/authoring';
+import { CLOSED_MESSAGE, isPaperRearranged } from '@frontbench/rules/authoring';
 import { ConflictError, ValidationError } from '../../errors.js';
 
 const isSameTime = (first, second) => new Date(first).getTime() === new Date(second).getTime();
 
 export function createLockedError(refusedAction) {
   return new ConflictError(`Students have started this test, so ${refusedAction}.`, 'test_locked');
-}
-
-export function assertClosesInFuture({ closesAt }, now) {
-  if (new Date(closesAt) > now) return;
-  throw new ValidationError('The closing time has passed. Choose a later one.', 'closesAt');
 }
 
 function assertAttemptsStayValid(test, edit) {
@@ -32,7 +27,9 @@ export function assertEditAllowed(test, edit, now) {
       'key_released',
     );
   }
-  if (!edit.isDraft && (isCloseMoved || !test.publishedAt)) assertClosesInFuture(edit, now);
+  if (!edit.isDraft && (isCloseMoved || !test.publishedAt) && new Date(edit.closesAt) <= now) {
+    throw new ValidationError(CLOSED_MESSAGE, 'closesAt');
+  }
 }
 
 /** The indexes of the questions whose key or marks differ in `questions`. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@frontbench/rules/dates';
 import { IMAGE_TYPES } from '@frontbench/rules/files';
 import { sql, withTransaction } from '../../db/index.js';
-import { ConflictError, ValidationError } from '../../errors.js';
+import { ConflictError } from '../../errors.js';
 import { assertBatchTeacher } from '../access/index.js';
 import { recordAuditEntry } from '../audit.js';
 import { announceRescoring } from '../exams/alerts.js';
@@ -11,7 +11,6 @@ import { getManagedTest } from '../exams/tests.js';
 import { detachFiles, linkFiles, replaceAttachments } from '../files/attachments.js';
 import { renderPaperFormulae } from '../formulae/renderFormulae.js';
 import {
-  assertClosesInFuture,
   assertEditAllowed,
   createLockedError,
   findRescoredPositions,
@@ -108,21 +107,6 @@ export async function updateTest(context, user, testId, { revision, ...edit }) {
       isDropped: test.hasAttempts && test.questions[index].isDropped,
     }));
     await writePaper(transaction, user, testId, { questions, ...renderedFormulae });
-  });
-  return getTestSource(context, user, testId);
-}
-
-export async function publishTest(context, user, testId) {
-  await withTransaction(context, async (transaction) => {
-    const test = await lockTestSource(transaction, user, testId);
-    if (test.publishedAt) return;
-    if (test.questions.length === 0) throw new ValidationError('Add at least one question.');
-    const now = context.clock.now();
-    assertClosesInFuture(test, now);
-    await transaction.db.execute(
-      sql`update tests set published_at = ${now}, revision = revision + 1 where id = ${testId}`,
-    );
-    await syncTest(transaction, testId);
   });
   return getTestSource(context, user, testId);
 }

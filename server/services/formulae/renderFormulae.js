@@ -5,11 +5,13 @@ import {
   MAX_FORMULAE_PER_PAPER,
 } from '@frontbench/rules/formulae';
 import { uniqBy } from 'es-toolkit/array';
+import { LRUCache } from 'lru-cache';
 import { ValidationError } from '../../errors.js';
 import { typesetFormula } from './typeset.js';
 
 // In thousandths of an em.
 const MAX_DRAWING_SIZE = 100_000;
+const MAX_CACHED_PARTS = 50_000;
 
 function drawFormula(formula) {
   if (formula.tex.length > MAX_FORMULA_LENGTH) {
@@ -22,6 +24,13 @@ function drawFormula(formula) {
   }
   return drawing;
 }
+
+// An editor previews and saves the same formulae many times.
+const drawingCache = new LRUCache({
+  maxSize: MAX_CACHED_PARTS,
+  sizeCalculation: (drawing) => drawing.parts.length,
+  memoMethod: (_source, _staleDrawing, { context }) => drawFormula(context),
+});
 
 /**
  * Draws every formula in `texts`. `formulae` is `{ outlines, drawings }`, or null if there is none:
@@ -45,7 +54,7 @@ export async function renderFormulae(texts) {
   const problems = {};
   for (const segment of segments) {
     try {
-      const drawing = drawFormula(segment);
+      const drawing = drawingCache.memo(segment.source, { context: segment });
       drawings[segment.source] = { ...drawing, parts: drawing.parts.map(indexOutline) };
     } catch (error) {
       problems[segment.source] = `The formula ${segment.source} cannot be drawn. ${error.message}.`;

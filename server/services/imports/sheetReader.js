@@ -1,4 +1,3 @@
-import { MEGABYTE } from '@frontbench/rules/files';
 import { maxBy } from 'es-toolkit/array';
 import { fileTypeFromBuffer } from 'file-type';
 import { ValidationError } from '../../errors.js';
@@ -6,7 +5,7 @@ import { parseCsv } from './csv.js';
 import { decodeText } from './decodeText.js';
 import { parseWorkbook } from './workbook.js';
 
-export const MAX_IMPORT_BYTES = 2 * MEGABYTE;
+export { MAX_IMPORT_BYTES } from '@frontbench/rules/imports';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_ABOVE_HEADER = 50;

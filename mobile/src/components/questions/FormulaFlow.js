@@ -29,7 +29,7 @@ function groupIntoLines(segments) {
 }
 
 /**
- * Lays out `segments`, each `{ text, style? }` or `{ text, drawing, isBlock }`, as wrapping rows.
+ * Lays out `segments`, each `{ text, style?, onPress? }` or `{ text, drawing, isBlock }`, as rows.
  * A view nested in a native Text cannot extend below the baseline or make its line taller.
  */
 export default function FormulaFlow({ segments, outlines, variant = 'body', color, style }) {
@@ -50,7 +50,7 @@ export default function FormulaFlow({ segments, outlines, variant = 'body', colo
         maxWidth={measuredWidth || windowWidth}
       />
     ) : (
-      <AppText key={index} style={[styles.text, wordStyle, piece.style]}>
+      <AppText key={index} style={[styles.text, wordStyle, piece.style]} onPress={piece.onPress}>
         {/* Native text measurement may drop a trailing space, but not a no-break space. */}
         {piece.text.replace(' ', '\u00A0')}
       </AppText>

@@ -1,0 +1,40 @@
+import { Lexer } from 'marked';
+import styles from '../../styles/materials/noteStyles';
+import { resolveSegments } from '../questions/FormulaText';
+
+// Each formula is replaced by its index between private-use characters before parsing, because
+// Markdown would read TeX's _, * and \\ as formatting.
+const PLACEHOLDER_PATTERN = /\uE000(\d+)\uE001/;
+const LINK_PATTERN = /^https?:\/\//i;
+const INLINE_STYLES = {
+  strong: styles.bold,
+  em: styles.italic,
+  del: styles.deleted,
+  codespan: styles.code,
+};
+
+/**
+ * Parses the Markdown `body` into marked's block tokens. `toSegments(inlineTokens)` flattens a
+ * block's content to `{ text, style, url? }` segments and formula segments. HTML stays text.
+ */
+export function parseNote(body, formulae) {
+  const formulaSegments = [];
+  const markdown = resolveSegments(body.replaceAll('\uE000', ''), formulae)
+    .map((segment) =>
+      segment.drawing ? `\uE000${formulaSegments.push(segment) - 1}\uE001` : segment.text,
+    )
+    .join('');
+
+  function toSegments(tokens, inherited = { style: [] }) {
+    return tokens.flatMap((token) => {
+      const url = LINK_PATTERN.test(token.href) ? token.href : inherited.url;
+      const style = [...inherited.style, INLINE_STYLES[token.type], url && styles.link];
+      if (token.tokens) return toSegments(token.tokens, { style, url });
+      return (token.type === 'br' ? '\n' : token.text)
+        .split(PLACEHOLDER_PATTERN)
+        .map((part, index) => (index % 2 ? formulaSegments[part] : { text: part, style, url }));
+    });
+  }
+
+  return { blocks: Lexer.lex(markdown, { gfm: true, breaks: true }), toSegments };
+}

@@ -1,0 +1,145 @@
+import { listQuestionTexts } from '@frontbench/rules/authoring';
+import { findFormulae } from '@frontbench/rules/formulae';
+import { MAX_QUESTIONS, questionSchema } from '@frontbench/rules/tests';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { useFormulaPreview, useTopics } from '../../api/authoring';
+import DraftLoader from '../../components/authoring/DraftLoader';
+import FormulaHelp from '../../components/authoring/FormulaHelp';
+import MarksFields from '../../components/authoring/MarksFields';
+import OptionFields from '../../components/authoring/OptionFields';
+import QuestionPicture, { usePictureUpload } from '../../components/authoring/QuestionPicture';
+import SuggestionField from '../../components/authoring/SuggestionField';
+import UploadList from '../../components/authoring/UploadList';
+import { useTextSelection } from '../../components/authoring/useTextSelection';
+import Button from '../../components/Button';
+import QuestionCard from '../../components/exams/QuestionCard';
+import TextField from '../../components/forms/TextField';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { buildEmptyQuestion, storeQuestion } from '../../stores/testDraftStore';
+import styles from '../../styles/authoring/editorStyles';
+import { layout } from '../../styles/layout';
+
+function FormulaPreview({ question }) {
+  const texts = listQuestionTexts(question);
+  const { formulae, problems } = useFormulaPreview(texts);
+  if (texts.flatMap(findFormulae).length === 0) return null;
+  return (
+    <View style={styles.preview}>
+      {problems.map((problem) => (
+        <Notice key={problem} message={problem} />
+      ))}
+      <QuestionCard
+        title="Preview"
+        question={question}
+        formulae={formulae}
+        explanationFormulae={formulae}
+        showsKey
+      />
+    </View>
+  );
+}
+
+function QuestionForm({ draftKey, draft, number, returnToEditor, onOpenNext }) {
+  const { questions, isLocked } = draft;
+  const form = useForm({
+    resolver: zodResolver(questionSchema),
+    defaultValues: questions[number - 1] ?? buildEmptyQuestion(questions.at(-1)),
+  });
+  const { watch } = form;
+  const question = watch();
+  const uploads = usePictureUpload(form);
+  const textSelection = useTextSelection(form, 'text');
+  const topics = useTopics(draft.batchId).data?.items;
+  useDiscardGuard(!uploads.isComplete);
+
+  useEffect(() => {
+    const subscription = watch((values, { name }) => {
+      if (name) storeQuestion(draftKey, { ...values });
+    });
+    return subscription.unsubscribe;
+  }, [watch, draftKey]);
+
+  const isUntouched = number > questions.length;
+  const hasNext = number < questions.length;
+  const canAdd = !isLocked && number < MAX_QUESTIONS;
+  const buttonProps = { isDisabled: !uploads.isComplete, style: styles.pairedButton };
+  return (
+    <Screen
+      title={`Question ${number}`}
+      subtitle={draft.details.title}
+      onBack={returnToEditor}
+      footer={
+        <View style={layout.wrappingRow}>
+          {(hasNext || canAdd) && (
+            <Button
+              variant="secondary"
+              label={hasNext ? 'Next question' : 'Add another'}
+              onPress={() => form.handleSubmit(onOpenNext)()}
+              {...buttonProps}
+            />
+          )}
+          <Button
+            label="Done"
+            onPress={() => (isUntouched ? returnToEditor() : form.handleSubmit(returnToEditor)())}
+            {...buttonProps}
+          />
+        </View>
+      }
+    >
+      <View>
+        <TextField
+          form={form}
+          name="text"
+          label="Question"
+          multiline
+          onSelectionChange={textSelection.onSelectionChange}
+        />
+        <View style={styles.toolRow}>
+          <FormulaHelp onInsert={textSelection.insertText} />
+          <QuestionPicture
+            imageUrl={question.imageUrl}
+            uploads={uploads}
+            onRemove={() => form.setValue('imageUrl', null)}
+          />
+        </View>
+      </View>
+      <UploadList uploads={uploads} />
+      <OptionFields form={form} isLocked={isLocked} />
+      <MarksFields form={form} />
+      <SuggestionField form={form} name="topic" label="Topic (optional)" suggestions={topics} />
+      <TextField
+        form={form}
+        name="explanation"
+        label="Explanation (optional)"
+        hint="Students see it once the answers are released."
+        multiline
+      />
+      <FormulaPreview question={question} />
+    </Screen>
+  );
+}
+
+/** The route's `number` counts from 1. One past the last question starts a new one. */
+export default function QuestionEditorScreen({ navigation, route }) {
+  return (
+    <DraftLoader title="Question">
+      {(draftProps) => {
+        const requestedNumber = Number(route.params.number) || 1;
+        const number = Math.min(requestedNumber, draftProps.draft.questions.length + 1);
+        return (
+          <QuestionForm
+            key={requestedNumber}
+            number={number}
+            onOpenNext={() => navigation.setParams({ number: number + 1 })}
+            {...draftProps}
+          />
+        );
+      }}
+    </DraftLoader>
+  );
+}

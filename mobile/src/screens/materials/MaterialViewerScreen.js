@@ -1,0 +1,34 @@
+import { isStaff } from '@frontbench/rules/roles';
+import { joinDetails } from '@frontbench/rules/text';
+import MaterialActions from '../../components/materials/MaterialActions';
+import NoteView from '../../components/materials/NoteView';
+import PdfView from '../../components/materials/PdfView';
+import SaveOfflineBar from '../../components/materials/SaveOfflineBar';
+import { useViewedMaterial } from '../../components/materials/useViewedMaterial';
+import ZoomableImage from '../../components/photos/ZoomableImage';
+import Screen from '../../components/Screen';
+import { useUser } from '../../stores/authStore';
+
+function MaterialContent({ material }) {
+  const { type, title, fileUrl, files } = material;
+  if (type === 'pdf') return <PdfView fileUrl={fileUrl} size={files[0].size} />;
+  if (type === 'image') return <ZoomableImage fileUrl={fileUrl} label={title} />;
+  return <NoteView material={material} />;
+}
+
+export default function MaterialViewerScreen({ route }) {
+  const user = useUser();
+  const { query, material, entry } = useViewedMaterial(route.params.materialId);
+  if (!material) return <Screen title="Material" query={query} />;
+  return (
+    <Screen
+      title={material.title}
+      subtitle={joinDetails(material.courseTitle, material.chapter)}
+      isScrollable={false}
+      headerActions={isStaff(user) && <MaterialActions material={material} isInViewer />}
+    >
+      <SaveOfflineBar material={material} entry={entry} />
+      <MaterialContent material={material} />
+    </Screen>
+  );
+}

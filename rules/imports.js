@@ -1,0 +1,3 @@
+import { MEGABYTE } from './files.js';
+
+export const MAX_IMPORT_BYTES = 2 * MEGABYTE;
