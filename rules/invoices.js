@@ -6,14 +6,17 @@ export const UNPAID_STATUSES = [...PAYABLE_STATUSES, 'processing'];
 /** The statuses in which the office can change an invoice's amount. */
 export const EDITABLE_STATUSES = [...PAYABLE_STATUSES, 'waived'];
 
-export const OFFICE_METHODS = ['cash', 'cheque', 'bank_transfer'];
+export const OFFICE_METHOD_LABELS = {
+  cash: 'Cash',
+  cheque: 'Cheque',
+  bank_transfer: 'Bank transfer',
+};
+export const OFFICE_METHODS = Object.keys(OFFICE_METHOD_LABELS);
 export const PAYMENT_METHOD_LABELS = {
   upi: 'UPI',
   card: 'Card',
   online: 'Other online',
-  cash: 'Cash',
-  cheque: 'Cheque',
-  bank_transfer: 'Bank transfer',
+  ...OFFICE_METHOD_LABELS,
 };
 
 export const AGE_BUCKETS = [

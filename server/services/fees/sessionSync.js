@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '@frontbench/rules/dates';
 import { sql } from '../../db/index.js';
+import { notifyFamilies } from './familyAlerts.js';
 import { callGateway } from './gatewayCalls.js';
 import { setInvoiceStatus, withLockedInvoice } from './invoiceRecords.js';
 import { recordPayment } from './ledger.js';
+import { formatAmountOf } from './moneyAudit.js';
 import { ACTIVE_SESSION_STATUSES, findSession } from './sessionRecords.js';
 
 export const SESSION_LIFETIME_MS = 30 * MINUTE_MS;
@@ -10,6 +12,13 @@ export const SESSION_LIFETIME_MS = 30 * MINUTE_MS;
 // A session only moves to a higher rank, so repeated and reordered reports have the same result.
 const STATUS_RANKS = { open: 0, processing: 1, failed: 2, cancelled: 2, succeeded: 3 };
 const INVOICE_STATUSES = { processing: 'processing', failed: 'failed', cancelled: 'due' };
+
+/** The payer has usually left the app by the time a payment in flight fails. */
+function notifyLateFailure(context, invoice, sessionId) {
+  const body = `${formatAmountOf(invoice)} for ${invoice.description} is still due. Try again.`;
+  const eventKey = `payment-failed:${sessionId}`;
+  return notifyFamilies(context, [{ invoice, eventKey, title: 'Payment failed', body }]);
+}
 
 function advanceSession(context, { id, invoiceId }, { status, method, failureReason }) {
   return withLockedInvoice(context, invoiceId, async (transaction, invoice) => {
@@ -31,6 +40,7 @@ function advanceSession(context, { id, invoiceId }, { status, method, failureRea
     } else if (ACTIVE_SESSION_STATUSES.includes(session.status)) {
       const reason = status === 'failed' ? failureReason : null;
       await setInvoiceStatus(transaction, invoiceId, INVOICE_STATUSES[status], reason);
+      if (session.status === 'processing') await notifyLateFailure(transaction, invoice, id);
     }
   });
 }

@@ -1,0 +1,65 @@
+import { reasonSchema, refundSchema } from '@frontbench/rules/fees';
+import { OFFICE_METHOD_LABELS } from '@frontbench/rules/invoices';
+import { formatMoney } from '@frontbench/rules/money';
+import { formatReceiptNumber } from '@frontbench/rules/receipts';
+import { useState } from 'react';
+import { v4 as generateId } from 'uuid';
+import { keepPayment, refundPayment } from '../../../api/fees';
+import { useInstitute } from '../../../api/institute';
+import { FormDialog } from '../../../components/dialogs/FormDialog';
+import { FieldRow } from '../../../components/forms/Field';
+import { SelectField } from '../../../components/forms/SelectField';
+import { TextField } from '../../../components/forms/TextField';
+import { MoneyField } from '../components/fields';
+
+const REVIEW_EXPLANATIONS = {
+  duplicate: 'The invoice was already paid, so this money is extra.',
+  after_cancel: 'This money arrived after its payment was cancelled, and has paid the invoice.',
+  invoice_changed: 'The invoice was changed or voided first, so this money has not paid it.',
+  refund_failed: 'The gateway could not send this money back.',
+};
+
+export function KeepPaymentDialog({ payment, onClose }) {
+  return (
+    <FormDialog
+      title={`Keep ${formatMoney(payment.amountMinor, payment.currency)}?`}
+      description={REVIEW_EXPLANATIONS[payment.reviewReason]}
+      schema={reasonSchema}
+      defaultValues={{ reason: '' }}
+      save={(values) => keepPayment(payment.id, values)}
+      submitLabel="Keep payment"
+      successMessage="Decision recorded"
+      onClose={onClose}
+    >
+      <TextField name="reason" label="Reason" hint="Only the office sees this." />
+    </FormDialog>
+  );
+}
+
+export function RefundDialog({ payment, onClose }) {
+  const [id] = useState(generateId);
+  const canUseGateway = useInstitute().hasOnlinePayments && Boolean(payment.sessionId);
+  const methodLabels = {
+    ...(canUseGateway && { gateway: 'Payment gateway' }),
+    ...OFFICE_METHOD_LABELS,
+  };
+  const [method] = Object.keys(methodLabels);
+  const limit = formatMoney(payment.refundableMinor, payment.currency);
+  return (
+    <FormDialog
+      title={`Refund receipt ${formatReceiptNumber(payment.receiptNumber)}`}
+      description={`Up to ${limit} for ${payment.description}. A refund cannot be undone.`}
+      schema={refundSchema}
+      defaultValues={{ id, method, amountMinor: payment.refundableMinor, reason: '' }}
+      save={(values) => refundPayment(payment.id, values)}
+      submitLabel="Issue refund"
+      onClose={onClose}
+    >
+      <FieldRow>
+        <MoneyField name="amountMinor" label="Amount" />
+        <SelectField name="method" label="Refund by" options={methodLabels} />
+      </FieldRow>
+      <TextField name="reason" label="Reason" hint="Only the office sees this." />
+    </FormDialog>
+  );
+}

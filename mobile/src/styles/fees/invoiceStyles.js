@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../theme';
+
+export default StyleSheet.create({
+  rows: { gap: spacing.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg },
+  detailValue: { flex: 1, textAlign: 'right' },
+  divider: { height: 1, backgroundColor: colors.border },
+  receiptSummary: { alignItems: 'center', gap: 2 },
+  receiptIcon: {
+    marginBottom: spacing.xs,
+    padding: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.boardLight,
+  },
+  receiptButton: { flexGrow: 1, flexBasis: 130 },
+  rowFooter: { marginTop: 2 },
+});
