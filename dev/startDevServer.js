@@ -5,6 +5,7 @@ import { parseSettings } from '../server/settings.js';
 import { createDatabaseIfMissing, getDatabaseUrl } from './database.js';
 import { loadDemoInstitute } from './demo/index.js';
 import { createAppWithStandIns } from './createAppWithStandIns.js';
+import { restoreGatewayPayments } from './paymentGateway/restorePayments.js';
 
 /** Loopback by default. With --lan, the address that a phone on the local network can reach. */
 export function getNetworkOptions() {
@@ -32,6 +33,7 @@ export async function startDevServer(defaultSettings = {}) {
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const server = await createAppWithStandIns(settings);
   await loadDemoInstitute(server.context);
+  await restoreGatewayPayments(server);
   await server.listen();
   const jobRunner = await startJobRunner(server.context);
 

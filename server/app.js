@@ -7,6 +7,7 @@ import { StartupError } from './errors.js';
 import { startMedia } from './media/index.js';
 import { createBaseMiddleware } from './middleware/base.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
+import { createClusterAdapter } from './realtime/adapter.js';
 import { createSocketServer, startRealtime } from './realtime/index.js';
 import { createRouters } from './routes/index.js';
 import { getSigningSecret } from './services/institute.js';
@@ -60,7 +61,8 @@ export async function createApp(dependencies, extraRouters = []) {
   const httpServer = createHttpServer(settings, app);
 
   const context = { ...dependencies, signingSecret: await getSigningSecret(dependencies) };
-  context.io = createSocketServer(context, httpServer);
+  const cluster = createClusterAdapter(context);
+  context.io = createSocketServer(context, httpServer, cluster.adapter);
   context.media = await startMedia(context);
   const realtime = await startRealtime(context);
 
@@ -73,6 +75,7 @@ export async function createApp(dependencies, extraRouters = []) {
     await drainConnections(httpServer, context.io);
     await realtime.close();
     await context.media.close();
+    await cluster.close();
   }
 
   return { context, httpServer, listen: () => startListening(httpServer, settings), close };

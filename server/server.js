@@ -53,6 +53,7 @@ await runMain(async () => {
   logger.info(`Frontbench is listening at ${settings.PUBLIC_URL}`);
 
   closeOnSignal(async () => {
+    logger.info('Frontbench is shutting down');
     await Promise.all([app.close(), jobRunner.close()]);
     await db.close();
   });

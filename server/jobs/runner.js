@@ -1,6 +1,9 @@
+import { EventEmitter, once } from 'node:events';
 import { mapValues } from 'es-toolkit/object';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import { createPool } from '../db/connection.js';
+import { createQueryMethods } from '../db/queries.js';
+import { startHeartbeat } from './heartbeat.js';
 import { schedules, tasks } from './index.js';
 
 const JOB_CONCURRENCY = 4;
@@ -31,7 +34,10 @@ export async function startJobRunner(context) {
     match,
     options: { jobKey: `cron:${task}` },
   }));
+  const events = new EventEmitter();
+  const poolCreation = once(events, 'pool:create');
   const runner = await run({
+    events,
     ...createWorkerOptions(context),
     pgPool,
     concurrency: JOB_CONCURRENCY,
@@ -39,9 +45,14 @@ export async function startJobRunner(context) {
     parsedCronItems: parseCronItems(cronItems),
   });
 
+  const [{ workerPool }] = await poolCreation;
+  const heartbeatContext = { ...context, db: createQueryMethods(pgPool) };
+  const stopHeartbeat = await startHeartbeat(heartbeatContext, workerPool.id);
+
   return {
     async close() {
       await runner.stop();
+      stopHeartbeat();
       await pgPool.end();
     },
   };

@@ -1,7 +1,17 @@
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify/sync';
+import { stringify } from 'csv-stringify';
 
 const UNSATISFIABLE_RANGE = -1;
+
+async function streamToClient(...streams) {
+  try {
+    await pipeline(...streams);
+  } catch (error) {
+    // Clients abort downloads routinely: a media player does so on every seek.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  }
+}
 
 /** Streams `{ key, size, contentType, name }` from storage, honouring a single byte range. */
 export async function sendStoredObject({ storage }, request, response, storedObject) {
@@ -22,20 +32,15 @@ export async function sendStoredObject({ storage }, request, response, storedObj
     'Content-Type': contentType,
   });
 
-  try {
-    await pipeline(readable, response);
-  } catch (error) {
-    // A media player aborts its request on every seek.
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  }
+  await streamToClient(readable, response);
 }
 
 /**
- * Sends `rows` as a CSV download. `columns` maps row keys to header labels.
+ * Streams `rows`, an array or async iterable, as a CSV download. `columns` maps keys to headers.
  * The BOM makes Excel read UTF-8; text that starts like a formula is escaped, numbers are not.
  */
-export function sendCsv(response, fileName, columns, rows) {
-  const csv = stringify(rows, {
+export async function sendCsv(response, fileName, columns, rows) {
+  const stringifier = stringify({
     columns,
     header: true,
     bom: true,
@@ -44,5 +49,6 @@ export function sendCsv(response, fileName, columns, rows) {
     quoted_match: /[\r\n;]/,
     cast: { number: (number) => ({ value: String(number), escape_formulas: false }) },
   });
-  response.attachment(fileName.replace(/[/\\]/g, '-')).type('csv').send(csv);
+  response.attachment(fileName.replace(/[/\\]/g, '-')).type('csv');
+  await streamToClient(Readable.from(rows), stringifier, response);
 }

@@ -84,6 +84,11 @@ export async function up(knex) {
     create index audit_entries_actor_index on audit_entries (actor_id);
     create index audit_entries_subject_index on audit_entries (subject_user_id);
 
+    create table job_runners (
+      id text primary key,
+      seen_at timestamptz not null default now()
+    );
+
     -- Holds Socket.IO broadcasts between nodes that are too large for a NOTIFY payload.
     create unlogged table socket_io_attachments (
       id bigserial primary key,
@@ -96,6 +101,6 @@ export async function up(knex) {
 export async function down(knex) {
   await knex.raw(`
     drop table socket_io_attachments, audit_entries, file_attachments, files, parent_links,
-      auth_tokens, users, institute
+      job_runners, auth_tokens, users, institute
   `);
 }

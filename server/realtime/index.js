@@ -1,4 +1,3 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { UnauthorizedError } from '../errors.js';
 import { convertToRequestError } from '../middleware/errorHandler.js';
@@ -17,16 +16,14 @@ const MAX_EVENTS_PER_MINUTE = 600;
  */
 const channelFactories = [createClassroomChannel];
 
-export function createSocketServer({ settings, db, logger }, httpServer) {
+export function createSocketServer({ settings }, httpServer, adapter) {
   return new Server(httpServer, {
     serveClient: false,
     cors: { origin: settings.ALLOWED_ORIGINS },
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     pingInterval: 10_000,
     pingTimeout: 10_000,
-    adapter: createAdapter(db.pool, {
-      errorHandler: (error) => logger.warn({ error }, 'Socket.IO adapter query failed'),
-    }),
+    adapter,
   });
 }
 

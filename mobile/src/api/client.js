@@ -5,7 +5,11 @@ import { handleRevokedToken, useAuthStore } from '../stores/authStore';
 const REQUEST_TIMEOUT_MS = 20_000;
 
 /** Calls resolve to the response body. */
-export const client = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+export const client = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  // A path can come from a link, and the bearer token must never reach another host.
+  allowAbsoluteUrls: false,
+});
 
 export function configureClient(defaults) {
   Object.assign(client.defaults, defaults);

@@ -5,6 +5,7 @@ import { createFilePart } from '../device/multipart';
 import { shareStoredFile } from '../device/shareFile';
 import { client, getAuthHeaders, resolveServerUrl } from './client';
 import { useApiMutation } from './hooks';
+import { queryClient } from './queryClient';
 
 // Allows 50 MB over a slow mobile connection.
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
@@ -55,6 +56,11 @@ export function useLocalUri(fileUrl) {
     staleTime: 'static',
     meta: { isPersisted: false },
   });
+}
+
+export async function removeSavedFile(fileUrl) {
+  await documentStore.remove(fileUrl);
+  queryClient.removeQueries({ queryKey: ['localUri', fileUrl] });
 }
 
 /** `mutate({ path, fileName })` opens the share sheet on a phone and downloads in a browser. */

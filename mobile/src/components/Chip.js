@@ -4,14 +4,20 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 /** `role` is radio, checkbox or button. */
-export default function Chip({ label, isSelected = false, isOnDark, role = 'radio', onPress }) {
+export default function Chip({
+  label,
+  isSelected = false,
+  isOnDark,
+  role = 'radio',
+  ...touchableProps
+}) {
   const surface = isOnDark ? 'dark' : 'light';
   const unselectedColor = isOnDark ? colors.goldOnDark : colors.inkMuted;
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={onPress}
+      {...touchableProps}
       style={[styles.chip, styles[surface], isSelected && styles[`${surface}Selected`]]}
     >
       <AppText

@@ -1,8 +1,12 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import styles from '../styles/components/chipStyles';
 import { layout } from '../styles/layout';
 import Chip from './Chip';
+
+// Keeps part of the previous chip visible beside the selected one.
+const SCROLL_MARGIN = 100;
 
 /**
  * A single choice among `options`, `[{ value, label }]`. Chips wrap, except in a phone's header
@@ -10,6 +14,18 @@ import Chip from './Chip';
  */
 export default function ChipGroup({ label, options, value, onChange, isOnDark, children }) {
   const isScrollable = !useIsWide() && isOnDark;
+  const scrollRef = useRef(null);
+  const [chipOffsets, setChipOffsets] = useState({});
+  const selectedOffset = chipOffsets[value] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
+  }, [selectedOffset]);
+
+  function recordChipOffset(option, { x }) {
+    setChipOffsets((offsets) => ({ ...offsets, [option.value]: x }));
+  }
+
   const chips = (
     <View
       role="radiogroup"
@@ -23,6 +39,11 @@ export default function ChipGroup({ label, options, value, onChange, isOnDark, c
           isSelected={option.value === value}
           isOnDark={isOnDark}
           onPress={() => onChange(option.value)}
+          onLayout={
+            isScrollable
+              ? ({ nativeEvent }) => recordChipOffset(option, nativeEvent.layout)
+              : undefined
+          }
         />
       ))}
       {children}
@@ -31,6 +52,7 @@ export default function ChipGroup({ label, options, value, onChange, isOnDark, c
   if (!isScrollable) return chips;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useInstitute } from '../api/institute';
 import AppText from '../components/AppText';
+import CountBadge, { appendUnreadCount } from '../components/CountBadge';
 import Icon from '../components/Icon';
 import InstituteLogo from '../components/InstituteLogo';
 import Touchable from '../components/Touchable';
@@ -12,15 +13,16 @@ import { layout } from '../styles/layout';
 import styles from '../styles/navigationStyles';
 import { colors } from '../styles/theme';
 import { isImmersiveScreen } from './registry';
-import { describeTab, TAB_NAMES_BY_ROLE } from './tabs';
+import { TAB_NAMES_BY_ROLE, useTabAppearance } from './tabs';
 import { createOpenTabAction } from './useOpenScreen';
 
 function RailItem({ name, isActive, onPress }) {
-  const { label, icon } = describeTab(name, isActive);
+  const { label, icon, unreadCount } = useTabAppearance(name, isActive);
   const color = isActive ? colors.goldOnDark : colors.inkOnDark;
   return (
     <Touchable
       role="tab"
+      aria-label={appendUnreadCount(label, unreadCount)}
       aria-selected={isActive}
       style={[styles.railItem, isActive && styles.activeRailItem]}
       onPress={onPress}
@@ -29,6 +31,7 @@ function RailItem({ name, isActive, onPress }) {
       <AppText variant="strong" color={color} style={layout.fill}>
         {label}
       </AppText>
+      <CountBadge count={unreadCount} />
     </Touchable>
   );
 }

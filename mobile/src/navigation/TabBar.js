@@ -1,21 +1,30 @@
 import { View } from 'react-native';
 import AppText from '../components/AppText';
+import CountBadge, { appendUnreadCount } from '../components/CountBadge';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { useIsWide } from '../hooks/useIsWide';
 import styles from '../styles/navigationStyles';
+import unreadStyles from '../styles/notifications/unreadStyles';
 import { colors } from '../styles/theme';
-import { describeTab } from './tabs';
+import { useTabAppearance } from './tabs';
 
 function TabButton({ name, isActive, onPress }) {
-  const { label, icon } = describeTab(name, isActive);
+  const { label, icon, unreadCount } = useTabAppearance(name, isActive);
   const color = isActive ? colors.gold : colors.inkOnDark;
   return (
-    <Touchable role="tab" aria-selected={isActive} style={styles.tab} onPress={onPress}>
+    <Touchable
+      role="tab"
+      aria-label={appendUnreadCount(label, unreadCount)}
+      aria-selected={isActive}
+      style={styles.tab}
+      onPress={onPress}
+    >
       <Icon name={icon} size={23} color={color} />
       <AppText color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.tabLabel}>
         {label}
       </AppText>
+      <CountBadge count={unreadCount} style={unreadStyles.iconCorner} />
     </Touchable>
   );
 }

@@ -1,3 +1,5 @@
+import { useUnreadChatCount } from '../api/chat';
+
 const TABS = {
   Home: { label: 'Home', icon: 'home' },
   ParentHome: { label: 'Home', icon: 'home' },
@@ -19,7 +21,12 @@ export const TAB_NAMES_BY_ROLE = {
   admin: STAFF_TAB_NAMES,
 };
 
-export function describeTab(name, isActive) {
+export function useTabAppearance(name, isActive) {
   const { label, icon } = TABS[name];
-  return { label, icon: isActive ? icon : `${icon}-outline` };
+  const unreadChatCount = useUnreadChatCount();
+  return {
+    label,
+    icon: isActive ? icon : `${icon}-outline`,
+    unreadCount: name === 'Chats' ? unreadChatCount : 0,
+  };
 }

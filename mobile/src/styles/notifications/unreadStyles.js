@@ -3,10 +3,8 @@ import { colors, radii, spacing } from '../theme';
 
 export default StyleSheet.create({
   unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.goldDeep },
+  iconCorner: { position: 'absolute', top: 2, left: '54%' },
   count: {
-    position: 'absolute',
-    top: 2,
-    right: 0,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
