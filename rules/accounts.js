@@ -53,10 +53,13 @@ export const profileChangesSchema = z
   .partial();
 
 /** `currentPassword` is ignored for an account that has no password yet. */
-export const passwordChangeSchema = z.object({
+const reauthenticationSchema = z.object({
   currentPassword: z.string('Enter your password.').default(''),
-  password: newPasswordField,
 });
+
+export const passwordChangeSchema = reauthenticationSchema.extend({ password: newPasswordField });
+export const phoneChangeSchema = reauthenticationSchema.extend(phoneSchema.shape);
+export const emailChangeSchema = reauthenticationSchema.extend(emailSchema.shape);
 
 /** When a deletion request made at `requestedAt` is carried out, unless an admin acts sooner. */
 export function getErasureTime(requestedAt) {

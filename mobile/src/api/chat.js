@@ -36,41 +36,43 @@ export function useOpenThread() {
   );
 }
 
-/** Newest first. */
+/** Newest first. Always refetched on opening, since events may have been missed meanwhile. */
 export function useMessages(threadId) {
-  return usePagedQuery(getMessagesPath(threadId));
+  return usePagedQuery(getMessagesPath(threadId), { staleTime: 0 });
 }
 
-/** Edits the loaded pages in place, so that one event does not download the history again. */
-function updateCachedMessages(threadId, updateItems) {
-  const queryKey = getQueryKey(getMessagesPath(threadId));
-  queryClient.setQueriesData({ queryKey }, (data) => {
+/** Edits the loaded pages in place, so that an event shows without waiting for a fetch. */
+async function updateCachedMessages(threadId, updateItems) {
+  const messageFilters = { queryKey: getQueryKey(getMessagesPath(threadId)) };
+  // A fetch of messages that is in flight restarts, since its reply would overwrite the edit.
+  const isFetchingMessages = queryClient.isFetching(messageFilters) > 0;
+  const staleFilters = {
+    queryKey: getQueryKey('/chats'),
+    predicate: ({ queryKey }) => isFetchingMessages || !queryKey.includes('messages'),
+  };
+  await queryClient.cancelQueries(staleFilters);
+  queryClient.setQueriesData(messageFilters, (data) => {
     const updatePage = (page, index) => ({ ...page, items: updateItems(page.items, index) });
     return data && { ...data, pages: data.pages.map(updatePage) };
   });
-  queryClient.invalidateQueries({
-    queryKey: getQueryKey('/chats'),
-    // A fetch of messages that is in flight restarts, since its reply would overwrite the edit.
-    predicate: ({ queryKey: key, state }) =>
-      !key.includes('messages') || state.fetchStatus === 'fetching',
-  });
+  queryClient.invalidateQueries(staleFilters);
 }
 
 export function addCachedMessage(message) {
-  updateCachedMessages(message.threadId, (items, pageIndex) => {
+  return updateCachedMessages(message.threadId, (items, pageIndex) => {
     if (pageIndex > 0 || items.some(({ id }) => id === message.id)) return items;
     return [message, ...items].sort((first, second) => second.sequence - first.sequence);
   });
 }
 
 export function markCachedMessagesRead({ threadId, messageIds, readAt }) {
-  updateCachedMessages(threadId, (items) =>
+  return updateCachedMessages(threadId, (items) =>
     items.map((item) => (messageIds.includes(item.id) ? { ...item, readAt } : item)),
   );
 }
 
 export async function sendMessage(threadId, input) {
-  addCachedMessage(await client.post(getMessagesPath(threadId), input));
+  await addCachedMessage(await client.post(getMessagesPath(threadId), input));
 }
 
 export function useMarkThreadRead(threadId) {

@@ -4,7 +4,7 @@ import { client } from './client';
 import { uploadFile } from './files';
 import { getQueryKey, useApiMutation, useFormMutation, usePagedQuery } from './hooks';
 
-const SIGN_OUT_TIMEOUT_MS = 5000;
+const SIGN_OUT_TIMEOUT_MS = 3000;
 
 async function storeUserReply(request) {
   const user = await request;

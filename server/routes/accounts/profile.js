@@ -1,9 +1,9 @@
 import {
   emailCodeSchema,
-  emailSchema,
+  emailChangeSchema,
   passwordChangeSchema,
   phoneCodeSchema,
-  phoneSchema,
+  phoneChangeSchema,
   profileChangesSchema,
 } from '@frontbench/rules/accounts';
 import { pageQuerySchema } from '@frontbench/rules/fields';
@@ -48,8 +48,8 @@ export function createProfileRouter(context) {
     response.json(await updateProfile(context, request.user, changes));
   });
 
-  addContactRoutes('phone', phoneSchema, phoneCodeSchema);
-  addContactRoutes('email', emailSchema, emailCodeSchema);
+  addContactRoutes('phone', phoneChangeSchema, phoneCodeSchema);
+  addContactRoutes('email', emailChangeSchema, emailCodeSchema);
 
   router.put('/me/password', async (request, response) => {
     const input = passwordChangeSchema.parse(request.body);

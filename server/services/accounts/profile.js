@@ -27,6 +27,19 @@ export function updateProfile(context, user, { name, photoUrl }) {
   });
 }
 
+/** Keeps someone who borrows an unlocked device from taking over an account with a password. */
+async function assertCurrentPassword(context, user, currentPassword) {
+  await enforceSharedLimit(context, 'passwordFailures', user.id);
+  const [currentHash] = await context.db.findValues(
+    sql`select password_hash from users where id = ${user.id}`,
+  );
+  if (currentHash && !(await isPasswordCorrect(currentPassword, currentHash))) {
+    const message = 'This is not your current password.';
+    throw new RequestError(401, 'wrong_password', message, { currentPassword: message });
+  }
+  await resetSharedLimit(context, 'passwordFailures', user.id);
+}
+
 /** `input` holds the new address under the key `channel`, which is phone or email. */
 async function buildContactChallenge(context, user, channel, input) {
   const address = channel === 'phone' ? await normalizePhone(context, input.phone) : input.email;
@@ -35,6 +48,7 @@ async function buildContactChallenge(context, user, channel, input) {
 
 export async function requestContactCode(context, user, channel, input) {
   const challenge = await buildContactChallenge(context, user, channel, input);
+  await assertCurrentPassword(context, user, input.currentPassword);
   await enforceSharedLimit(context, 'codesPerUser', user.id);
   await sendCode(context, challenge);
 }
@@ -56,16 +70,7 @@ export async function changeContact(context, user, channel, input) {
 
 /** Signs out every other device of `user`. */
 export async function changePassword(context, user, { currentPassword, password }) {
-  await enforceSharedLimit(context, 'passwordFailures', user.id);
-  const [currentHash] = await context.db.findValues(
-    sql`select password_hash from users where id = ${user.id}`,
-  );
-  if (currentHash && !(await isPasswordCorrect(currentPassword, currentHash))) {
-    const message = 'This is not your current password.';
-    throw new RequestError(401, 'wrong_password', message, { currentPassword: message });
-  }
-  await resetSharedLimit(context, 'passwordFailures', user.id);
-
+  await assertCurrentPassword(context, user, currentPassword);
   const passwordHash = await hashPassword(password);
   return withTransaction(context, async (transaction) => {
     await transaction.db.execute(

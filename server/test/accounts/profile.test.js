@@ -89,6 +89,16 @@ describe.each([
     expect(body[channel]).toBe(change[channel]);
   });
 
+  test.each([
+    ['wrong', 401],
+    [TEST_PASSWORD, 204],
+  ])('answers the current password %j with %i', async (currentPassword, expectedStatus) => {
+    const user = await createUserWithPassword(server, 'student');
+    const body = { [channel]: generateAddress(), currentPassword };
+
+    await user.api.post(`/me/${channel}/request`).send(body).expect(expectedStatus);
+  });
+
   test('refuses a code that another user requested', async () => {
     const { student, teacher } = await createBatchWithMembers(server);
     const change = await requestChange(teacher);

@@ -58,6 +58,17 @@ export function PasswordField({ form, ...fieldProps }) {
   );
 }
 
+export function CurrentPasswordField({ form }) {
+  return (
+    <PasswordField
+      form={form}
+      name="currentPassword"
+      label="Current password"
+      hint="Forgot it? Sign out, then choose “Forgot password?”."
+    />
+  );
+}
+
 export function NewPasswordField({ form, label = 'New password' }) {
   return (
     <PasswordField

@@ -1,7 +1,7 @@
-import { emailSchema, phoneSchema } from '@frontbench/rules/accounts';
+import { emailChangeSchema, phoneChangeSchema } from '@frontbench/rules/accounts';
 import { useChangeContact, useRequestContactCode } from '../../api/profile';
 import CodeStep from '../../components/accounts/CodeStep';
-import { EmailField, PhoneField } from '../../components/accounts/fields';
+import { CurrentPasswordField, EmailField, PhoneField } from '../../components/accounts/fields';
 import FormStep from '../../components/accounts/FormStep';
 import { useCodeRequest } from '../../components/accounts/useCodeRequest';
 import SubmitButton from '../../components/forms/SubmitButton';
@@ -9,17 +9,17 @@ import Screen from '../../components/Screen';
 import { useUser } from '../../stores/authStore';
 
 const CHANNELS = {
-  phone: { title: 'Phone number', schema: phoneSchema, Field: PhoneField },
-  email: { title: 'E-mail address', schema: emailSchema, Field: EmailField },
+  phone: { title: 'Phone number', schema: phoneChangeSchema, Field: PhoneField },
+  email: { title: 'E-mail address', schema: emailChangeSchema, Field: EmailField },
 };
 
 export default function ChangeContactScreen({ navigation, route }) {
   const { channel } = route.params;
   const { title, schema, Field } = CHANNELS[channel];
-  const currentAddress = useUser()[channel];
+  const user = useUser();
   const codeRequest = useCodeRequest({
     schema,
-    defaultValues: { [channel]: '' },
+    defaultValues: { [channel]: '', currentPassword: '' },
     mutation: useRequestContactCode(channel),
   });
   const { form, sentValues } = codeRequest;
@@ -36,7 +36,7 @@ export default function ChangeContactScreen({ navigation, route }) {
         />
       ) : (
         <FormStep
-          title={currentAddress ?? 'Not added yet'}
+          title={user[channel] ?? 'Not added yet'}
           description="You can sign in with it. Only you and the office can see it."
         >
           <Field
@@ -45,6 +45,7 @@ export default function ChangeContactScreen({ navigation, route }) {
             hint="We send a code there, to check that it is yours."
             onSubmitEditing={form.submit}
           />
+          {user.hasPassword && <CurrentPasswordField form={form} />}
           <SubmitButton form={form} label="Send code" />
         </FormStep>
       )}

@@ -1,6 +1,6 @@
 import { passwordChangeSchema } from '@frontbench/rules/accounts';
 import { useChangePassword } from '../../api/profile';
-import { NewPasswordField, PasswordField } from '../../components/accounts/fields';
+import { CurrentPasswordField, NewPasswordField } from '../../components/accounts/fields';
 import FormScreen from '../../components/forms/FormScreen';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import Notice from '../../components/Notice';
@@ -16,16 +16,7 @@ export default function ChangePasswordScreen({ navigation }) {
   });
   return (
     <FormScreen title={hasPassword ? 'Change password' : 'Set a password'} form={form}>
-      {hasPassword && (
-        <PasswordField
-          form={form}
-          name="currentPassword"
-          label="Current password"
-          hint="Forgot it? Sign out, then choose “Forgot password?”."
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-      )}
+      {hasPassword && <CurrentPasswordField form={form} />}
       <NewPasswordField form={form} />
       <Notice tone="success" message="Saving signs you out on your other devices." />
     </FormScreen>
