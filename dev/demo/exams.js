@@ -87,7 +87,9 @@ function buildAttempts(test, testIndex, questions, students, random) {
   Object.assign(lateAttempt, {
     submittedAt: lateAttempt.deadline,
     lateStatus: 'pending',
-    lateAnswers: lateAttempt.answers.with(-1, questions.at(-1).correctIndex),
+    lateAnswers: questions.map(({ correctIndex }, index) =>
+      index < questions.length / 2 ? lateAttempt.answers[index] : correctIndex,
+    ),
     lateArrivedAt: addMilliseconds(test.closesAt, 42 * MINUTE_MS),
   });
   return attempts.slice(0, -2);

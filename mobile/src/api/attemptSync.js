@@ -11,7 +11,7 @@ import {
   removeAttempt,
 } from '../stores/attemptStore';
 import { client } from './client';
-import { downloadToStore } from './files';
+import { downloadToStore, removeSavedFile } from './files';
 import { invalidatePath } from './hooks';
 
 // Maps a task's key to the error of its last run.
@@ -41,7 +41,7 @@ async function runExclusively(taskKey, task) {
 async function discardAttempt({ testId, imageUrls }) {
   removeAttempt(testId);
   invalidatePath('/');
-  await Promise.all(imageUrls.map((imageUrl) => documentStore.remove(imageUrl)));
+  await Promise.all(imageUrls.map(removeSavedFile));
 }
 
 async function submitAnswers(attempt) {
@@ -79,10 +79,11 @@ async function sendAnswers(testId) {
   await sendAnswers(testId);
 }
 
+/** One at a time, to leave bandwidth for saves. A failed picture does not hold up the rest. */
 async function downloadImages({ testId, missingImageUrls }) {
   for (const imageUrl of missingImageUrls) {
-    await downloadToStore(documentStore, imageUrl);
-    markImageDownloaded(testId, imageUrl);
+    const uri = await downloadToStore(documentStore, imageUrl).catch(() => null);
+    if (uri) markImageDownloaded(testId, imageUrl);
   }
 }
 

@@ -60,7 +60,7 @@ export function createTestsRouter(context) {
 
   router.get('/tests/:id/ranks.csv', async (request, response) => {
     const rankList = await exportRankList(context, request.user, getIdParam(request));
-    sendCsv(response, rankList.fileName, rankList.columns, rankList.rows);
+    await sendCsv(response, rankList.fileName, rankList.columns, rankList.rows);
   });
 
   router.get('/tests/:id/unsubmitted', async (request, response) => {

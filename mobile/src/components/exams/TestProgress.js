@@ -35,7 +35,7 @@ function ReportLinks({ testId, report, isOpen }) {
       <ListRow
         icon="list-outline"
         title="Questions and key"
-        subtitle="See what was chosen, or correct the key"
+        subtitle="Options chosen and corrections"
         onPress={() => openScreen('QuestionReport')}
       />
       <ListRow

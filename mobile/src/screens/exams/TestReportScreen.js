@@ -1,12 +1,14 @@
 import { getTestStatus, isKeyReleased } from '@frontbench/rules/tests';
 import { useNavigation } from '@react-navigation/native';
 import { useTest } from '../../api/exams';
+import TestActions from '../../components/authoring/TestActions';
 import Button from '../../components/Button';
 import { CloseTestButton, ReleaseKeyButton } from '../../components/exams/TestControls';
 import TestProgress from '../../components/exams/TestProgress';
 import TestSummaryCard from '../../components/exams/TestSummaryCard';
 import { useServerNow } from '../../components/exams/useServerNow';
 import Notice from '../../components/Notice';
+import { hasUsableData } from '../../components/QueryState';
 import Screen from '../../components/Screen';
 
 const UNOPENED_MESSAGES = {
@@ -54,7 +56,11 @@ function TestReport({ test }) {
 export default function TestReportScreen({ route }) {
   const testQuery = useTest(route.params.testId);
   return (
-    <Screen title="Test" query={testQuery}>
+    <Screen
+      title="Test"
+      query={testQuery}
+      headerActions={hasUsableData(testQuery) && <TestActions test={testQuery.data} />}
+    >
       {(test) => <TestReport test={test} />}
     </Screen>
   );

@@ -64,7 +64,7 @@ function ResultDetails({ result }) {
           <ListRow
             icon="ribbon-outline"
             title="Rank and percentile"
-            subtitle={`Out when the test closes · ${formatDayAndTime(result.closesAt)}`}
+            subtitle={`Out ${formatDayAndTime(result.closesAt)}, when the test closes`}
           />
         )}
         <KeyRow
