@@ -17,9 +17,9 @@ export function createQuestionToolsRouter() {
   const requireStaff = requireRole(...STAFF_ROLES);
   const enforceRateLimit = createRateLimit({ count: 300, seconds: 60 });
 
-  router.get('/questions/template', requireStaff, (request, response) => {
+  router.get('/questions/template', requireStaff, async (request, response) => {
     const headerLabels = mapValues(QUESTION_COLUMNS, ({ labels }) => labels[0]);
-    sendCsv(response, 'questions-template.csv', headerLabels, TEMPLATE_ROWS);
+    await sendCsv(response, 'questions-template.csv', headerLabels, TEMPLATE_ROWS);
   });
 
   router.post('/questions/import', requireStaff, async (request, response) => {

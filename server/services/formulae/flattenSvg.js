@@ -3,6 +3,8 @@ import { round } from 'es-toolkit/math';
 const IDENTITY = { scaleX: 1, scaleY: 1, x: 0, y: 0 };
 // MathJax sets this width for table rules in a style sheet instead of an attribute.
 const TABLE_RULE_WIDTH = 70;
+const ROW_NODE_TYPES = ['math', 'mrow', 'mstyle', 'TeXAtom'];
+const BREAKABLE_OPERATORS = '=+−×<>≤≥≈→⇒⟶';
 const UNSUPPORTED_MESSAGE = 'This notation is not supported';
 
 const parseNumbers = (text) => text.split(/[\s,]+/).map(Number);
@@ -54,6 +56,17 @@ function describeShape({ kind, attributes, children }) {
   }
 }
 
+/** The operators of the outermost row, before which a formula may continue on the next line. */
+function findBreakableOperators({ attributes, children }) {
+  if (children.length === 1 && children[0].kind === 'g') return findBreakableOperators(children[0]);
+  if (!ROW_NODE_TYPES.includes(attributes['data-mml-node'])) return [];
+  const getCharacter = (glyph) => String.fromCodePoint(`0x${glyph.attributes['data-c'] ?? 0}`);
+  return children
+    .filter((child, index) => index > 0 && child.attributes['data-mml-node'] === 'mo')
+    .flatMap((operator) => operator.children.slice(0, 1))
+    .filter((glyph) => BREAKABLE_OPERATORS.includes(getCharacter(glyph)));
+}
+
 function collectParts(parent, parentFrame, parts) {
   let previousKind;
   for (const node of parent.children) {
@@ -66,7 +79,7 @@ function collectParts(parent, parentFrame, parts) {
     } else {
       const { scaleX, scaleY, x, y, clip } = frame;
       const matrix = [round(scaleX, 3), 0, 0, round(scaleY, 3), round(x), round(y)].join(' ');
-      parts.push({ ...describeShape(node), matrix, clip });
+      parts.push({ ...describeShape(node), matrix, clip, node, x: round(x) });
     }
     previousKind = node.kind;
   }
@@ -76,11 +89,15 @@ function collectParts(parent, parentFrame, parts) {
 /**
  * Converts MathJax's <svg> node to `{ width, ascent, depth, parts }`, in thousandths of an em from
  * the start of the baseline. A part has an `outline` or a `text`, a `matrix`, and optionally a
- * `strokeWidth` and a `clip` rectangle. The app draws parts directly and never parses markup.
+ * `strokeWidth`, a `clip` rectangle and `breakX`, the position of a line break that may precede it.
+ * The app draws parts directly and never parses markup.
  */
 export function flattenSvg(svgNode) {
   if (!svgNode.attributes.viewBox) throw new Error(UNSUPPORTED_MESSAGE);
   const [, minY, width, height] = parseNumbers(svgNode.attributes.viewBox).map(Math.round);
-  const parts = collectParts(svgNode, IDENTITY, []).filter((part) => part.outline || part.text);
+  const operators = findBreakableOperators(svgNode);
+  const parts = collectParts(svgNode, IDENTITY, [])
+    .filter((part) => part.outline || part.text)
+    .map(({ node, x, ...part }) => (operators.includes(node) ? { ...part, breakX: x } : part));
   return { width, ascent: -minY, depth: height + minY, parts };
 }

@@ -33,6 +33,8 @@ function OptionRow({ letter, text, isCorrect, errorMessage, onChangeText, onSele
         <TextBox
           label={`Option ${letter}`}
           autoCapitalize="none"
+          multiline
+          inputStyle={styles.optionInput}
           value={text}
           isInvalid={Boolean(errorMessage)}
           onChangeText={onChangeText}

@@ -41,7 +41,8 @@ export function useTestForm(draftKey, draft) {
     mutation: useSaveTest(draft, confirmOverwrite),
     onSaved(_test, { isDraft }) {
       showSuccessToast(isDraft ? 'Draft saved' : publishedMessage);
-      navigation.goBack();
+      if (draft.isPublished) navigation.goBack();
+      else navigation.popTo('BatchDetail', { batchId: draft.batchId, section: 'tests' });
       removeDraft(draftKey);
     },
   });

@@ -23,6 +23,7 @@ function PasswordPrompt({ isRetry, onSubmit }) {
         <View style={[layout.row, styles.narrowContent]}>
           <TextBox
             label="PDF password"
+            placeholder="Password"
             secureTextEntry
             autoCapitalize="none"
             value={password}

@@ -5,6 +5,8 @@ import { resolveSegments } from '../questions/FormulaText';
 // Each formula is replaced by its index between private-use characters before parsing, because
 // Markdown would read TeX's _, * and \\ as formatting.
 const PLACEHOLDER_PATTERN = /\uE000(\d+)\uE001/;
+// Likewise the asterisks of 2*3*4, which Markdown would show as 234.
+const PRODUCT_PATTERN = /([\w)])\*(?=[\w(])/g;
 const LINK_PATTERN = /^https?:\/\//i;
 const INLINE_STYLES = {
   strong: styles.bold,
@@ -18,10 +20,13 @@ const INLINE_STYLES = {
  * block's content to `{ text, style, url? }` segments and formula segments. HTML stays text.
  */
 export function parseNote(body, formulae) {
-  const formulaSegments = [];
+  const literalSegments = [];
+  const createPlaceholder = (segment) => `\uE000${literalSegments.push(segment) - 1}\uE001`;
+  const protectProducts = (text) =>
+    text.replace(PRODUCT_PATTERN, (_, operand) => operand + createPlaceholder({ text: '*' }));
   const markdown = resolveSegments(body.replaceAll('\uE000', ''), formulae)
     .map((segment) =>
-      segment.drawing ? `\uE000${formulaSegments.push(segment) - 1}\uE001` : segment.text,
+      segment.drawing ? createPlaceholder(segment) : protectProducts(segment.text),
     )
     .join('');
 
@@ -32,7 +37,11 @@ export function parseNote(body, formulae) {
       if (token.tokens) return toSegments(token.tokens, { style, url });
       return (token.type === 'br' ? '\n' : token.text)
         .split(PLACEHOLDER_PATTERN)
-        .map((part, index) => (index % 2 ? formulaSegments[part] : { text: part, style, url }));
+        .map((part, index) => ({
+          ...(index % 2 ? literalSegments[part] : { text: part }),
+          style,
+          url,
+        }));
     });
   }
 

@@ -4,7 +4,7 @@ import Svg, { ClipPath, Defs, G, Path, Rect, Text } from 'react-native-svg';
 import styles from '../../styles/questions/formulaStyles';
 import { fontFamily } from '../../styles/theme';
 
-const UNITS_PER_EM = 1000;
+export const UNITS_PER_EM = 1000;
 // Italic glyphs overhang their advance width.
 const OVERHANG_UNITS = 120;
 // The size at which MathJax lays out characters that its fonts lack.
@@ -42,7 +42,7 @@ function FormulaPart({ part, outlines, color }) {
  * formula's baseline, so that a row with baseline alignment lines it up with text.
  */
 export default function Formula({ drawing, outlines, fontSize, color, maxWidth }) {
-  const { width, ascent, depth, parts } = drawing;
+  const { startX = 0, width, ascent, depth, parts } = drawing;
   const scale = Math.min(fontSize / UNITS_PER_EM, maxWidth / width);
   const canvasWidth = width + 2 * OVERHANG_UNITS;
   const canvasHeight = ascent + depth + 2 * OVERHANG_UNITS;
@@ -59,7 +59,7 @@ export default function Formula({ drawing, outlines, fontSize, color, maxWidth }
       <Svg
         width={canvasWidth * scale}
         height={canvasHeight * scale}
-        viewBox={`${-OVERHANG_UNITS} ${-ascent - OVERHANG_UNITS} ${canvasWidth} ${canvasHeight}`}
+        viewBox={`${startX - OVERHANG_UNITS} ${-ascent - OVERHANG_UNITS} ${canvasWidth} ${canvasHeight}`}
         style={[styles.canvas, { left: -overhang, top: -overhang }]}
       >
         {parts.map((part, index) => (

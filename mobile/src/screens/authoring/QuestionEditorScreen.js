@@ -97,6 +97,7 @@ function QuestionForm({ draftKey, draft, number, returnToEditor, onOpenNext }) {
           name="text"
           label="Question"
           multiline
+          inputStyle={styles.questionInput}
           onSelectionChange={textSelection.onSelectionChange}
         />
         <View style={styles.toolRow}>

@@ -1,5 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
+
+// A native multiline input grows with its text. A browser's needs this property.
+const growingInput = Platform.select({ web: { fieldSizing: 'content' }, default: {} });
 
 export default StyleSheet.create({
   list: { padding: spacing.lg, gap: spacing.md },
@@ -40,6 +43,8 @@ export default StyleSheet.create({
     backgroundColor: colors.white,
   },
   selectedKeyButton: { borderColor: colors.boardLight, backgroundColor: colors.boardLight },
+  questionInput: growingInput,
+  optionInput: { ...growingInput, minHeight: 46, textAlignVertical: 'center' },
   correctOptionBox: { backgroundColor: colors.selected },
   optionError: { marginLeft: MIN_TOUCH_SIZE + spacing.sm },
   exampleRow: {

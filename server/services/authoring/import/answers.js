@@ -12,7 +12,7 @@ export function findAnswer(answer, options) {
       problem: `A question needs ${MIN_OPTIONS} to ${MAX_OPTIONS} options, and this has ${options.length}.`,
     };
   }
-  const instruction = `Give the letter of the correct option, A to ${OPTION_LETTERS[options.length - 1]}.`;
+  const instruction = 'Give the letter of the correct option.';
   if (!answer) return { problem: `The answer is missing. ${instruction}` };
 
   const letter = answer.match(LETTER_PATTERN)?.[1].toUpperCase();
