@@ -24,6 +24,12 @@
   gap: 8px 16px;
 }
 
+/* Aligns the labels of text buttons with the card's content. */
+.card-header > .actions:has(> .button-text:first-child) {
+  gap: 0;
+  margin: -8px -12px;
+}
+
 .card-header p {
   margin-top: 2px;
 }

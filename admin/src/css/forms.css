@@ -75,7 +75,7 @@ textarea.input {
 
 .filter-bar > .input {
   flex: 1 1 8rem;
-  max-width: 18rem;
+  max-width: 20rem;
 }
 
 .filter-bar > .search-box {
@@ -84,10 +84,16 @@ textarea.input {
 
 .filter-date {
   display: flex;
+  flex: 0 1 20rem;
   align-items: center;
   gap: 8px;
   padding-left: 4px;
   color: var(--inkMuted);
+}
+
+.filter-date .input {
+  width: calc(100% - 3rem);
+  margin-left: auto;
 }
 
 .search-box {

@@ -57,48 +57,68 @@ td[data-kind='actions'] > div {
   margin-right: -12px;
 }
 
-@container (width < 26rem) {
-  thead {
-    display: none;
-  }
+/* Extends a link's touch target to 44 px without changing the row's height. */
+td a:not(.button) {
+  display: inline-block;
+  margin-block: -11px;
+  padding-block: 11px;
+}
 
-  table,
-  tbody,
-  tr {
-    display: block;
-  }
+@container (width < 28rem) {
+  table:has(th:nth-child(3)) {
+    &,
+    tbody,
+    tr {
+      display: block;
+    }
 
-  tbody tr {
-    padding: 10px var(--cardPadding, 0);
-  }
+    thead {
+      display: none;
+    }
 
-  tbody tr > td:nth-child(n) {
-    display: flex;
-    align-items: baseline;
-    justify-content: space-between;
-    gap: 16px;
-    padding: 2px 0;
-  }
+    tr {
+      padding: 10px var(--cardPadding, 0);
+    }
 
-  td > div {
-    min-width: 0;
-    max-width: none;
-  }
+    td {
+      display: flex;
+      align-items: baseline;
+      justify-content: space-between;
+      gap: 16px;
+      padding: 2px 0;
+    }
 
-  td:not(:first-child) {
-    text-align: right;
-  }
+    td > div {
+      min-width: 0;
+      max-width: none;
+    }
 
-  td:not(:first-child, [data-kind='actions'])::before {
-    content: attr(data-label);
-    flex: none;
-    color: var(--inkMuted);
-    font-size: 0.8125rem;
-  }
+    td .actions {
+      justify-content: flex-end;
+    }
 
-  td[data-kind='actions'] > div {
-    flex: 1;
-    flex-wrap: wrap;
+    td:not(:first-child) {
+      text-align: right;
+    }
+
+    /* Links on adjacent lines must not overlap. */
+    td:not(:first-child) a:not(.button) {
+      margin-block: 0;
+      padding-block: 2px;
+    }
+
+    td:not(:first-child, [data-kind='actions'])::before {
+      content: attr(data-label);
+      flex: none;
+      color: var(--inkMuted);
+      font-size: 0.8125rem;
+    }
+
+    td[data-kind='actions'] > div {
+      flex: 1;
+      flex-wrap: wrap;
+      margin-bottom: -8px;
+    }
   }
 }
 

@@ -14,6 +14,7 @@ import { nameColumn, phoneColumn } from '../../components/tables/personColumns';
 import { useFilters } from '../../hooks/useFilters';
 import { EnrollmentActions } from './EnrollmentActions';
 
+const PAGE_SIZE = 10;
 const STATUS_OPTIONS = { current: 'Current students', former: 'Former students' };
 
 function AddStudentsDialog({ batch, onClose }) {
@@ -98,7 +99,7 @@ export function BatchStudentsCard({ batch }) {
       <PagedTable
         label="Students"
         path="/enrollments"
-        params={params}
+        params={{ ...params, limit: PAGE_SIZE }}
         columns={buildColumns(batch, status)}
         empty={{
           icon: IoPeopleOutline,

@@ -28,7 +28,7 @@ function buildTiles({ activeStudentCount, liveClasses, doubts }) {
     {
       label: 'Classes live now',
       value: liveClasses.count,
-      detail: liveClasses.count === 0 ? 'None at the moment' : 'Listed below',
+      detail: liveClasses.count === 0 ? 'None right now' : 'Listed below',
     },
     {
       label: 'Doubts waiting',

@@ -15,7 +15,7 @@ export function InviteCodeButton({ student }) {
   return (
     <>
       <Button variant="text" isBusy={isPending} onClick={mutate}>
-        Issue invite code
+        Invite code
       </Button>
       {invite && (
         <Dialog

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react';
+import { clickButton, expectRequest } from './support/actions';
+import { batch, student } from './support/records';
+import { createId, failWith, renderSite, toPage } from './support/renderSite';
+
+function renderBatch(routes) {
+  return renderSite(`/batches/${batch.id}`, {
+    'GET /batches/:id': batch,
+    'GET /batches/:id/teachers': toPage([]),
+    'GET /batches/:id/sessions': toPage([]),
+    'GET /batches/:id/trends': { weeks: [] },
+    'GET /enrollments': toPage([student]),
+    ...routes,
+  });
+}
+
+test('moves a student to the chosen batch', async () => {
+  const otherBatch = { ...batch, id: createId(10), name: 'Morning batch' };
+  const movePattern = 'POST /batches/:id/students/:studentId/move';
+  const { user, server } = renderBatch({ 'GET /batches': toPage([otherBatch]), [movePattern]: {} });
+  await clickButton(user, /Move Asha Verma/);
+
+  await user.click(await screen.findByRole('radio', { name: /Morning batch/ }));
+  await clickButton(user, 'Move student');
+
+  await expectRequest(server, movePattern, { body: { batchId: otherBatch.id } });
+});
+
+test('an enrolled student cannot be added again', async () => {
+  const { user } = renderBatch({ 'GET /users': toPage([student]) });
+
+  await clickButton(user, 'Add students');
+
+  expect(await screen.findByRole('checkbox', { name: /Asha Verma/ })).toBeDisabled();
+});
+
+test("a class's start is read in the institute's time zone", async () => {
+  const { user, server } = renderBatch({ 'POST /batches/:id/sessions': {} });
+  await clickButton(user, 'Schedule a class');
+
+  fireEvent.change(screen.getByLabelText('Starts'), { target: { value: '2027-02-01T18:00' } });
+  await user.type(screen.getByLabelText('Topic'), 'Optics{Enter}');
+
+  await expectRequest(server, 'POST /batches/:id/sessions', {
+    body: { startAt: '2027-02-01T12:30:00.000Z' },
+  });
+});
+
+test('a refused archiving is explained in its dialog', async () => {
+  const { user } = renderBatch({ 'PUT /batches/:id/archive': failWith(409, 'A class is live.') });
+
+  await clickButton(user, 'Archive');
+  await clickButton(user, 'Archive batch');
+
+  expect(screen.getByRole('dialog')).toContainElement(await screen.findByText('A class is live.'));
+});
