@@ -67,6 +67,8 @@ export async function createApp(dependencies, extraRouters = []) {
   const realtime = await startRealtime(context);
 
   app.disable('x-powered-by');
+  // API replies are never cached, so hashing them is wasted. Static files set their own ETag.
+  app.disable('etag');
   app.set('trust proxy', settings.TRUSTED_PROXY ?? false);
   app.use(createBaseMiddleware(context), ...extraRouters, createRouters(context));
   app.use(rejectUnknownRoute, createErrorHandler(logger));

@@ -5,8 +5,12 @@ import { findUserByToken } from '../services/tokens.js';
 
 const MAX_REQUESTS_PER_MINUTE = 3000;
 
+export function readBearerToken(headers) {
+  return headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
 export async function getBearerUser(context, request) {
-  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const token = readBearerToken(request.headers);
   const user = token && (await findUserByToken(context, token));
   if (!user) throw new UnauthorizedError();
   return user;

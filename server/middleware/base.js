@@ -1,8 +1,9 @@
 import compression from 'compression';
 import cors from 'cors';
 import helmet from 'helmet';
+import { readBearerToken } from './authenticate.js';
 
-function createSecurityHeaders(settings) {
+function createDocumentHeaders(settings) {
   return helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -27,6 +28,20 @@ function createSecurityHeaders(settings) {
     // Superseded by frameAncestors, which can list several origins.
     xFrameOptions: false,
   });
+}
+
+// A browser never renders the reply to a bearer request as a document, so such a reply omits the
+// document policies, which are larger than most API bodies.
+function createSecurityHeaders(settings) {
+  const setDocumentHeaders = createDocumentHeaders(settings);
+  return [
+    helmet.strictTransportSecurity(),
+    helmet.xContentTypeOptions(),
+    (request, response, next) => {
+      if (readBearerToken(request.headers)) next();
+      else setDocumentHeaders(request, response, next);
+    },
+  ];
 }
 
 // Logs the route pattern instead of the URL, which can hold a ticket or a search term.

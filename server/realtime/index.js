@@ -1,5 +1,6 @@
 import { Server } from 'socket.io';
 import { UnauthorizedError } from '../errors.js';
+import { readBearerToken } from '../middleware/authenticate.js';
 import { convertToRequestError } from '../middleware/errorHandler.js';
 import { getTokenRoom, getUserRoom } from '../services/broadcast.js';
 import { createRateLimit } from '../services/rateLimit.js';
@@ -30,7 +31,7 @@ export function createSocketServer({ settings }, httpServer, adapter) {
 async function authenticateSocket(context, socket, next) {
   try {
     const { auth, headers } = socket.handshake;
-    const token = auth.token ?? headers.authorization?.replace(/^Bearer /i, '');
+    const token = auth.token ?? readBearerToken(headers);
     socket.data.user = typeof token === 'string' && (await findUserByToken(context, token));
     if (!socket.data.user) throw new UnauthorizedError();
     next();
