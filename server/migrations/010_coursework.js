@@ -41,6 +41,8 @@ export async function up(knex) {
     create index submissions_student_index on submissions (student_id);
     create index submissions_ungraded_index on submissions (assignment_id) where status = 'submitted';
 
+    create index enrollments_removed_index on enrollments (batch_id) where removed_at is not null;
+
     create table marked_pages (
       submission_id uuid not null references submissions on delete cascade,
       file_url text not null,
@@ -81,5 +83,8 @@ export async function up(knex) {
 }
 
 export async function down(knex) {
-  await knex.raw('drop table doubt_replies, doubts, marked_pages, submissions, assignments');
+  await knex.raw(`
+    drop table doubt_replies, doubts, marked_pages, submissions, assignments;
+    drop index enrollments_removed_index;
+  `);
 }

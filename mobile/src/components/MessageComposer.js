@@ -31,18 +31,21 @@ function getBrowserInputProps(text, onSubmit) {
   };
 }
 
+function Spinner({ label }) {
+  return <ActivityIndicator aria-label={label} color={colors.boardLight} style={styles.spinner} />;
+}
+
+function SendButton({ isSending, ...buttonProps }) {
+  if (isSending) return <Spinner label="Sending" />;
+  return (
+    <IconButton icon="arrow-up" label="Send" isOnDark style={styles.sendButton} {...buttonProps} />
+  );
+}
+
 function PhotoButton({ isDisabled, onPicked }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const picker = usePhotoPicker({ onPicked });
-  if (picker.isPreparing) {
-    return (
-      <ActivityIndicator
-        aria-label="Preparing photo"
-        color={colors.boardLight}
-        style={styles.spinner}
-      />
-    );
-  }
+  if (picker.isPreparing) return <Spinner label="Preparing photo" />;
   return (
     <>
       <IconButton
@@ -64,7 +67,7 @@ function PhotoButton({ isDisabled, onPicked }) {
 
 /**
  * Awaits `onSend({ text, imageUrl, clientId })` and keeps the message if that rejects. `clientId`
- * is the same for each retry of an unchanged message. `trailing` follows the Send button.
+ * is the same for each retry of an unchanged message. `trailing` replaces Send while it is empty.
  */
 export default function MessageComposer({
   placeholder,
@@ -148,23 +151,11 @@ export default function MessageComposer({
           inputStyle={styles.input}
           {...(Platform.OS === 'web' && getBrowserInputProps(text, handleSend))}
         />
-        {isSending ? (
-          <ActivityIndicator
-            aria-label="Sending"
-            color={colors.boardLight}
-            style={styles.spinner}
-          />
+        {trailing && !hasContent ? (
+          trailing
         ) : (
-          <IconButton
-            icon="arrow-up"
-            label="Send"
-            isOnDark
-            isDisabled={!canSend}
-            style={styles.sendButton}
-            onPress={handleSend}
-          />
+          <SendButton isSending={isSending} isDisabled={!canSend} onPress={handleSend} />
         )}
-        {trailing}
       </View>
     </View>
   );

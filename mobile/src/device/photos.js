@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { getFileSize } from './fileStore';
 
+const DEFAULT_PHOTO_NAME = 'Photo.jpg';
 const JPEG_QUALITY = 0.8;
 // Quality 1 makes the picker copy the file, EXIF orientation included, without re-encoding it.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
@@ -10,9 +11,14 @@ const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
 function toSourceImages(result) {
   return (result?.assets ?? []).map(({ uri, fileName, fileSize }) => ({
     uri,
-    name: fileName ?? 'Photo.jpg',
+    name: fileName ?? DEFAULT_PHOTO_NAME,
     size: fileSize,
   }));
+}
+
+// The camera's own file name is a UUID.
+function toCameraImages(result) {
+  return toSourceImages(result).map((image) => ({ ...image, name: DEFAULT_PHOTO_NAME }));
 }
 
 export async function requestCameraAccess() {
@@ -21,9 +27,7 @@ export async function requestCameraAccess() {
 
 /** Like the two functions below, resolves to `[{ uri, name, size }]`; empty if cancelled. */
 export async function captureImage() {
-  const images = toSourceImages(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
-  // The camera's own file name is a UUID.
-  return images.map((image) => ({ ...image, name: 'Photo.jpg' }));
+  return toCameraImages(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
 }
 
 export async function pickImages(allowsMultipleSelection) {
@@ -33,7 +37,7 @@ export async function pickImages(allowsMultipleSelection) {
 
 /** The result of a picker that finished after Android had destroyed the app's activity. */
 export async function recoverPendingImages() {
-  return toSourceImages(await ImagePicker.getPendingResultAsync());
+  return toCameraImages(await ImagePicker.getPendingResultAsync());
 }
 
 async function renderImage(source, addTransforms = (context) => context) {

@@ -7,7 +7,7 @@ import { recordAuditEntry } from '../audit.js';
 import { detachFiles } from '../files/attachments.js';
 import { replaceAssignmentFiles } from './assignmentFiles.js';
 import { announceAssignment, isReminderAhead } from './reminders.js';
-import { WORK_STATUS } from './summaries.js';
+import { UNGRADED_SUBMISSIONS, WORK_STATUS } from './summaries.js';
 
 const ASSIGNMENT_COLUMNS = sql`
   assignments.id, assignments.batch_id, assignments.title, instructions, due_at,
@@ -36,8 +36,7 @@ export async function listAssignments(context, user, batchId, page) {
   const staffQuery = sql`
     select ${ASSIGNMENT_COLUMNS},
       (select count(*) from submissions where assignment_id = assignments.id) as submission_count,
-      (select count(*) from submissions where assignment_id = assignments.id and status = 'submitted')
-        as ungraded_count
+      (select count(*) from ${UNGRADED_SUBMISSIONS}) as ungraded_count
     from assignments where batch_id = ${batchId}`;
   const studentQuery = sql`
     select ${ASSIGNMENT_COLUMNS}, ${WORK_STATUS} as status, marks

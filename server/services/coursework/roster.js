@@ -19,12 +19,14 @@ const FILTER_CONDITIONS = {
 
 /** One row per current student. The submission's columns are null if there is none. */
 function selectRoster(assignment) {
+  // The join on users is a left join so that the planner can omit it when counting.
   return sql`
-    select users.id as student_id, users.name as student_name, users.photo_url,
+    select batch_students.student_id, users.name as student_name, users.photo_url,
       submissions.id, status, late, submitted_at, marks
     from batch_students
-    join users on users.id = batch_students.student_id
-    left join submissions on assignment_id = ${assignment.id} and submissions.student_id = users.id
+    left join users on users.id = batch_students.student_id
+    left join submissions
+      on assignment_id = ${assignment.id} and submissions.student_id = batch_students.student_id
     where batch_id = ${assignment.batchId}`;
 }
 

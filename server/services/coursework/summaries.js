@@ -10,6 +10,13 @@ export const WORK_STATUS = sql`
   case when submissions.status = 'submitted' and submissions.late then 'late'
     else coalesce(submissions.status, 'pending') end`;
 
+/** The ungraded work of the outer query's assignment, without that of removed students. */
+export const UNGRADED_SUBMISSIONS = sql`
+  submissions
+  where assignment_id = assignments.id and status = 'submitted' and student_id <> all(array(
+    select student_id from enrollments
+    where batch_id = assignments.batch_id and removed_at is not null))`;
+
 function selectStudentAssignments(studentId) {
   return sql`
     select assignments.id, title, due_at, ${WORK_STATUS} as status, marks, assignments.max_marks
@@ -38,13 +45,12 @@ export function listRecentAssignments({ db }, studentId, limit) {
 export function listAssignmentsToGrade({ db }, user, limit) {
   return db.findAll(sql`
     select assignments.id, assignments.title, courses.title as course_title,
-      batches.name as batch_name, count(*) as ungraded_count
+      batches.name as batch_name, (select count(*) from ${UNGRADED_SUBMISSIONS}) as ungraded_count
     from assignments
-    join submissions on assignment_id = assignments.id and status = 'submitted'
     join batches on batches.id = batch_id and archived_at is null
     join courses on courses.id = course_id
+    cross join lateral (select from ${UNGRADED_SUBMISSIONS} limit 1) as first_ungraded
     where batch_id in (${selectVisibleBatchIds(user)})
-    group by assignments.id, courses.id, batches.id
     order by due_at, assignments.id limit ${limit}`);
 }
 

@@ -129,6 +129,12 @@ describe('summaries', () => {
     expect(await listAssignmentsToGrade(server, teacher, 5)).toMatchObject([{ ungradedCount: 1 }]);
   });
 
+  test('a removed student’s work leaves the teacher’s list', async () => {
+    const { student, teacher, batch } = await setUpSubmission(server);
+    await teacher.api.delete(`/batches/${batch.id}/students/${student.id}`);
+    expect(await listAssignmentsToGrade(server, teacher, 5)).toEqual([]);
+  });
+
   test('returned work is pending again', async () => {
     const { student, teacher, submissionPath } = await setUpSubmission(server);
     await teacher.api.post(`${submissionPath}/return`).send({ comment: 'Redo Q2.' });

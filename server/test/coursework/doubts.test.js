@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@frontbench/rules/dates';
 import { range } from 'es-toolkit/math';
+import { deleteCourseworkFiles } from '../../services/coursework/erasure.js';
 import { createStudentInBatch, insertRow } from '../support/factories.js';
 import { createPdf, uploadFile, uploadImage } from '../support/files.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -139,6 +140,15 @@ describe('publishing', () => {
     expect(text).toContain('Good question. Take torques.');
     expect(text).not.toMatch(new RegExp(`Asha|${student.id}`));
     await classmate.api.get(doubt.imageUrl).expect(200);
+  });
+
+  test('is undone when the student is erased', async () => {
+    await postReply(teacher, { text: 'Take torques.' });
+    const { body: material } = await postPublication(teacher);
+
+    await deleteCourseworkFiles(server.context, student.id);
+
+    await teacher.api.get(`/materials/${material.id}`).expect(404);
   });
 
   test('is refused before an answer', async () => {

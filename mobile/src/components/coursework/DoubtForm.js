@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH, newDoubtSchema } from '@frontbench/rules/doubts';
 import { joinDetails } from '@frontbench/rules/text';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAskDoubt } from '../../api/doubts';
 import { resolveLocalUri, uploadFile } from '../../api/files';
 import { useDoubtDraftStore } from '../../stores/doubtDraftStore';
@@ -29,15 +29,21 @@ function getBatchOptions(batches) {
 export default function DoubtForm({ title, batches, onCrop, onSent }) {
   const { batchId, note, croppedPhoto } = useDoubtDraftStore();
   const [uploadProgress, setUploadProgress] = useState(0);
+  const lastUploadRef = useRef(null);
 
   async function uploadPhoto() {
-    const uri = await resolveLocalUri(croppedPhoto.storeKey);
-    const { url } = await uploadFile(
-      { ...croppedPhoto, uri, name: PHOTO_NAME },
-      { onProgress: setUploadProgress },
-    );
     // The photo's id outlives a restart, so a retry after a lost reply creates no second doubt.
-    return { imageUrl: url, clientId: croppedPhoto.id };
+    const clientId = croppedPhoto.id;
+    if (lastUploadRef.current?.clientId !== clientId) {
+      const localFile = {
+        ...croppedPhoto,
+        name: PHOTO_NAME,
+        uri: await resolveLocalUri(croppedPhoto.storeKey),
+      };
+      const { url } = await uploadFile(localFile, { onProgress: setUploadProgress });
+      lastUploadRef.current = { imageUrl: url, clientId };
+    }
+    return lastUploadRef.current;
   }
 
   const defaultBatch = batches.length === 1 ? batches[0] : batches.find(({ id }) => id === batchId);

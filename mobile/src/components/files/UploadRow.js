@@ -12,6 +12,7 @@ const STATUS_LABELS = { queued: 'Waiting', uploading: 'Uploading', uploaded: 'Up
 /** One of `uploads.items`, with its progress and controls. `extraAction` precedes the controls. */
 export default function UploadRow({ item, uploads, extraAction }) {
   const { name, status } = item;
+  const isUploading = status === 'uploading';
   return (
     <FileRow
       file={item}
@@ -28,15 +29,15 @@ export default function UploadRow({ item, uploads, extraAction }) {
             extraAction
           )}
           <IconButton
-            icon="close"
-            label={`${status === 'uploading' ? 'Cancel' : 'Remove'} ${name}`}
+            icon={isUploading ? 'stop-circle-outline' : 'close'}
+            label={`${isUploading ? 'Cancel' : 'Remove'} ${name}`}
             color={colors.inkMuted}
-            onPress={() => uploads.removeItem(item)}
+            onPress={() => (isUploading ? uploads.cancelItem(item) : uploads.removeItem(item))}
           />
         </View>
       }
     >
-      {status === 'uploading' && (
+      {isUploading && (
         <ProgressBar label={`Uploading ${name}`} fraction={item.progress} style={styles.progress} />
       )}
       {status === 'failed' && (

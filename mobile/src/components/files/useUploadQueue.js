@@ -44,5 +44,9 @@ export function useUploadQueue({ items, fileStore, onUploaded }) {
     return id === activeId ? { status: 'uploading', progress } : { status: 'queued' };
   }
 
-  return { getUploadState, retryUpload: (id) => setError(id, null) };
+  return {
+    getUploadState,
+    retryItem: (item) => setError(item.id, null),
+    cancelItem: (item) => setError(item.id, 'Upload cancelled.'),
+  };
 }

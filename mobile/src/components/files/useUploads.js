@@ -31,7 +31,7 @@ export function appendUploadItem(items, newItem) {
 /** useUploads for a caller that keeps `items` itself. `setItems` receives an updater function. */
 export function useControlledUploads({ items, setItems, fileStore, maxCount, limits }) {
   const [problems, setProblems] = useState([]);
-  const { getUploadState, retryUpload } = useUploadQueue({
+  const { getUploadState, retryItem, cancelItem } = useUploadQueue({
     items,
     fileStore,
     onUploaded: (id, { url, contentType }) =>
@@ -85,7 +85,8 @@ export function useControlledUploads({ items, setItems, fileStore, maxCount, lim
     addFiles,
     removeItem,
     moveItem,
-    retryItem: (item) => retryUpload(item.id),
+    retryItem,
+    cancelItem,
   };
 }
 

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 
-export const MAX_SCALE = 6;
+const MAX_SCALE = 6;
 /** Scales the image about the centre of its stage, then translates it by `x` and `y`. */
 export const IDENTITY_TRANSFORM = { scale: 1, x: 0, y: 0 };
 

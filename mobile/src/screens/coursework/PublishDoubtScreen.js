@@ -5,6 +5,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import RecordLoader from '../../components/forms/RecordLoader';
 import TextField from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import ChapterField from '../../components/materials/ChapterField';
 import Notice from '../../components/Notice';
 import PhotoPreview from '../../components/photos/PhotoPreview';
 import styles from '../../styles/coursework/doubtStyles';
@@ -39,7 +40,7 @@ function PublishForm({ doubtId, draft, onSaved }) {
         label="Title"
         placeholder="Why friction acts up the slope"
       />
-      <TextField form={form} name="chapter" label="Chapter" />
+      <ChapterField form={form} batchId={draft.batchId} />
       <TextField form={form} name="question" label="Question" multiline />
       <TextField form={form} name="answer" label="Answer" multiline />
     </FormScreen>
