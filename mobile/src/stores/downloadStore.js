@@ -1,7 +1,6 @@
 import { omit, pick } from 'es-toolkit/object';
 import { create } from 'zustand';
-import { downloadToStore } from '../api/files';
-import { queryClient } from '../api/queryClient';
+import { downloadToStore, removeSavedFile } from '../api/files';
 import { showErrorToast } from '../components/toasts';
 import { readTextFile } from '../device/fileReader';
 import { cacheStore, documentStore } from '../device/fileStore';
@@ -31,10 +30,8 @@ export async function readSavedMaterial(materialId) {
 async function removeUnusedFiles(fileUrls) {
   const entries = Object.values(useDownloadStore.getState().entries);
   const usedUrls = new Set(entries.flatMap((entry) => entry.fileUrls));
-  for (const fileUrl of fileUrls.filter((url) => !usedUrls.has(url))) {
-    await documentStore.remove(fileUrl);
-    queryClient.resetQueries({ queryKey: ['localUri', fileUrl] });
-  }
+  for (const fileUrl of fileUrls.filter((url) => !usedUrls.has(url)))
+    await removeSavedFile(fileUrl);
 }
 
 async function saveFiles(files, signal, onProgress) {

@@ -34,8 +34,12 @@ export function escapeLiteralText(block) {
   }
   const title = text.match(/^\s*::(?:\\.|[^\\])*?::/s)?.[0] ?? '';
   const parts = text.slice(title.length).split(/(?<!\\)(\{(?:\\.|[^\\}])*\})/s);
-  const escapedParts = parts.map((part, index) => escapeCharacters(part, index % 2 ? ':' : '=~#:'));
-  return escapedParts.join('').trim();
+  // In a numerical answer, a colon separates the value from its tolerance.
+  const escapeAnswers = (part) => (/^\{\s*#/.test(part) ? part : escapeCharacters(part, ':'));
+  return parts
+    .map((part, index) => (index % 2 ? escapeAnswers(part) : escapeCharacters(part, '=~#:')))
+    .join('')
+    .trim();
 }
 
 /** Converts a `{ format, text }` value of gift-pegjs to plain text. */
