@@ -6,11 +6,8 @@ import { useUser } from '../../stores/authStore';
 import { layout } from '../../styles/layout';
 import AppText from '../AppText';
 import SourceTiles from '../files/SourceTiles';
-import UploadRow from '../files/UploadRow';
-import IconButton from '../IconButton';
-import Notice from '../Notice';
+import UploadList from '../files/UploadList';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
-import RowGroup from '../RowGroup';
 
 /** Adds, previews, reorders and removes the items of `uploads` (from useUploads). */
 export default function AttachmentEditor({ uploads, recoveryTarget }) {
@@ -33,29 +30,7 @@ export default function AttachmentEditor({ uploads, recoveryTarget }) {
 
   return (
     <View style={layout.stack}>
-      {uploads.items.length > 0 && (
-        <RowGroup>
-          {uploads.items.map((item, index) => (
-            <UploadRow
-              key={item.id}
-              item={item}
-              uploads={uploads}
-              extraAction={
-                index > 0 && (
-                  <IconButton
-                    icon="arrow-up"
-                    label={`Move ${item.name} up`}
-                    onPress={() => uploads.moveItem(index, index - 1)}
-                  />
-                )
-              }
-            />
-          ))}
-        </RowGroup>
-      )}
-      {uploads.problems.map((problem, index) => (
-        <Notice key={index} tone="danger" message={problem} />
-      ))}
+      <UploadList uploads={uploads} />
       <SourceTiles
         picker={picker}
         extraSources={[{ label: 'Files', icon: 'document-outline', onPress: addDocuments }]}
