@@ -6,13 +6,9 @@ import styles from '../../styles/classroom/roomStyles';
 import { layout } from '../../styles/layout';
 import { tones } from '../../styles/theme';
 import AppText from '../AppText';
+import Button from '../Button';
 import Icon from '../Icon';
 
-const MICROPHONE_PROBLEMS = {
-  denied: 'The microphone is blocked. Allow it in your device settings to be heard.',
-  missing: 'No microphone was found. Use the chat instead.',
-  busy: 'Another app is using the microphone. Close it to be heard.',
-};
 const UPLOAD_BACKLOG_CHUNK_COUNT = 15;
 
 function findTeacherBanner({ isPresenting, recorder }) {
@@ -49,13 +45,12 @@ function findStudentBanner({ ownHand, isTeacherPresent, hasTeacherJoined }, { mi
 function findBanner(user, liveClass, room) {
   if (liveClass.status === 'reconnecting') return { icon: 'sync', message: 'Reconnecting…' };
   if (!liveClass.isJoined) return null;
-  const isSpeaking = room.isPresenting || liveClass.ownHand?.state === 'allowed';
-  const problem = isSpeaking && MICROPHONE_PROBLEMS[room.microphone];
-  if (problem) return { icon: 'mic-off', tone: 'danger', message: problem };
+  const { microphoneProblem: message, retryMicrophone } = room;
+  if (message) return { icon: 'mic-off', tone: 'danger', message, onRetry: retryMicrophone };
   return isStaff(user) ? findTeacherBanner(room) : findStudentBanner(liveClass, room);
 }
 
-/** The most urgent fact about this user's place in the class, below the video. */
+/** The most urgent fact about this user's connection, hand or microphone, below the video. */
 export default function ClassBanner({ liveClass, room }) {
   const banner = findBanner(useUser(), liveClass, room);
   if (!banner) return null;
@@ -66,6 +61,9 @@ export default function ClassBanner({ liveClass, room }) {
       <AppText variant="strong" color={foreground} maxFontSizeMultiplier={1.4} style={layout.fill}>
         {banner.message}
       </AppText>
+      {banner.onRetry && (
+        <Button variant="text" isCompact label="Try again" onPress={banner.onRetry} />
+      )}
     </View>
   );
 }

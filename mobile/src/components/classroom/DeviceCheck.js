@@ -1,13 +1,16 @@
 import { canStartSession, EARLY_START_MIN } from '@frontbench/rules/sessions';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { resolveServerUrl } from '../../api/client';
+import WebFrame from '../../device/WebFrame';
 import { useNow } from '../../hooks/useNow';
-import styles from '../../styles/classroom/stageStyles';
-import { layout } from '../../styles/layout';
+import styles, { VIDEO_ASPECT_RATIO } from '../../styles/classroom/stageStyles';
+import { CONTENT_MAX_WIDTH, spacing } from '../../styles/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Screen from '../Screen';
-import WebFrame from '../../device/WebFrame';
+
+// The device choices, the level meter and the advice below the preview.
+const SETTINGS_HEIGHT = 190;
 
 function describeStart(session, canStart) {
   if (!canStart) return `You can start this class ${EARLY_START_MIN} minutes before its time.`;
@@ -20,11 +23,12 @@ function describeStart(session, canStart) {
 /** The teacher's camera and microphone check. */
 export default function DeviceCheck({ session, startSession }) {
   const canStart = canStartSession(session, useNow(5000));
+  const columnWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH);
+  const previewHeight = (columnWidth - 2 * spacing.lg) / VIDEO_ASPECT_RATIO;
   return (
     <Screen
       title={session.title}
       subtitle="Check your camera and microphone"
-      isScrollable={false}
       footer={
         <>
           <AppText variant="caption" isCentered>
@@ -41,7 +45,7 @@ export default function DeviceCheck({ session, startSession }) {
         </>
       }
     >
-      <View style={[layout.column, layout.fill]}>
+      <View style={{ height: previewHeight + SETTINGS_HEIGHT }}>
         <WebFrame
           url={resolveServerUrl('/pages/room/check.html')}
           title="Camera and microphone check"

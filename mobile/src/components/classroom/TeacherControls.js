@@ -32,6 +32,18 @@ function ControlButton({ icon, label, isSelected = false, onPress }) {
   );
 }
 
+function describeMicrophoneControl(room) {
+  if (room.microphoneProblem) {
+    return { icon: 'mic-off', label: 'No mic', onPress: room.retryMicrophone };
+  }
+  return {
+    icon: room.isMuted ? 'mic-off' : 'mic-outline',
+    label: room.isMuted ? 'Mic off' : 'Mic on',
+    isSelected: room.isMuted,
+    onPress: () => room.setIsMuted(!room.isMuted),
+  };
+}
+
 function listPresenterControls(room, openDialog) {
   if (!room.isPresenting) {
     const onPress = () => room.postMessage({ type: 'present' });
@@ -46,12 +58,7 @@ function listPresenterControls(room, openDialog) {
     onPress: () => room.postMessage({ type: 'setSource', source }),
   });
   return [
-    {
-      icon: room.isMuted ? 'mic-off' : 'mic-outline',
-      label: room.isMuted ? 'Mic off' : 'Mic on',
-      isSelected: room.isMuted,
-      onPress: () => room.setIsMuted(!room.isMuted),
-    },
+    describeMicrophoneControl(room),
     describeSource('camera', 'videocam-outline', 'Camera'),
     room.canShareScreen && describeSource('screen', 'desktop-outline', 'Screen'),
     describeSource('board', 'easel-outline', 'Board'),

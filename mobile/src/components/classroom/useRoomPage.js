@@ -7,6 +7,11 @@ import { showErrorToast } from '../toasts';
 
 const INITIAL_PAGE_STATE = { connection: 'connecting', isPresenting: false, microphone: 'off' };
 const INITIAL_RECORDER_STATE = { isSupported: true, isRecording: false, pendingCount: 0 };
+const MICROPHONE_PROBLEMS = {
+  denied: 'The microphone is blocked. Allow it in your device settings to be heard.',
+  missing: 'No microphone was found. Use the chat instead.',
+  busy: 'Another app is using the microphone. Close it to be heard.',
+};
 
 /** Keeps the room page, which holds the media and the recorder, in step with `liveClass`. */
 export function useRoomPage(sessionId, liveClass, isStartedHere) {
@@ -61,6 +66,8 @@ export function useRoomPage(sessionId, liveClass, isStartedHere) {
     frameRef,
     isMuted,
     setIsMuted,
+    microphoneProblem: isMicrophoneOn && MICROPHONE_PROBLEMS[pageState.microphone],
+    retryMicrophone: () => postMessage({ type: 'setMicrophone', isOn: true }),
     postMessage,
     handleMessage: (message) => messageHandlers[message.type]?.(message),
   };

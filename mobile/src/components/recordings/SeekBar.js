@@ -8,7 +8,14 @@ import { colors } from '../../styles/theme';
 import AppText from '../AppText';
 
 // By screen reader action on a phone, and by key in a browser.
-const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
+const STEP_COUNTS = {
+  increment: 1,
+  decrement: -1,
+  ArrowRight: 1,
+  ArrowLeft: -1,
+  Home: -Infinity,
+  End: Infinity,
+};
 
 function TimeLabel({ seconds }) {
   return (
@@ -33,7 +40,7 @@ export default function SeekBar({ seconds, durationSeconds, onSeek, style }) {
   }
 
   function stepPosition(inputName) {
-    if (inputName in STEP_DIRECTIONS) onSeek(seconds + STEP_DIRECTIONS[inputName] * SKIP_SECONDS);
+    if (inputName in STEP_COUNTS) onSeek(seconds + STEP_COUNTS[inputName] * SKIP_SECONDS);
   }
 
   return (
