@@ -5,7 +5,7 @@ import { PHONE_VIEWPORT } from './chromium.js';
 
 export { expect };
 
-function buildSignedInStorage(origin, { id, role, name, token }) {
+export function buildSignedInStorage(origin, { id, role, name, token }) {
   const entries = {
     'frontbench.token': token,
     'frontbench.user': JSON.stringify({ id, role, name }),
