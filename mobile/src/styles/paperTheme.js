@@ -1,11 +1,12 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { colors, fontFamily } from './theme';
 
+// DefaultTheme is MD3LightTheme, under the only name that Paper's Babel plugin can import alone.
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily, letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.boardLight,
     onPrimary: colors.white,
     primaryContainer: colors.selected,
@@ -22,6 +23,6 @@ export const paperTheme = {
     outlineVariant: colors.border,
     error: colors.danger,
     backdrop: colors.backdrop,
-    elevation: { ...MD3LightTheme.colors.elevation, level2: colors.white, level3: colors.white },
+    elevation: { ...DefaultTheme.colors.elevation, level2: colors.white, level3: colors.white },
   },
 };
