@@ -13,6 +13,8 @@ import { isStaff, ROLES } from './roles.js';
 export const MAX_ROSTER_ROWS = 5000;
 const MAX_SELECTED_PEOPLE = 500;
 
+export const CONTACT_LABELS = { phone: 'phone number', email: 'e-mail address' };
+
 export const AUDIT_CATEGORY_LABELS = {
   roles: 'Roles and access',
   marks: 'Marks',

@@ -60,3 +60,9 @@ test('a refresh shows a student with the reason', async () => {
 
   expect(await screen.findByRole('row', { name: /Asha Verma.*2 tests missed/ })).toBeVisible();
 });
+
+test('links to payments that need a decision', async () => {
+  renderSite('/', { 'GET /payments': toPage([{ id: 1 }]) });
+
+  expect(await screen.findByRole('link', { name: 'Review payments' })).toBeVisible();
+});

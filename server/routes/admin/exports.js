@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { requireRole } from '../../middleware/authenticate.js';
 import { sendCsv } from '../../middleware/downloads.js';
-import { buildExportRows, LIST_EXPORTS } from '../../services/admin/exports.js';
+import { generateExportRows, LIST_EXPORTS } from '../../services/admin/exports.js';
 import { createRateLimit } from '../../services/rateLimit.js';
 
 /** Each list's export is at the list's own path plus ".csv", and takes the same filters. */
@@ -13,8 +13,8 @@ export function createExportsRouter(context) {
     router.get(`/${path}.csv`, requireRole('admin'), async (request, response) => {
       await enforceExportLimit(request.user.id);
       const filters = listExport.querySchema.parse(request.query);
-      const rows = await buildExportRows(context, request.user, listExport, filters);
-      sendCsv(response, `${path}.csv`, Object.keys(listExport.columns), rows);
+      const rows = generateExportRows(context, request.user, listExport, filters);
+      await sendCsv(response, `${path}.csv`, Object.keys(listExport.columns), rows);
     });
   }
 

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { MAX_IMPORT_BYTES } from '@frontbench/rules/imports';
 import { mapValues } from 'es-toolkit/object';
 import { Router } from 'express';
 import { requireRole } from '../../middleware/authenticate.js';
 import { sendCsv } from '../../middleware/downloads.js';
 import { receiveUpload } from '../../middleware/upload.js';
-import { MAX_IMPORT_BYTES } from '../../services/imports/sheetReader.js';
 import { importRoster, previewRoster } from '../../services/roster/importRoster.js';
 import { ROSTER_COLUMNS } from '../../services/roster/rosterRows.js';
 
@@ -17,9 +17,9 @@ export function createRosterRouter(context) {
   const router = Router();
   const requireAdmin = requireRole('admin');
 
-  router.get('/roster/template.csv', requireAdmin, (request, response) => {
+  router.get('/roster/template.csv', requireAdmin, async (request, response) => {
     const headers = mapValues(ROSTER_COLUMNS, ({ labels }) => labels[0]);
-    sendCsv(response, 'roster-template.csv', headers, []);
+    await sendCsv(response, 'roster-template.csv', headers, []);
   });
 
   router.post('/roster/preview', requireAdmin, async (request, response) => {

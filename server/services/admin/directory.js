@@ -6,6 +6,8 @@ import { canBeInvited } from './invitations.js';
 // Must equal the expression of users_search_index.
 const SEARCH_TEXT = sql`(users.name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, ''))`;
 const PHONE_FRAGMENT_PATTERN = /^[+(]*\d[\d\s()-]{3,}$/;
+// One or two letters form a trigram only at the start of a word.
+const SHORT_SEARCH_PATTERN = /^[\p{L}\p{M}]{1,2}$/u;
 const STATUS_FILTERS = {
   active: sql`and suspended_at is null`,
   suspended: sql`and suspended_at is not null`,
@@ -13,6 +15,9 @@ const STATUS_FILTERS = {
 
 /** A condition on `users`. A phone number matches whatever its spacing or leading zeros. */
 export function matchesPersonSearch(search) {
+  if (SHORT_SEARCH_PATTERN.test(search)) {
+    return sql`${SEARCH_TEXT} ilike any(${[`${search}%`, `% ${search}%`]})`;
+  }
   const digits =
     PHONE_FRAGMENT_PATTERN.test(search) && search.replace(/\D/g, '').replace(/^0+/, '');
   return containsText(SEARCH_TEXT, digits || search);
@@ -24,9 +29,12 @@ function buildRoleFilter(role) {
 }
 
 export async function listPeople({ db }, { search, role, status, ...page }) {
+  // OFFSET 0 makes PostgreSQL search by trigram and then sort, not test every user in name order.
+  const plannerFence = search ? sql`offset 0` : empty;
   const query = sql`
     select ${USER_COLUMNS}, lower(name) as sort_name from users
-    where ${matchesPersonSearch(search)} ${buildRoleFilter(role)} ${STATUS_FILTERS[status] ?? empty}`;
+    where ${matchesPersonSearch(search)} ${buildRoleFilter(role)} ${STATUS_FILTERS[status] ?? empty}
+    ${plannerFence}`;
   const { items, nextCursor } = await findPage(db, query, {
     ...page,
     orderBy: ['sort_name', 'id'],

@@ -12,7 +12,6 @@ import {
   peopleQuerySchema,
 } from '@frontbench/rules/office';
 import { ROLE_LABELS } from '@frontbench/rules/roles';
-import { ValidationError } from '../../errors.js';
 import { listBatches } from '../batches/batches.js';
 import { listCourses } from '../batches/courses.js';
 import { getInstitute } from '../institute.js';
@@ -23,9 +22,7 @@ import { listConcerns } from './concerns.js';
 import { listDeletionRequests, listPeople } from './directory.js';
 import { listMarks } from './marks.js';
 
-const MAX_EXPORT_ROWS = 100_000;
-// Formatting one page at a time lets other requests run in between.
-const EXPORT_PAGE_SIZE = 1000;
+const EXPORT_PAGE_SIZE = 500;
 
 // Excel reads these ISO forms as dates in every locale.
 const formatDateCell = (time, { timeZone }) => time && toLocalDate(time, timeZone);
@@ -133,22 +130,16 @@ export const LIST_EXPORTS = {
   },
 };
 
-/** Every item of a list that matches `filters`, as arrays of cell values. */
-export async function buildExportRows(context, admin, { listPage, columns }, filters) {
+/** Yields every item of a list that matches `filters`, as an array of cell values. */
+export async function* generateExportRows(context, admin, { listPage, columns }, filters) {
   const institute = await getInstitute(context);
-  const formatRow = (item) =>
-    Object.values(columns).map((formatCell) => formatCell(item, institute));
-  const rows = [];
+  const cellFormatters = Object.values(columns);
   let cursor;
   do {
-    if (rows.length >= MAX_EXPORT_ROWS) {
-      throw new ValidationError(
-        `An export holds up to ${MAX_EXPORT_ROWS} rows. Narrow the list with its filters.`,
-      );
-    }
     const page = await listPage(context, { ...filters, cursor, limit: EXPORT_PAGE_SIZE }, admin);
-    rows.push(...page.items.map(formatRow));
+    for (const item of page.items) {
+      yield cellFormatters.map((formatCell) => formatCell(item, institute));
+    }
     cursor = page.nextCursor;
   } while (cursor);
-  return rows;
 }

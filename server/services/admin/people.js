@@ -1,3 +1,4 @@
+import { CONTACT_LABELS } from '@frontbench/rules/office';
 import { isStaff, ROLE_LABELS } from '@frontbench/rules/roles';
 import { isUniqueViolation, sql, withTransaction } from '../../db/index.js';
 import { ValidationError } from '../../errors.js';
@@ -7,8 +8,6 @@ import { removeStudent } from '../batches/enrollments.js';
 import { removeLink } from '../parents/links.js';
 import { revokeUserTokens } from '../tokens.js';
 import { canBeInvited, enqueueInvitation } from './invitations.js';
-
-const CONTACT_LABELS = { phone: 'phone number', email: 'e-mail address' };
 
 export function recordAccessChange(context, admin, subjectUserId, summary) {
   return recordAuditEntry(context, admin, { category: 'roles', subjectUserId, summary });

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { CONTACT_LABELS } from '@frontbench/rules/office';
 import { areNamesCompatible, getBatchLabel, normalizeName, resolveBatch } from './matching.js';
 import { RowRefusal } from './rosterRows.js';
-
-const CONTACT_LABELS = { phone: 'phone number', email: 'e-mail address' };
 
 const getChildKey = (parentId, childName) => `${parentId} ${normalizeName(childName)}`;
 

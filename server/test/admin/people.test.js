@@ -27,7 +27,7 @@ async function listNames(query) {
 }
 
 describe('listing', () => {
-  test.each(['KABIR', 'kabir@', '098765 43210', '+91 98765-43210'])(
+  test.each(['KABIR', 'kh', 'kabir@', '098765 43210', '+91 98765-43210'])(
     'finds a person by %s',
     async (search) => {
       await createUser(server, 'student', {

@@ -39,6 +39,7 @@ const columns = [
   phoneColumn,
 ];
 
+/** `refreshedAt` is part of the list's parameters, so that a refresh returns to its first page. */
 export function ConcernsCard({ refreshedAt }) {
   const { timeZone } = useInstitute();
   const refresh = useApiMutation(() => client.post('/office/concerns/refresh'));
