@@ -1,5 +1,5 @@
 import { sql, withTransaction } from '../../server/db/index.js';
-import { refreshConcerns } from '../../server/services/admin/concerns.js';
+import { seedOffice } from './admin.js';
 import { seedAnnouncements } from './announcements.js';
 import { seedBatches } from './batches.js';
 import { seedClassroom } from './classroom.js';
@@ -20,6 +20,7 @@ const areaSeeders = [
   seedCoursework,
   seedParents,
   seedFees,
+  seedOffice,
 ];
 
 /** Fills a database that has no users with one term of data, dated from today. */
@@ -37,6 +38,5 @@ export function loadDemoInstitute(context) {
     const people = await seedPeople(transaction);
     const demo = { ...people, batches: await seedBatches(transaction, people) };
     for (const seedArea of areaSeeders) await seedArea(transaction, demo);
-    await refreshConcerns(transaction);
   });
 }
