@@ -37,7 +37,7 @@ export async function getLeaderboard(context, user, groupId, testId, page) {
     select * from (
       select ${RANKED_ROW_COLUMNS}, student_id = ${user.id} as is_own,
         rank() over (order by score desc) as rank, count(*) over () as attempt_count
-      from (${selectGroupAttempts(groupId, testId)}) as attempts join users on users.id = student_id
+      from (${selectGroupAttempts(groupId, testId)}) as attempts
     ) as ranking where attempt_count >= ${MIN_PEER_ATTEMPTS}`;
   const { items, nextCursor } = await findPage(context.db, query, { ...page, orderBy: RANK_ORDER });
   if (items.some(({ isOwn }) => isOwn)) await markResultsSeen(context, user.id, [testId]);

@@ -21,9 +21,11 @@ const RANK_LIST_COLUMNS = {
 
 /** Highest score first. Among equal scores, the earlier submission is listed first. */
 export const RANK_ORDER = ['negated_score', 'submitted_at', 'id'];
+// A subquery instead of a join, for which the planner would read every user of the institute.
+const STUDENT_NAME = sql`
+  coalesce((select name from users where users.id = student_id), 'Former student') as name`;
 export const RANKED_ROW_COLUMNS = sql`
-  attempts.id, coalesce(users.name, 'Former student') as name, score, -score as negated_score,
-  submitted_at`;
+  attempts.id, ${STUDENT_NAME}, score, -score as negated_score, submitted_at`;
 
 /** Ranks a closed test first if its job has not run yet. */
 async function getReportedTest(context, user, testId) {
@@ -80,8 +82,7 @@ function selectRankList(testId) {
   return sql`
     select ${RANKED_ROW_COLUMNS}, student_id, rank, percentile, deadline, is_closed_by_server,
       late_status, late_arrived_at, to_json(late_answers) as late_answers
-    from attempts left join users on users.id = student_id
-    where test_id = ${testId} and submitted_at is not null`;
+    from attempts where test_id = ${testId} and submitted_at is not null`;
 }
 
 /** `lateScore` is what a submission that is waiting for the teacher would score. */
@@ -101,9 +102,9 @@ export async function listRankedAttempts(context, user, testId, { isLate, ...pag
 export async function listUnsubmittedStudents(context, user, testId, page) {
   const test = await getReportedTest(context, user, testId);
   const query = sql`
-    select users.id, name, deadline
-    from batch_students join users on users.id = student_id
-    left join attempts on attempts.student_id = users.id and test_id = ${testId}
+    select student_id as id, ${STUDENT_NAME}, deadline
+    from batch_students
+    left join (select * from attempts where test_id = ${testId}) as attempts using (student_id)
     where batch_id = ${test.batchId} and submitted_at is null`;
   return findPage(context.db, query, { ...page, orderBy: ['name', 'id'] });
 }

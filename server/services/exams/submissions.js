@@ -39,9 +39,18 @@ async function lockOwnAttempt({ db }, user, attemptId) {
   return { test, attempt };
 }
 
+const isSubmittedByDevice = (attempt) => attempt.submittedAt !== null && !attempt.isClosedByServer;
+
+/** True if another device submitted as the timer ended, while this one held unsent answers. */
+function hasStrandedAnswers(attempt, { answers, changedIndexes = [] }) {
+  const hasNewAnswers = changedIndexes.some((index) => answers[index] !== attempt.answers[index]);
+  return hasNewAnswers && attempt.submittedAt >= attempt.deadline && attempt.lateStatus === null;
+}
+
 /** Returns null for a submission in time, accepted if it counts, and pending for the teacher. */
 function getLateStatus(test, attempt, answers, now) {
-  const mayKnowAnswers = attempt.isResultSeen || isKeyReleased(test, now);
+  const mayKnowAnswers =
+    attempt.isResultSeen || isSubmittedByDevice(attempt) || isKeyReleased(test, now);
   if (mayKnowAnswers && !isEqual(answers, attempt.answers)) return 'pending';
   return now - attempt.deadline > TRANSIT_ALLOWANCE_MS ? 'accepted' : null;
 }
@@ -76,7 +85,8 @@ async function storeSubmission(context, user, { test, attempt }, input) {
 export async function submitAttempt(context, user, attemptId, input) {
   const { test, attempt, isRankDue } = await withTransaction(context, async (transaction) => {
     const locked = await lockOwnAttempt(transaction, user, attemptId);
-    if (locked.attempt.submittedAt && !locked.attempt.isClosedByServer) return locked;
+    if (isSubmittedByDevice(locked.attempt) && !hasStrandedAnswers(locked.attempt, input))
+      return locked;
 
     const stored = await storeSubmission(transaction, user, locked, input);
     const isUnranked = stored.rank === null && locked.test.closesAt <= context.clock.now();

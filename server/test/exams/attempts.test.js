@@ -126,6 +126,17 @@ describe('submitting', () => {
     expect(body.answers).toEqual([0, 1, 2]);
   });
 
+  test('offline answers wait for the teacher if another device’s timer submitted first', async () => {
+    const attempt = await takeTest(student, exam, ANSWERS_SCORING[8]);
+    await server.db.execute(
+      sql`update attempts set deadline = submitted_at where id = ${attempt.id}`,
+    );
+    const { body } = await student.api
+      .post(`/attempts/${attempt.id}/submit`)
+      .send({ answers: ANSWERS_SCORING[12], changedIndexes: [2] });
+    expect(body).toMatchObject({ score: 8, lateStatus: 'pending' });
+  });
+
   test('a running attempt has no result', async () => {
     await startAttempt(student, exam);
     await student.api.get(`/tests/${exam.id}/result`).expect(409);

@@ -1,5 +1,5 @@
 import { formatScore } from '@frontbench/rules/scoring';
-import { formatCount, joinDetails } from '@frontbench/rules/text';
+import { formatCount } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import AppText from '../AppText';
@@ -30,7 +30,7 @@ export default function TestRow({ test }) {
     <ListRow
       icon={test.status === 'closed' ? 'ribbon-outline' : 'timer-outline'}
       title={test.title}
-      subtitle={joinDetails(describeSchedule(test, dateFormat), describeSize(test))}
+      subtitle={describeSchedule(test, dateFormat)}
       trailing={
         score === null ? (
           <TestBadge status={test.status} attempt={test.attempt} />
@@ -39,6 +39,8 @@ export default function TestRow({ test }) {
         )
       }
       onPress={() => navigation.navigate(getScreenName(test), { testId: test.id })}
-    />
+    >
+      <AppText variant="caption">{describeSize(test)}</AppText>
+    </ListRow>
   );
 }

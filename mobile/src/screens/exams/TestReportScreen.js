@@ -7,6 +7,7 @@ import { CloseTestButton, ReleaseKeyButton } from '../../components/exams/TestCo
 import TestProgress from '../../components/exams/TestProgress';
 import TestSummaryCard from '../../components/exams/TestSummaryCard';
 import { useServerNow } from '../../components/exams/useServerNow';
+import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import { hasUsableData } from '../../components/QueryState';
 import Screen from '../../components/Screen';
@@ -20,21 +21,14 @@ function TestReport({ test }) {
   const navigation = useNavigation();
   const now = useServerNow(test.serverTime);
   const status = getTestStatus(test, now);
-  const params = { testId: test.id };
 
   if (status in UNOPENED_MESSAGES) {
     return (
       <>
         <TestSummaryCard test={test} status={status}>
           <Button
-            label="Edit test"
-            requiresNetwork
-            onPress={() => navigation.navigate('TestEditor', params)}
-          />
-          <Button
-            variant="secondary"
             label="Preview"
-            onPress={() => navigation.navigate('TestPreview', params)}
+            onPress={() => navigation.navigate('TestPreview', { testId: test.id })}
           />
         </TestSummaryCard>
         <Notice tone="success" message={UNOPENED_MESSAGES[status]} />
@@ -53,13 +47,29 @@ function TestReport({ test }) {
   );
 }
 
+function HeaderActions({ test }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon="create-outline"
+        label="Edit test"
+        isOnDark
+        requiresNetwork
+        onPress={() => navigation.navigate('TestEditor', { testId: test.id })}
+      />
+      <TestActions test={test} />
+    </>
+  );
+}
+
 export default function TestReportScreen({ route }) {
   const testQuery = useTest(route.params.testId);
   return (
     <Screen
       title="Test"
       query={testQuery}
-      headerActions={hasUsableData(testQuery) && <TestActions test={testQuery.data} />}
+      headerActions={hasUsableData(testQuery) && <HeaderActions test={testQuery.data} />}
     >
       {(test) => <TestReport test={test} />}
     </Screen>
