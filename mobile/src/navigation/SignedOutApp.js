@@ -5,7 +5,7 @@ import NavigationRoot from './NavigationRoot';
 const Stack = createNativeStackNavigator();
 
 // The wildcard leaves the address unchanged, so the signed-in navigator opens it afterwards.
-const linkingConfig = { screens: { SignIn: { path: '', alias: ['*'] } } };
+const linkingConfig = { screens: { SignIn: { path: 'sign-in', alias: ['*'] } } };
 
 export default function SignedOutApp() {
   return (

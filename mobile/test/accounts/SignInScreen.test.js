@@ -140,6 +140,16 @@ test('offers e-mail only when the institute has no SMS gateway', async () => {
   expect(screen.queryByText('Phone')).toBeNull();
 });
 
+test('shows the privacy statement without losing the typed number', async () => {
+  await renderSignIn();
+  await typeInto('Phone number', '98765 43210');
+
+  await pressButton('How we protect your data');
+
+  expect(screen.getByText('Who sees it')).toBeVisible();
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('98765 43210');
+});
+
 test('disables sending while offline', async () => {
   await renderSignIn();
 

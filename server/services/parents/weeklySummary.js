@@ -78,7 +78,7 @@ export async function sendWeeklySummary(context, { parentId }) {
       `Here is the week at ${instituteName}.`,
       ...childSummaries,
       `See more, pay fees or chat with a teacher: ${settings.PUBLIC_URL}/app/`,
-      'You can turn this summary off under Profile, Notifications.',
+      'You can turn this summary off under Profile, Notification settings.',
     ].join('\n\n'),
   });
 }

@@ -76,7 +76,7 @@ export default function SignInLayout({ footer, children }) {
           <View style={[styles.column, styles.content, isWide && styles.wideContent]}>
             {!isOnline && <Notice message="Offline. Connect to the internet to sign in." />}
             {children}
-            <View style={!isWide && styles.footer}>{footer}</View>
+            <View style={[layout.stack, !isWide && styles.footer]}>{footer}</View>
           </View>
         </ScrollView>
       </View>

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useInstitute } from '../../api/institute';
 import EmailSignIn from '../../components/accounts/EmailSignIn';
 import EmailSignUp from '../../components/accounts/EmailSignUp';
-import FormStep from '../../components/accounts/FormStep';
 import PasswordReset from '../../components/accounts/PasswordReset';
 import PhoneSignIn from '../../components/accounts/PhoneSignIn';
 import PrivacyStatement from '../../components/accounts/PrivacyStatement';
@@ -20,6 +19,20 @@ function getInitialMode(path, hasPhoneSignIn) {
   return hasPhoneSignIn ? 'phone' : 'email';
 }
 
+function PrivacyDisclosure() {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      {isExpanded && <PrivacyStatement />}
+      <Button
+        variant="text"
+        label={isExpanded ? 'Hide privacy details' : 'How we protect your data'}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    </>
+  );
+}
+
 /** The modes are local state instead of routes, because a route change would replace the address. */
 export default function SignInScreen({ route }) {
   const { hasPhoneSignIn } = useInstitute();
@@ -34,30 +47,14 @@ export default function SignInScreen({ route }) {
     setMode(nextMode);
   }
 
-  const isSignInMode = SIGN_IN_METHODS.some(({ value }) => value === mode);
   return (
-    <SignInLayout
-      footer={
-        isSignInMode && (
-          <Button
-            variant="text"
-            label="How we protect your data"
-            onPress={() => setMode('privacy')}
-          />
-        )
-      }
-    >
+    <SignInLayout footer={<PrivacyDisclosure />}>
       {mode === 'phone' && <PhoneSignIn methodChooser={methodChooser} />}
       {mode === 'email' && (
         <EmailSignIn email={email} methodChooser={methodChooser} onSwitchMode={switchMode} />
       )}
       {mode === 'signUp' && <EmailSignUp email={email} onBack={() => setMode('email')} />}
       {mode === 'passwordReset' && <PasswordReset email={email} onBack={() => setMode('email')} />}
-      {mode === 'privacy' && (
-        <FormStep title="Privacy" onBack={() => setMode(hasPhoneSignIn ? 'phone' : 'email')}>
-          <PrivacyStatement />
-        </FormStep>
-      )}
     </SignInLayout>
   );
 }

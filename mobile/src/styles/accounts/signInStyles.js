@@ -7,7 +7,8 @@ export default StyleSheet.create({
   page: { flexGrow: 1 },
   widePage: { flex: 1, flexDirection: 'row' },
   banner: {
-    paddingVertical: spacing.xl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xl,
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
     overflow: 'hidden',
@@ -27,7 +28,7 @@ export default StyleSheet.create({
     backgroundColor: colors.cream,
   },
   wideName: { fontSize: 42, lineHeight: 54 },
-  diagram: { position: 'absolute', top: -70, right: -28, width: 170, height: 170 },
+  diagram: { position: 'absolute', top: -78, right: -28, width: 170, height: 170 },
   wideDiagram: { position: 'absolute', top: -80, right: -40, width: 360, height: 360 },
   circle: {
     flex: 1,
