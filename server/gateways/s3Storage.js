@@ -19,7 +19,7 @@ export async function createS3Storage(settings) {
     await client.headBucket({ Bucket });
   } catch (error) {
     throw new StartupError(
-      `Cannot open the bucket ${Bucket} (${error.code ?? error.name}): check that it exists and that the S3_ settings are right.`,
+      `Cannot open the bucket ${Bucket} (${error.code ?? `HTTP ${error.$metadata?.httpStatusCode}`}): check that it exists and that the S3_ settings are right.`,
     );
   }
 
