@@ -15,9 +15,8 @@ const renderNewSessionForm = () =>
 /** Opens the platform's time picker and returns the props that it received. */
 async function openTimePicker() {
   if (Platform.OS === 'ios') return screen.UNSAFE_getByType(DateTimePicker).props;
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   await pressButton(/^Starts, time/);
-  return openDialog.mock.lastCall[0];
+  return DateTimePickerAndroid.open.mock.lastCall[0];
 }
 
 test('adds a weekly class on the chosen days', async () => {
