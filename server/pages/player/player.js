@@ -3,6 +3,7 @@ import { listenToHost, postToHost } from '../hostBridge.js';
 
 const STATUS_EVENTS = ['timeupdate', 'play', 'pause', 'waiting', 'canplay', 'seeking', 'seeked'];
 const video = document.querySelector('video');
+let requestedSeconds = 0;
 
 function postStatus() {
   // Until the metadata loads, currentTime is not the position that playback will start from.
@@ -17,7 +18,8 @@ function postStatus() {
 
 const commands = {
   load({ url, seconds, rate }) {
-    video.src = `${url}#t=${seconds}`;
+    video.src = url;
+    requestedSeconds = seconds;
     commands.setRate({ rate });
     commands.play();
   },
@@ -25,6 +27,7 @@ const commands = {
   play: () => video.play().catch(postStatus),
   pause: () => video.pause(),
   seek({ seconds }) {
+    requestedSeconds = seconds;
     video.currentTime = seconds;
   },
   setRate({ rate }) {
@@ -33,6 +36,7 @@ const commands = {
 };
 
 for (const eventName of STATUS_EVENTS) video.addEventListener(eventName, postStatus);
+video.addEventListener('loadedmetadata', () => commands.seek({ seconds: requestedSeconds }));
 video.addEventListener('loadeddata', () => video.classList.add('is-loaded'));
 video.addEventListener('error', () => postToHost({ type: 'error' }));
 video.addEventListener('contextmenu', (event) => event.preventDefault());

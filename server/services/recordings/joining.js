@@ -47,10 +47,11 @@ function listChunksInOrder({ db }, sessionId) {
 }
 
 async function markChunksJoined({ db }, sessionId, chunks) {
+  const chunkNames = chunks.map((chunk) => `${chunk.segmentId}:${chunk.chunkIndex}`);
   await db.execute(sql`
     update recording_chunks set is_joined = true
     where session_id = ${sessionId}
-      and segment_id || ':' || chunk_index = any(${chunks.map((chunk) => `${chunk.segmentId}:${chunk.chunkIndex}`)})`);
+      and segment_id || ':' || chunk_index = any(${chunkNames})`);
 }
 
 /** Joins an ended session's chunks into its recording, replacing one built from fewer chunks. */

@@ -34,7 +34,7 @@ export async function uploadVideo(context, user, sessionId, upload) {
   const recording = await withTemporaryDirectory(async (directory) => {
     const files = isVideo && (await runRemuxer('prepareUpload', upload.path, directory));
     if (files) return storeRecordingFiles(context, files);
-    const message = `“${upload.name}” will not play on every phone. Choose an MP4 (H.264) or WebM video.`;
+    const message = `“${upload.name}” will not play on every phone. Save it as an MP4 (H.264) video and try again.`;
     throw new ValidationError(message, 'file');
   });
 
