@@ -36,7 +36,7 @@ export default function SubmissionPages({ submission }) {
           isDisabled={fileIndex === 0}
           onPress={() => setFileIndex(fileIndex - 1)}
         />
-        <AppText variant="strong">{`${fileIndex + 1} of ${files.length}`}</AppText>
+        <AppText variant="strong">{`File ${fileIndex + 1}/${files.length}`}</AppText>
         <IconButton
           icon="chevron-forward"
           label="Next file"

@@ -29,7 +29,9 @@ export default function FileRow({ file, ...rowProps }) {
       leading={thumbnail}
       title={file.name}
       subtitle={formatFileSize(file.size)}
-      onPress={() => navigation.navigate(isPdf ? 'PdfViewer' : 'ImageViewer', { fileUrl })}
+      onPress={() =>
+        navigation.navigate(isPdf ? 'PdfViewer' : 'ImageViewer', { fileUrl, title: file.name })
+      }
       {...rowProps}
     />
   );

@@ -3,7 +3,6 @@ import { joinDetails } from '@frontbench/rules/text';
 import { View } from 'react-native';
 import { useAssignment } from '../../api/assignments';
 import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import AssignmentOverview from '../../components/coursework/AssignmentOverview';
 import AttachmentEditor from '../../components/coursework/AttachmentEditor';
@@ -18,7 +17,6 @@ import Section from '../../components/Section';
 
 function FeedbackCard({ submission }) {
   const { status, marks, maxMarks, comment } = submission;
-  if (status === 'submitted') return null;
   return (
     <Card tone="cream">
       {status === 'graded' ? (
@@ -40,6 +38,7 @@ export default function StudentAssignmentScreen({ route }) {
   const assignment = hasUsableData(assignmentQuery) ? assignmentQuery.data : null;
   const submission = assignment?.submission;
   const status = getWorkStatus(submission);
+  const hasFeedback = status === 'graded' || status === 'returned';
   const draft = useSubmissionDraft(assignmentId, submission);
 
   return (
@@ -53,14 +52,13 @@ export default function StudentAssignmentScreen({ route }) {
     >
       {() => (
         <>
-          {submission && <FeedbackCard submission={submission} />}
+          {hasFeedback && <FeedbackCard submission={submission} />}
           <AssignmentOverview
             assignment={assignment}
-            badge={status !== 'graded' && <WorkStatusBadge status={status} />}
+            badge={!hasFeedback && <WorkStatusBadge status={status} />}
           />
           <Section
-            title="Your work"
-            action={draft.uploads.items.length > 0 && <Badge label="Draft, not submitted" />}
+            title={draft.uploads.items.length > 0 ? 'Your draft, not submitted yet' : 'Your work'}
           >
             {draft.isEditing && new Date(assignment.dueAt) < new Date() && (
               <Notice message="The due date has passed, so this will be marked late." />

@@ -6,9 +6,9 @@ import Screen from '../../components/Screen';
 const VIEWABLE_PATH_PATTERN = /^\/(files|uploads)\/[\w.-]+$/;
 
 export default function ImageViewerScreen({ route }) {
-  const { fileUrl } = route.params ?? {};
+  const { fileUrl, title = 'Photo' } = route.params ?? {};
   return (
-    <Screen title="Photo" backIcon="close" isScrollable={false} isFullWidth>
+    <Screen title={title} backIcon="close" isScrollable={false} isFullWidth>
       {VIEWABLE_PATH_PATTERN.test(fileUrl) ? (
         <ZoomableImage fileUrl={fileUrl} />
       ) : (

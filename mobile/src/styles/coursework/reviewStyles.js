@@ -9,6 +9,8 @@ export default StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
     backgroundColor: colors.white,
   },
   panel: {
