@@ -36,6 +36,10 @@
   border-radius: 12px;
 }
 
+.notice .button {
+  margin-inline: -12px;
+}
+
 .notice p {
   flex: 1 1 12rem;
   min-width: 0;
@@ -64,6 +68,7 @@
 
 .empty-state p {
   max-width: 28rem;
+  text-wrap: balance;
 }
 
 .empty-state .button {

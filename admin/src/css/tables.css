@@ -25,7 +25,7 @@ th {
 }
 
 td > div {
-  max-width: 60cqw;
+  max-width: 52cqw;
 }
 
 tr > :first-child {
@@ -65,6 +65,11 @@ td a:not(.button) {
 }
 
 @container (width < 28rem) {
+  .table-frame:first-child tr:first-child {
+    padding-top: 0;
+    border-top: 0;
+  }
+
   table:has(th:nth-child(3)) {
     &,
     tbody,

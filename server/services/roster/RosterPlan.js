@@ -45,7 +45,7 @@ export class RosterPlan {
 
     const result = { outcome: knownStudent ? 'matched' : 'created', changes: [], notes: [] };
     const student = knownStudent ?? this.#createPerson('student', entry);
-    this.#planContactDetails(student, entry, result);
+    this.#planDetails(student, entry, result);
     if (batch) this.#planEnrollment(student, batch, result);
     if (entry.parentPhone) this.#planLink(student, knownParent, entry, result);
     else if (entry.parentName) result.notes.push('No parent is linked without a parent phone.');
@@ -59,7 +59,8 @@ export class RosterPlan {
       this.#peopleByContact.set(contact, person);
     }
     for (const parentId of person.parentIds) {
-      this.#childrenByKey.set(getChildKey(parentId, person.name), person);
+      const childKey = getChildKey(parentId, person.name);
+      this.#childrenByKey.set(childKey, new Set(this.#childrenByKey.get(childKey)).add(person));
     }
   }
 
@@ -83,7 +84,7 @@ export class RosterPlan {
     const candidates = [
       this.#peopleByContact.get(phone),
       this.#peopleByContact.get(email),
-      parent && this.#childrenByKey.get(getChildKey(parent.id, name)),
+      ...(this.#childrenByKey.get(parent && getChildKey(parent.id, name)) ?? []),
     ];
     const [student, otherPerson] = new Set(candidates.filter(Boolean));
     if (!student) return null;
@@ -103,7 +104,10 @@ export class RosterPlan {
   }
 
   /** A missing detail is filled in. An existing one is never overwritten. */
-  #planContactDetails(student, entry, { changes, notes }) {
+  #planDetails(student, entry, { changes, notes }) {
+    if (normalizeName(student.name) !== normalizeName(entry.name)) {
+      notes.push(`Keeps the name ${student.name}.`);
+    }
     for (const [key, label] of Object.entries(CONTACT_LABELS)) {
       if (!entry[key] || entry[key] === student[key]) continue;
       if (student[key]) {

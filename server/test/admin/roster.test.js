@@ -173,6 +173,15 @@ describe('refusing', () => {
     expect((await importLines(ASHA)).rows[0].reason).toContain('“Chemistry - Evening”');
   });
 
+  test("a name that two of the parent's children have", async () => {
+    await importLines(ASHA, ROHAN);
+    await server.db.execute(sql`update users set name = 'Asha Verma' where role = 'student'`);
+
+    const { rows } = await importLines('Asha Verma,,,,,9876500001');
+
+    expect(rows[0].reason).toContain('match two accounts');
+  });
+
   test('a refused row creates no parent', async () => {
     await importLines('Kabir,9876543212,,Night,Imran,9876500002');
 
