@@ -39,9 +39,9 @@ export function useRequestContactCode(channel) {
   return useFormMutation((input) => client.post(`/me/${channel}/request`, input));
 }
 
-export function useChangeContact(channel, contact) {
+export function useChangeContact(channel, address) {
   return useFormMutation(
-    (input) => storeUserReply(client.put(`/me/${channel}`, { ...contact, ...input })),
+    (input) => storeUserReply(client.put(`/me/${channel}`, { [channel]: address, ...input })),
     { successMessage: 'Contact details saved' },
   );
 }

@@ -23,7 +23,7 @@ export default function ChangeContactScreen({ navigation, route }) {
     mutation: useRequestContactCode(channel),
   });
   const { form, sentValues } = codeRequest;
-  const changeContact = useChangeContact(channel, sentValues);
+  const changeContact = useChangeContact(channel, sentValues?.[channel]);
 
   return (
     <Screen title={title}>
