@@ -1,4 +1,4 @@
-import { createNetworkError } from '@frontbench/rules/apiErrors';
+import { ApiError } from '@frontbench/rules/apiErrors';
 import { useQuery } from '@tanstack/react-query';
 import { cacheStore, documentStore } from '../device/fileStore';
 import { createFilePart } from '../device/multipart';
@@ -33,7 +33,7 @@ export async function downloadToStore(store, path, options) {
       headers: getAuthHeaders(),
     });
   } catch {
-    throw createNetworkError();
+    throw new ApiError({ message: 'The download did not finish. Try again.', code: 'network' });
   }
 }
 

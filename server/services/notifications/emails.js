@@ -28,7 +28,7 @@ function sendNextEmail(context, institute) {
         text: [
           notification.body,
           `Open the app: ${settings.PUBLIC_URL}/app/notifications`,
-          'You can turn these e-mails off under Profile, Notifications.',
+          'You can turn these e-mails off under Profile, Notification settings.',
         ].join('\n\n'),
       });
     } catch (error) {

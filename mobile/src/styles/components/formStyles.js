@@ -26,7 +26,7 @@ export default StyleSheet.create({
     backgroundColor: colors.white,
   },
   focusedInputBox: { borderColor: colors.boardLight, boxShadow: `0 0 0 1px ${colors.boardLight}` },
-  invalidInputBox: { borderColor: colors.danger },
+  invalidInputBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   roundInputBox: { borderRadius: 24 },
   input: {
     flex: 1,
