@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { formulaPreviewSchema } from '@frontbench/rules/authoring';
+import { MAX_IMPORT_BYTES } from '@frontbench/rules/imports';
 import { STAFF_ROLES } from '@frontbench/rules/roles';
 import { mapValues } from 'es-toolkit/object';
 import { Router } from 'express';
@@ -9,7 +10,6 @@ import { receiveUpload } from '../../middleware/upload.js';
 import { importQuestions } from '../../services/authoring/import/index.js';
 import { QUESTION_COLUMNS, TEMPLATE_ROWS } from '../../services/authoring/import/sheetQuestions.js';
 import { renderFormulae } from '../../services/formulae/renderFormulae.js';
-import { MAX_IMPORT_BYTES } from '../../services/imports/sheetReader.js';
 import { createRateLimit } from '../../services/rateLimit.js';
 
 export function createQuestionToolsRouter() {

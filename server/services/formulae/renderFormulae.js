@@ -11,6 +11,8 @@ import { typesetFormula } from './typeset.js';
 
 // In thousandths of an em.
 const MAX_DRAWING_SIZE = 100_000;
+// About 1.4 MB of JSON. Android cannot read a stored attempt above 2 MB.
+const MAX_PARTS_PER_SET = 30_000;
 const MAX_CACHED_PARTS = 50_000;
 
 function drawFormula(formula) {
@@ -52,12 +54,19 @@ export async function renderFormulae(texts) {
 
   const drawings = {};
   const problems = {};
+  let partCount = 0;
   for (const segment of segments) {
     try {
       const drawing = drawingCache.memo(segment.source, { context: segment });
+      partCount += drawing.parts.length;
       drawings[segment.source] = { ...drawing, parts: drawing.parts.map(indexOutline) };
     } catch (error) {
       problems[segment.source] = `The formula ${segment.source} cannot be drawn. ${error.message}.`;
+    }
+    if (partCount > MAX_PARTS_PER_SET) {
+      throw new ValidationError(
+        `Use at most ${MAX_PARTS_PER_SET} symbols in all formulae together.`,
+      );
     }
     // Typesetting is synchronous, and a long paper must not delay other requests.
     await yieldToEventLoop();

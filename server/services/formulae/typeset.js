@@ -33,6 +33,8 @@ const getMathDocument = once(() => {
 export function typesetFormula({ tex, isBlock }) {
   // The definition would persist in the shared MathJax instance and change later formulae.
   if (tex.includes('\\DeclareMathOperator')) throw new Error('Use \\operatorname instead');
+  // alignat and its variants take a column count, for which MathJax has no limit.
+  if (/\\begin\s*\{\w*at\*?\}/.test(tex)) throw new Error('Use \\begin{aligned} instead');
   // In TeX, % starts a comment, which would silently drop the rest of "$50% of x$".
   const escapedTex = tex.replace(/\\.|%/g, (token) => (token === '%' ? '\\%' : token));
   const mathDocument = getMathDocument();

@@ -5,8 +5,6 @@ import { parseCsv } from './csv.js';
 import { decodeText } from './decodeText.js';
 import { parseWorkbook } from './workbook.js';
 
-export { MAX_IMPORT_BYTES } from '@frontbench/rules/imports';
-
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_ABOVE_HEADER = 50;
 const ERROR_VALUE_PATTERN = /^#(N\/A|NAME\?|(DIV\/0|VALUE|REF|NUM|NULL|ERROR)!)$/;

@@ -50,6 +50,7 @@ test.each([
   ['a link', '$\\href{page}{x}$'],
   ['a macro definition', '$\\def\\a{\\a}\\a$'],
   ['an operator definition', '$\\DeclareMathOperator{\\sin}{cos}x$'],
+  ['an unbounded column count', '$\\begin{alignat}{9999999}a\\end{alignat}$'],
   ['an enormous drawing', '$\\rule{900em}{1em}$'],
   ['too long a source', `$${'x'.repeat(1001)}$`],
 ])('reports %s and draws nothing for it', async (_description, source) => {

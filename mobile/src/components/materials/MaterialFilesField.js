@@ -8,7 +8,7 @@ import { getMaterialFileLimits, MAX_NOTE_PICTURES } from '@frontbench/rules/mate
 import { useEffect, useEffectEvent } from 'react';
 import { pickDocuments } from '../../device/documentPicker';
 import PictureButton from '../authoring/PictureButton';
-import UploadList from '../authoring/UploadList';
+import UploadList from '../files/UploadList';
 import Button from '../Button';
 import { useUploads } from '../files/useUploads';
 import FieldFrame from '../forms/FieldFrame';
@@ -28,17 +28,14 @@ export function useMaterialUploads(form, type, material) {
 
   const syncForm = useEffectEvent(() => {
     const { items, fileUrls } = uploads;
-    const options = {
-      shouldDirty: true,
-      shouldValidate: uploads.isComplete && form.formState.isSubmitted,
-    };
+    const options = { shouldDirty: true };
     if (isNote) form.setValue('pictureUrls', fileUrls, options);
     else if (items.length > 1) uploads.removeItem(items[0]);
     else {
       form.setValue('fileUrl', fileUrls[0] ?? null, options);
-      if (items[0] && !form.getValues('title')) {
-        form.setValue('title', deriveTitle(items[0].name), options);
-      }
+      if (items.length === 0) return;
+      if (!form.getValues('title')) form.setValue('title', deriveTitle(items[0].name), options);
+      form.clearErrors(['fileUrl', 'title']);
     }
   });
   const itemSignature = uploads.items.map(({ id, url }) => url ?? id).join();

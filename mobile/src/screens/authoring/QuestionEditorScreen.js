@@ -12,7 +12,7 @@ import MarksFields from '../../components/authoring/MarksFields';
 import OptionFields from '../../components/authoring/OptionFields';
 import QuestionPicture, { usePictureUpload } from '../../components/authoring/QuestionPicture';
 import SuggestionField from '../../components/authoring/SuggestionField';
-import UploadList from '../../components/authoring/UploadList';
+import UploadList from '../../components/files/UploadList';
 import { useTextSelection } from '../../components/authoring/useTextSelection';
 import Button from '../../components/Button';
 import QuestionCard from '../../components/exams/QuestionCard';

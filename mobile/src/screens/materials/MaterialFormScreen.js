@@ -12,6 +12,7 @@ import MaterialFilesField, {
 } from '../../components/materials/MaterialFilesField';
 import { MATERIAL_TYPES } from '../../components/materials/materialTypes';
 import NoteEditor from '../../components/materials/NoteEditor';
+import { useNoteDraft } from '../../components/materials/useNoteDraft';
 import Screen from '../../components/Screen';
 
 function getDefaultValues(type, material = {}) {
@@ -29,8 +30,9 @@ function MaterialForm({ batchId, type, material, onSaved }) {
   });
   const uploads = useMaterialUploads(form, type, material);
   useDiscardGuard(form.formState.isDirty || !uploads.isComplete, form.isSavedRef);
-
   const isNote = type === 'note';
+  useNoteDraft(form, isNote ? (material?.id ?? batchId) : null);
+
   const filesField = <MaterialFilesField form={form} type={type} uploads={uploads} />;
   return (
     <Screen

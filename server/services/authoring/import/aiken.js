@@ -1,7 +1,7 @@
 import { findAnswer } from './answers.js';
 
-const OPTION_PATTERN = /^\(?([a-z])[.)]\s*(.*)$/i;
-const ANSWER_PATTERN = /^ans(?:wer)?\s*:\s*([^{}]*)$/i;
+const OPTION_PATTERN = /^\(?([a-z])[.)]\s*(.*)$/is;
+const ANSWER_PATTERN = /^ans(?:wer)?\s*:([^{}]*)$/i;
 
 export function isAiken(text) {
   return text.split('\n').some((line) => ANSWER_PATTERN.test(line.trim()));
@@ -39,7 +39,7 @@ export function parseAiken(text) {
   let block = null;
   for (const [index, content] of lines.entries()) {
     if (!content) continue;
-    const answer = content.match(ANSWER_PATTERN)?.[1];
+    const answer = content.match(ANSWER_PATTERN)?.[1].trim();
     const option = block ? matchNextOption(block, content) : undefined;
 
     if (block && answer !== undefined) {

@@ -33,7 +33,7 @@ export function escapeLiteralText(block) {
     text = text.replace(source, () => escapeFormula(source));
   }
   const title = text.match(/^\s*::(?:\\.|[^\\])*?::/s)?.[0] ?? '';
-  const parts = text.slice(title.length).split(/(?<!\\)(\{(?:\\.|[^\\}])*\})/s);
+  const parts = text.slice(title.length).split(/(?<!\\)(\{(?:\\.|[^\\{}])*\})/s);
   // In a numerical answer, a colon separates the value from its tolerance.
   const escapeAnswers = (part) => (/^\{\s*#/.test(part) ? part : escapeCharacters(part, ':'));
   return parts

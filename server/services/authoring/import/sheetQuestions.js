@@ -55,7 +55,7 @@ function parseMarks(cell) {
   const text = cell.normalize('NFKC').replace(/[०-९]/g, (digit) => '०१२३४५६७८९'.indexOf(digit));
   const fraction = text.match(/^(\d+)\s*[/⁄]\s*([1-9]\d*)$/);
   if (fraction) return round(fraction[1] / fraction[2], MARK_DECIMALS);
-  if (!/^\+?\d*[.,]?\d+(e[+-]?\d+)?$/i.test(text) || /^[1-9]\d*,\d{3}$/.test(text)) return NaN;
+  if (!/^\+?(\d*[.,])?\d+(e[+-]?\d+)?$/i.test(text) || /^[1-9]\d*,\d{3}$/.test(text)) return NaN;
   return round(Number(text.replace(',', '.')), MARK_DECIMALS);
 }
 

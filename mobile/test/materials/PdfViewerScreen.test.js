@@ -1,0 +1,52 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getLastMessageToPage, mockDownloads, pdf, PDF_CONTENT, postFromPage } from './support';
+import { student } from '../support/records';
+import { pressButton, renderApp, typeInto } from '../support/renderApp';
+
+async function renderViewer(firstMessage) {
+  mockDownloads(pdf);
+  await renderApp({ user: student, path: `pdf?fileUrl=${pdf.fileUrl}` });
+  await postFromPage(firstMessage);
+}
+
+test('sends the page only the byte range that it asks for', async () => {
+  await renderViewer({ type: 'readRange', requestId: 7, begin: 1, end: 4 });
+
+  expect(getLastMessageToPage()).toEqual({ type: 'range', requestId: 7, base64: btoa('PDF') });
+});
+
+test('limits a typed page number to the last page', async () => {
+  await renderViewer({ type: 'page', pageNumber: 1, pageCount: 300 });
+
+  await typeInto('Page number', '999');
+  fireEvent(screen.getByLabelText('Page number'), 'blur');
+
+  expect(getLastMessageToPage()).toEqual({ type: 'goToPage', pageNumber: 300 });
+});
+
+test('returns to the same page after the web view restarts', async () => {
+  await renderViewer({ type: 'page', pageNumber: 42, pageCount: 300 });
+
+  await postFromPage({ type: 'ready' });
+
+  expect(getLastMessageToPage()).toEqual({
+    type: 'open',
+    size: PDF_CONTENT.length,
+    pageNumber: 42,
+  });
+});
+
+test('asks for the password of a protected PDF', async () => {
+  await renderViewer({ type: 'passwordRequired', isRetry: false });
+
+  await typeInto('PDF password', 'kota');
+  await pressButton('Open');
+
+  expect(getLastMessageToPage()).toEqual({ type: 'password', password: 'kota' });
+});
+
+test('says when a PDF is damaged', async () => {
+  await renderViewer({ type: 'failed' });
+
+  expect(screen.getByText(/This PDF is damaged/)).toBeVisible();
+});
