@@ -13,6 +13,8 @@ const session = {
 const UPI_URL = 'upi://pay?pa=academy@bank&am=17700';
 let invoice;
 
+beforeEach(() => Linking.openURL.mockResolvedValue(true));
+
 function startPayment() {
   invoice = { ...dueInvoice, hasOpenPayment: true };
   return session;
@@ -80,7 +82,6 @@ test.each([
   UPI_URL,
   'intent://pay?pa=academy@bank&am=17700#Intent;scheme=upi;package=com.example.upi;end',
 ])('%s opens the payment app', async (url) => {
-  Linking.openURL.mockResolvedValue(true);
   await pressPay();
 
   expect(await navigateWebView(url)).toBe(false);

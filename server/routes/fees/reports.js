@@ -5,8 +5,8 @@ import { sendCsv } from '../../middleware/downloads.js';
 import {
   DUES_COLUMNS,
   LEDGER_COLUMNS,
-  listDuesRows,
-  listLedgerRows,
+  streamDuesRows,
+  streamLedgerRows,
 } from '../../services/fees/exports.js';
 import {
   getCollectionsReport,
@@ -27,7 +27,7 @@ export function createFeeReportsRouter(context) {
   });
 
   router.get('/fees/dues.csv', async (request, response) => {
-    sendCsv(response, 'Dues.csv', DUES_COLUMNS, await listDuesRows(context));
+    await sendCsv(response, 'Dues.csv', DUES_COLUMNS, streamDuesRows(context));
   });
 
   router.get('/fees/collections', async (request, response) => {
@@ -37,7 +37,7 @@ export function createFeeReportsRouter(context) {
   router.get('/fees/collections.csv', async (request, response) => {
     const range = dateRangeSchema.parse(request.query);
     const fileName = `Collections ${range.from} to ${range.to}.csv`;
-    sendCsv(response, fileName, LEDGER_COLUMNS, await listLedgerRows(context, range));
+    await sendCsv(response, fileName, LEDGER_COLUMNS, streamLedgerRows(context, range));
   });
 
   return router;

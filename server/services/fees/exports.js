@@ -1,10 +1,11 @@
 import { addDays, fromLocalDateTime, toLocalDate } from '@frontbench/rules/dates';
 import { PAYMENT_METHOD_LABELS } from '@frontbench/rules/invoices';
 import { toMajorUnits } from '@frontbench/rules/money';
-import { sql } from '../../db/index.js';
+import { findPage, sql } from '../../db/index.js';
 import { getInstitute } from '../institute.js';
 import { selectInvoicesWithNames } from './invoices.js';
 
+const EXPORT_PAGE_SIZE = 1000;
 const AMOUNT_COLUMNS = { discount: 'Discount', tax: 'Tax', amount: 'Amount', currency: 'Currency' };
 
 export const DUES_COLUMNS = {
@@ -37,42 +38,51 @@ function addMajorAmounts(row) {
   };
 }
 
-export async function listDuesRows(context) {
+/** Yields every unpaid invoice, reading one page at a time. */
+export async function* streamDuesRows(context) {
   const { timeZone } = await getInstitute(context);
   const today = toLocalDate(context.clock.now(), timeZone);
-  const rows = await context.db.findAll(sql`
-    select student_name, batch_name, description, discount_minor, tax_minor, amount_minor, currency,
-      due_date, greatest(${today}::date - due_date, 0) as days_overdue
+  const query = sql`
+    select id, due_at, student_name, batch_name, description, discount_minor, tax_minor,
+      amount_minor, currency, due_date, greatest(${today}::date - due_date, 0) as days_overdue
     from (${selectInvoicesWithNames(sql`unpaid_invoices`)}) as invoices,
-      lateral (select (due_at at time zone ${timeZone})::date as due_date) as local
-    order by due_at, student_name`);
-  return rows.map(addMajorAmounts);
+      lateral (select (due_at at time zone ${timeZone})::date as due_date) as local`;
+  let cursor;
+  do {
+    const options = { orderBy: ['due_at', 'id'], limit: EXPORT_PAGE_SIZE, cursor };
+    const page = await findPage(context.db, query, options);
+    yield* page.items.map(addMajorAmounts);
+    cursor = page.nextCursor;
+  } while (cursor);
 }
 
 /** One row per payment and per refund. A refund is negative and carries its share of the tax. */
-export async function listLedgerRows(context, { from, to }) {
-  const { timeZone } = await getInstitute(context);
-  const startTime = fromLocalDateTime(`${from}T00:00`, timeZone);
-  const endTime = fromLocalDateTime(`${addDays(to, 1)}T00:00`, timeZone);
-  const rows = await context.db.findAll(sql`
+function listLedgerEntries({ db }, startTime, endTime) {
+  return db.findAll(sql`
     with entries as (
       select 'Payment' as entry_type, id as payment_id, paid_at as entered_at, method, amount_minor
       from payments
       union all
       select 'Refund', payment_id, refunded_at, method, -amount_minor from refunds
     )
-    select entry_type, (entered_at at time zone ${timeZone})::date as date, receipt_number,
-      receipt->>'studentName' as student_name, receipt->>'description' as description,
-      entries.method, reference, entries.amount_minor, currency,
-      round((receipt->>'discountMinor')::numeric * entries.amount_minor / payments.amount_minor)
-        as discount_minor,
-      round((receipt->>'taxMinor')::numeric * entries.amount_minor / payments.amount_minor)
-        as tax_minor
-    from entries join payments on payments.id = payment_id
+    select entry_type, receipt_number, receipt->>'studentName' as student_name,
+      receipt->>'description' as description, entries.method, reference, entries.amount_minor,
+      currency, round((receipt->>'discountMinor')::numeric * share) as discount_minor,
+      round((receipt->>'taxMinor')::numeric * share) as tax_minor
+    from entries join payments on payments.id = payment_id,
+      lateral (select entries.amount_minor::numeric / payments.amount_minor as share) as ratio
     where entered_at >= ${startTime} and entered_at < ${endTime}
     order by entered_at, receipt_number`);
-  return rows.map((row) => ({
-    ...addMajorAmounts(row),
-    method: PAYMENT_METHOD_LABELS[row.method],
-  }));
+}
+
+/** Yields the ledger between two local dates, inclusive, reading one day at a time. */
+export async function* streamLedgerRows(context, { from, to }) {
+  const { timeZone } = await getInstitute(context);
+  const getDayStart = (date) => fromLocalDateTime(`${date}T00:00`, timeZone);
+  for (let date = from; date <= to; date = addDays(date, 1)) {
+    const rows = await listLedgerEntries(context, getDayStart(date), getDayStart(addDays(date, 1)));
+    for (const row of rows) {
+      yield { ...addMajorAmounts(row), date, method: PAYMENT_METHOD_LABELS[row.method] };
+    }
+  }
 }

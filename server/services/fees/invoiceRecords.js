@@ -1,4 +1,4 @@
-import { containsText, sql, withTransaction } from '../../db/index.js';
+import { sql, withTransaction } from '../../db/index.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
 
 const STATUS_CONFLICT_MESSAGES = {
@@ -52,8 +52,4 @@ export async function setInvoiceStatus({ db }, invoiceId, status, statusReason =
   await db.execute(sql`
     update invoices set status = ${status}, status_reason = ${statusReason}
     where id = ${invoiceId}`);
-}
-
-export function selectStudentIdsByName(search) {
-  return sql`select id from users where role = 'student' and ${containsText(sql`name`, search)}`;
 }

@@ -6,10 +6,11 @@ import { assertCanViewFees, assertCanViewInvoice } from '../access/fees.js';
 import { canViewStudent } from '../access/index.js';
 import { getInstitute } from '../institute.js';
 import { notifyNewInvoices } from './familyAlerts.js';
-import { insertInvoices, selectStudentIdsByName } from './invoiceRecords.js';
+import { insertInvoices } from './invoiceRecords.js';
 import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
 import { listInvoicePayments } from './payments.js';
 import { ACTIVE_SESSION_STATUSES } from './sessionRecords.js';
+import { matchesStudentSearch } from './studentSearch.js';
 import { INVOICE_COLUMNS } from './summaries.js';
 
 /** `relation` is the invoices table or a view of it. */
@@ -67,7 +68,7 @@ export function listInvoices({ db, clock }, { status, batchId, search, ...page }
   const query = sql`
     ${selectInvoicesByStatus(status, clock.now())}
       and (${batchId}::uuid is null or batch_id = ${batchId})
-      and (${!search} or student_id in (${selectStudentIdsByName(search)}))`;
+      and ${matchesStudentSearch(search)}`;
   const descending = status !== 'unpaid' && status !== 'overdue';
   return findPage(db, query, { ...page, orderBy: ['due_at', 'id'], descending });
 }

@@ -2,7 +2,7 @@ import { findPage, sql, withTransaction } from '../../db/index.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { assertCanViewInvoice } from '../access/fees.js';
 import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
-import { selectStudentIdsByName } from './invoiceRecords.js';
+import { matchesStudentSearch } from './studentSearch.js';
 
 // `refundable_minor` also excludes pending refunds. `review_reason` is set while a decision is open.
 const PAYMENTS_QUERY = sql`
@@ -38,8 +38,7 @@ export function listInvoicePayments({ db }, invoiceId) {
 
 /** Matches a receipt number or a whole reference if `search` has a digit, otherwise a name. */
 function buildSearchFilter(search) {
-  if (!search) return sql`true`;
-  if (!/\d/.test(search)) return sql`student_id in (${selectStudentIdsByName(search)})`;
+  if (!/\d/.test(search)) return matchesStudentSearch(search);
   const receiptNumber = /^\d{1,12}$/.test(search) ? Number(search) : null;
   return sql`(receipt_number = ${receiptNumber} or reference = ${search})`;
 }

@@ -3,15 +3,9 @@ import { addMilliseconds, DAY_MS } from '@frontbench/rules/dates';
 import { sql } from '../../db/index.js';
 import { canChangeCurrency } from '../../services/fees/summaries.js';
 import { createLinkedParent, createUser } from '../support/factories.js';
+import { getNotificationTitles } from '../support/notifications.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import {
-  createFeeParties,
-  createInvoice,
-  getBody,
-  listInvoices,
-  listNotificationTitles,
-  payAtOffice,
-} from './support.js';
+import { createFeeParties, createInvoice, getBody, listInvoices, payAtOffice } from './support.js';
 
 const server = setUpTestServer();
 let admin, teacher, student, parent, invoice;
@@ -209,8 +203,8 @@ describe('reminders', () => {
     await runRemindersDaily(20);
 
     const expectedTitles = ['Fee due soon', 'Fee overdue', 'New fee invoice'];
-    expect(await listNotificationTitles(student)).toEqual(expectedTitles);
-    expect(await listNotificationTitles(parent)).toEqual(expectedTitles);
+    expect(await getNotificationTitles(server, student)).toEqual(expectedTitles);
+    expect(await getNotificationTitles(server, parent)).toEqual(expectedTitles);
   });
 
   test('a paid invoice gets none', async () => {
@@ -218,7 +212,10 @@ describe('reminders', () => {
 
     await runRemindersDaily(12);
 
-    expect(await listNotificationTitles(student)).toEqual(['New fee invoice', 'Payment received']);
+    expect(await getNotificationTitles(server, student)).toEqual([
+      'New fee invoice',
+      'Payment received',
+    ]);
   });
 
   test('a due date that passed long ago gets none', async () => {
@@ -226,6 +223,6 @@ describe('reminders', () => {
 
     await runRemindersDaily(1);
 
-    expect(await listNotificationTitles(student)).toEqual(['New fee invoice']);
+    expect(await getNotificationTitles(server, student)).toEqual(['New fee invoice']);
   });
 });

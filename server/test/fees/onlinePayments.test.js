@@ -1,12 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '@frontbench/rules/dates';
 import { sql } from '../../db/index.js';
+import { getNotificationTitles } from '../support/notifications.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import {
   createFeeParties,
   createInvoice,
   getBody,
   getInvoice,
-  listNotificationTitles,
   payAtOffice,
   payOnline,
   resetGatewayFaults,
@@ -50,6 +50,13 @@ describe('starting', () => {
 
     expect(await startPayment(student, invoice)).not.toBe(expiredId);
     expect(getGatewayStatus(expiredId)).toBe('cancelled');
+  });
+
+  test('a payment that the gateway no longer knows is replaced', async () => {
+    const unknownId = await startPayment(student, invoice);
+    gateway.store.payments.delete(unknownId);
+
+    expect(await startPayment(student, invoice)).not.toBe(unknownId);
   });
 
   test.each(['processing', 'succeeded'])('is refused after a %s payment', async (status) => {
@@ -106,7 +113,7 @@ describe('results', () => {
 
     await setGatewayStatus(server, sessionId, 'failed');
 
-    expect(await listNotificationTitles(parent)).toContain('Payment failed');
+    expect(await getNotificationTitles(server, parent)).toContain('Payment failed');
   });
 
   test('a failed invoice can be paid on a retry', async () => {
@@ -182,7 +189,10 @@ describe('webhooks', () => {
     await Promise.all(Array.from({ length: 6 }, () => gateway.webhooks.deliverEvent(event)));
 
     expect((await getInvoice(student, invoice)).payments).toHaveLength(1);
-    expect(await listNotificationTitles(parent)).toEqual(['New fee invoice', 'Payment received']);
+    expect(await getNotificationTitles(server, parent)).toEqual([
+      'New fee invoice',
+      'Payment received',
+    ]);
   });
 
   test.each(['processing', 'failed', 'cancelled'])(

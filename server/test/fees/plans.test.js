@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { enrollStudents } from '../../services/batches/enrollments.js';
 import { createUser } from '../support/factories.js';
+import { getNotificationTitles } from '../support/notifications.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { createFeeParties, listInvoices, listNotificationTitles, payAtOffice } from './support.js';
+import { createFeeParties, listInvoices, payAtOffice } from './support.js';
 
 const MONTHLY = { kind: 'monthly', dueDates: ['2030-01-15'], monthCount: 3 };
 const server = setUpTestServer();
@@ -48,7 +49,7 @@ describe('instalments', () => {
   test('alert a student once', async () => {
     await createPlan();
 
-    expect(await listNotificationTitles(student)).toEqual(['New fee invoice']);
+    expect(await getNotificationTitles(server, student)).toEqual(['New fee invoice']);
   });
 
   test('give a later joiner a week for an instalment whose date has passed', async () => {

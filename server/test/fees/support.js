@@ -35,10 +35,6 @@ export async function listInvoices(student) {
   return (await getBody(student, `/students/${student.id}/invoices`)).items;
 }
 
-export async function listNotificationTitles(user) {
-  return (await getBody(user, '/notifications')).items.map(({ title }) => title).sort();
-}
-
 /** Taps Pay, and returns the payment's id at the gateway. */
 export async function startPayment(user, invoice) {
   const { body } = await user.api.post(`/invoices/${invoice.id}/pay`).expect(200);

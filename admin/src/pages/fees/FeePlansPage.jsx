@@ -1,5 +1,5 @@
 import { formatMoney, formatRate } from '@frontbench/rules/money';
-import { formatCount, joinDetails } from '@frontbench/rules/text';
+import { formatCount } from '@frontbench/rules/text';
 import { IoAdd, IoCalendarNumberOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { stopFeePlan } from '../../api/fees';
@@ -51,10 +51,8 @@ const COLUMNS = [
     header: 'Plan',
     render: ({ name, batchId, batchName, stoppedAt }) => (
       <>
-        <div className="actions">
-          <Link to={`/fees/invoices?status=all&batchId=${batchId}`}>{name}</Link>
-          {stoppedAt && <Badge>Stopped</Badge>}
-        </div>
+        <Link to={`/fees/invoices?status=all&batchId=${batchId}`}>{name}</Link>{' '}
+        {stoppedAt && <Badge>Stopped</Badge>}
         <div className="detail">{batchName}</div>
       </>
     ),
@@ -83,10 +81,8 @@ const COLUMNS = [
       <>
         {formatMoney(amountMinor, currency)}
         <div className="detail">
-          {joinDetails(
-            kind === 'monthly' && 'a month',
-            taxRateBp && `+ ${formatRate(taxRateBp)} tax`,
-          )}
+          {kind === 'monthly' && 'a month '}
+          {taxRateBp > 0 && `plus ${formatRate(taxRateBp)} tax`}
         </div>
       </>
     ),

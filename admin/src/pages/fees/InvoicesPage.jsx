@@ -45,7 +45,7 @@ export function InvoicesPage() {
       <Card>
         <FilterBar>
           <SearchBox
-            label="Search by student"
+            label="Search by name, phone or e-mail"
             value={search}
             onChange={(value) => setFilter('search', value)}
           />

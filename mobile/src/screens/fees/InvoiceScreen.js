@@ -7,6 +7,7 @@ import DetailRows from '../../components/fees/DetailRows';
 import DueInvoiceCard from '../../components/fees/DueInvoiceCard';
 import PaymentReceipt from '../../components/fees/PaymentReceipt';
 import PriceRows from '../../components/fees/PriceRows';
+import LoadingState from '../../components/LoadingState';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -57,6 +58,14 @@ function InvoiceSummary({ invoice }) {
 
 export default function InvoiceScreen({ route }) {
   const query = useInvoice(route.params.invoiceId);
+  // The gateway appends `status` when it returns a browser here. The cached invoice is then outdated.
+  if (route.params.status && query.isFetching && !query.isFetchedAfterMount) {
+    return (
+      <Screen title="Checking your payment">
+        <LoadingState />
+      </Screen>
+    );
+  }
   return (
     <Screen title={query.data?.paymentId ? 'Receipt' : 'Invoice'} query={query}>
       {(invoice) => (

@@ -17,7 +17,7 @@ function OpenPayment({ invoiceId, session, onFinish }) {
   useEffect(() => {
     if (hasEnded) onFinish();
   }, [hasEnded, onFinish]);
-  return <PaymentPage {...session} onReturn={onFinish} />;
+  return <PaymentPage {...session} onReturn={() => query.refetch().then(onFinish)} />;
 }
 
 export default function PaymentSheetScreen({ navigation, route }) {
@@ -28,25 +28,25 @@ export default function PaymentSheetScreen({ navigation, route }) {
 
   // The invoice screen shows the server's result, or why the invoice cannot be paid.
   const showsInvoice = isFinished || sessionQuery.error?.status === 409;
+
+  usePreventRemove(sessionQuery.isSuccess && !showsInvoice, async ({ data }) => {
+    const isConfirmed = await confirmAction({
+      title: 'Cancel this payment?',
+      message:
+        'The fee stays due. If money has already left your account, you will still get a receipt.',
+      confirmLabel: 'Cancel payment',
+      cancelLabel: 'Keep paying',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    cancelPayment.mutate();
+    navigation.dispatch(data.action);
+  });
+
+  // This effect follows usePreventRemove, so that the guard is already lifted when it runs.
   useEffect(() => {
     if (showsInvoice) navigation.popTo('Invoice', { invoiceId });
   }, [showsInvoice, navigation, invoiceId]);
-
-  usePreventRemove(sessionQuery.isSuccess, async ({ data }) => {
-    if (!showsInvoice) {
-      const isConfirmed = await confirmAction({
-        title: 'Cancel this payment?',
-        message:
-          'The fee stays due. If money has already left your account, you will still get a receipt.',
-        confirmLabel: 'Cancel payment',
-        cancelLabel: 'Keep paying',
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      cancelPayment.mutate();
-    }
-    navigation.dispatch(data.action);
-  });
 
   return (
     <Screen title="Pay fees" backIcon="close" isScrollable={false} query={sessionQuery}>

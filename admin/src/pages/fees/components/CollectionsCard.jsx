@@ -10,7 +10,7 @@ import { DownloadButton } from '../../../components/DownloadButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
-import { FilterDate } from '../../../components/tables/Filters';
+import { FilterBar, FilterDate } from '../../../components/tables/Filters';
 import { Table } from '../../../components/tables/Table';
 import { useFilters } from '../../../hooks/useFilters';
 import { useFormatMoney } from './useFormatMoney';
@@ -71,20 +71,17 @@ export function CollectionsCard() {
     placeholderData: keepPreviousData,
   });
 
-  const actions = (
-    <>
-      <FilterDate label="From" value={from} onChange={(date) => setFilter('from', date)} />
-      <FilterDate label="To" value={to} onChange={(date) => setFilter('to', date)} />
-      <DownloadButton
-        path="/fees/collections.csv"
-        params={range}
-        fileName={`Collections ${from} to ${to}.csv`}
-      />
-    </>
-  );
-
   return (
-    <Card title="Collections" actions={actions}>
+    <Card title="Collections" subtitle="Payments and refunds, by day and method">
+      <FilterBar>
+        <FilterDate label="From" value={from} onChange={(date) => setFilter('from', date)} />
+        <FilterDate label="To" value={to} onChange={(date) => setFilter('to', date)} />
+        <DownloadButton
+          path="/fees/collections.csv"
+          params={range}
+          fileName={`Collections ${from} to ${to}.csv`}
+        />
+      </FilterBar>
       {error ? (
         <Notice>{error.issues[0].message}</Notice>
       ) : (

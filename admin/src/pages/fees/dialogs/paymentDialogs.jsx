@@ -43,7 +43,7 @@ export function RefundDialog({ payment, onClose }) {
     ...(canUseGateway && { gateway: 'Payment gateway' }),
     ...OFFICE_METHOD_LABELS,
   };
-  const [method] = Object.keys(methodLabels);
+  const method = payment.method in methodLabels ? payment.method : Object.keys(methodLabels)[0];
   const limit = formatMoney(payment.refundableMinor, payment.currency);
   return (
     <FormDialog
