@@ -11,24 +11,25 @@ export async function getRoomFrame(page) {
   return findFrame();
 }
 
-/** Returns the luminance (0 to 255) of the visible video as rows of a grid, or null without one. */
-export async function samplePicture(page, columnCount = 32, rowCount = 18) {
+/** Returns the luminance (0 to 255) of a video element's current frame, as 360 rows of 8. */
+export function sampleVideo(videoLocator) {
+  return videoLocator.evaluate((video) => {
+    const [width, height] = [8, 360];
+    const context = new OffscreenCanvas(width, height).getContext('2d');
+    context.filter = 'grayscale(1)';
+    context.drawImage(video, 0, 0, width, height);
+    const { data } = context.getImageData(0, 0, width, height);
+    return Array.from({ length: height }, (_row, y) =>
+      Array.from({ length: width }, (_column, x) => data[4 * (y * width + x)]),
+    );
+  });
+}
+
+/** Samples the live picture, or returns null while a status message covers it. */
+export async function samplePicture(page) {
   const frame = await getRoomFrame(page);
-  return frame.evaluate(
-    ([width, height]) => {
-      const video = document.querySelector('#picture');
-      if (!video?.videoWidth || !document.querySelector('#status').hidden) return null;
-      const context = new OffscreenCanvas(width, height).getContext('2d');
-      context.imageSmoothingQuality = 'high';
-      context.filter = 'grayscale(1)';
-      context.drawImage(video, 0, 0, width, height);
-      const { data } = context.getImageData(0, 0, width, height);
-      return Array.from({ length: height }, (_row, y) =>
-        Array.from({ length: width }, (_column, x) => data[4 * (y * width + x)]),
-      );
-    },
-    [columnCount, rowCount],
-  );
+  if (await frame.locator('#status').isVisible()) return null;
+  return sampleVideo(frame.locator('#picture'));
 }
 
 export async function expectMovingPicture(page) {
@@ -75,4 +76,9 @@ export async function expectSound(page, voice) {
 
 export async function expectSilence(page, voice) {
   await expect.poll(() => detectSound(page, voice), `no sound from the ${voice}`).toBe(false);
+}
+
+/** Sends `message` as the app would, to a room page that is open by itself. */
+export function postToRoom(page, message) {
+  return page.evaluate((json) => window.postMessage(json), JSON.stringify(message));
 }

@@ -6,6 +6,8 @@ const CLOSED_STATES = ['disconnected', 'failed', 'closed'];
 const FIRST_OUTGOING_SSRC = 1000;
 const HOST_CANDIDATE_PRIORITY = 2130706431;
 const OPUS_PARAMETERS = 'useinbandfec=1;maxaveragebitrate=32000';
+// Twice the default, which halves the audio's packet rate and header overhead.
+const AUDIO_PACKET_MS = 40;
 // Without it, Chromium starts at 300 kbit/s and takes 15 s to reach full quality.
 const VP8_PARAMETERS = 'x-google-start-bitrate=700';
 
@@ -13,8 +15,12 @@ const ignoreEvent = () => {};
 
 function describeTrack({ name, kind, mid, payloadType, ssrc }, direction) {
   const media = kind === 'audio' ? new Audio(mid, direction) : new Video(mid, direction);
-  if (kind === 'audio') media.addOpusCodec(payloadType, OPUS_PARAMETERS);
-  else media.addVideoCodec(payloadType, 'VP8', VP8_PARAMETERS);
+  if (kind === 'audio') {
+    media.addOpusCodec(payloadType, OPUS_PARAMETERS);
+    media.parseSdpLine(`a=ptime:${AUDIO_PACKET_MS}`);
+  } else {
+    media.addVideoCodec(payloadType, 'VP8', VP8_PARAMETERS);
+  }
   if (direction === 'SendOnly') {
     // A browser synchronises the tracks that share a stream id.
     const streamId = kind === 'video' ? 'teacher' : name;
@@ -51,18 +57,31 @@ function writeAnswer(localSdp, { candidateAddresses, port }) {
     .replace(/^a=mid:.*\r\n/m, `$&${candidateLines.join('')}a=end-of-candidates\r\n`);
 }
 
-function sendPacket(nativeTrack, packet) {
-  try {
-    nativeTrack.sendMessageBinary(packet);
-  } catch {
-    // The peer closed on another thread. Its state change is queued and will remove it.
+class PeerTrack {
+  #nativeTrack;
+
+  constructor(nativeTrack, { name, kind, payloadType }, ssrc) {
+    this.#nativeTrack = nativeTrack;
+    this.name = name;
+    this.kind = kind;
+    this.payloadType = payloadType;
+    this.ssrc = ssrc;
+  }
+
+  send(packet) {
+    try {
+      this.#nativeTrack.sendMessageBinary(packet);
+    } catch {
+      // The peer closed on another thread. Its state change is queued and will remove it.
+    }
+  }
+
+  onPacket(listener) {
+    this.#nativeTrack.onMessage(listener);
   }
 }
 
-/**
- * Opens a peer connection whose tracks all have `direction`. Each of the returned `tracks` is a
- * track of the offer, with the `ssrc` of its packets, `send(packet)` and `onPacket(listener)`.
- */
+/** Opens a peer connection whose tracks all have `direction`, 'SendOnly' or 'RecvOnly'. */
 export function answerOffer(offer, direction, network, { onOpen, onClosed }) {
   const connection = new PeerConnection('peer', {
     iceServers: [],
@@ -87,12 +106,7 @@ export function answerOffer(offer, direction, network, { onOpen, onClosed }) {
     // The binding releases a track's callbacks only from this event's handler.
     nativeTrack.onClosed(ignoreEvent);
     nativeTracks.push(nativeTrack);
-    return {
-      ...offeredTrack,
-      ssrc,
-      send: (packet) => sendPacket(nativeTrack, packet),
-      onPacket: (listener) => nativeTrack.onMessage(listener),
-    };
+    return new PeerTrack(nativeTrack, offeredTrack, ssrc);
   }
 
   try {

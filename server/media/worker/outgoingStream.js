@@ -30,31 +30,22 @@ export class OutgoingStream {
 
   setSource(source) {
     if (source === (this.#pendingSource ?? this.#source)) return;
-    this.#pendingSource?.subscribers.delete(this);
-    this.#pendingSource = null;
-    if (source === this.#source) return;
-    if (!source) {
-      this.#source.subscribers.delete(this);
-      this.#source = null;
-      return;
-    }
-
-    this.#pendingSource = source;
-    source.subscribers.add(this);
-    // Only a new stream can start in the past: timestamps must not go backwards.
-    const keyframe = !this.#lastPacket && source.findRecentKeyframe();
-    if (keyframe) this.#switchSource(keyframe);
-    else source.requestKeyframe();
+    if (!source) this.#source = null;
+    this.#pendingSource = source === this.#source ? null : source;
+    if (this.#pendingSource && !this.#findKeyframe(source)) source.requestKeyframe();
   }
 
-  forwardPacket(source, packet) {
-    if (source === this.#pendingSource) {
-      if (packet.isKeyframeStart) this.#switchSource(packet);
-    } else if (packet.index >= this.#firstIndex) {
-      if (packet.index > this.#lastPacket.index) this.#lastPacket = packet;
-      this.#retransmissionBudget += RETRANSMISSIONS_PER_PACKET;
-      this.#sendPacket(packet);
+  sendBatch() {
+    if (this.#pendingSource) {
+      const keyframe = this.#findKeyframe(this.#pendingSource);
+      if (keyframe) {
+        this.#switchSource(keyframe);
+        return;
+      }
+      this.#pendingSource.requestKeyframe();
     }
+    if (!this.#source) return;
+    for (const packet of this.#source.batch) this.#forwardPacket(packet);
   }
 
   /** Sender reports tie each stream to a common clock, which the viewer needs for lip sync. */
@@ -70,9 +61,14 @@ export class OutgoingStream {
     this.#track.send(report);
   }
 
+  /** Only a new stream can start in the past, because timestamps must not go backwards. */
+  #findKeyframe(source) {
+    if (!this.#lastPacket) return source.findRecentKeyframe();
+    return source.batch.find((packet) => packet.isKeyframeStart);
+  }
+
   #switchSource(keyframe) {
     const source = this.#pendingSource;
-    this.#source?.subscribers.delete(this);
     this.#source = source;
     this.#pendingSource = null;
     this.#offsets = this.#calculateOffsets(source.clock, keyframe);
@@ -81,7 +77,7 @@ export class OutgoingStream {
     this.#lastPacket = keyframe;
     for (let index = keyframe.index; index <= source.highestIndex; index++) {
       const packet = source.findPacket(index);
-      if (packet) this.forwardPacket(source, packet);
+      if (packet) this.#forwardPacket(packet);
     }
   }
 
@@ -101,7 +97,14 @@ export class OutgoingStream {
     };
   }
 
-  /** All subscribers rewrite the same buffer, which is safe because `send` copies it. */
+  #forwardPacket(packet) {
+    if (packet.index < this.#firstIndex) return;
+    if (packet.index > this.#lastPacket.index) this.#lastPacket = packet;
+    this.#retransmissionBudget += RETRANSMISSIONS_PER_PACKET;
+    this.#sendPacket(packet);
+  }
+
+  /** All streams rewrite the same buffer, which is safe because `send` copies it. */
   #sendPacket({ buffer, index, timestamp, pictureId, pictureIdOffset }) {
     const { payloadType, ssrc } = this.#track;
     const offsets = this.#offsets;

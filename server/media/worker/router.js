@@ -1,8 +1,8 @@
 import { createSocket } from 'node:dgram';
+import { Room } from './room.js';
 import { createKeyframeRequest, isRtcp, parseRtcp } from './rtcp.js';
 import { readSsrc } from './rtp.js';
 import { Source } from './source.js';
-import { Viewer } from './viewer.js';
 
 const RELAY_ADDRESS = '127.0.0.1';
 const RELAY_BUFFER_BYTES = 1024 * 1024;
@@ -33,18 +33,14 @@ export class Router {
   }
 
   addMember(sessionId, member) {
-    if (!this.#rooms.has(sessionId)) {
-      this.#rooms.set(sessionId, { members: new Set(), sources: [], workerIndexes: [] });
-    }
-    const room = this.#rooms.get(sessionId);
-    room.members.add(member);
-    if (member instanceof Viewer) member.setSources(room.sources);
+    if (!this.#rooms.has(sessionId)) this.#rooms.set(sessionId, new Room());
+    this.#rooms.get(sessionId).addMember(member);
   }
 
   removeMember(sessionId, member) {
     const room = this.#rooms.get(sessionId);
-    room.members.delete(member);
-    if (room.members.size > 0) return;
+    room.removeMember(member);
+    if (room.memberCount > 0) return;
     this.#replaceSources(room, []);
     this.#rooms.delete(sessionId);
   }
@@ -65,7 +61,7 @@ export class Router {
   publishPacket(sourceId, packet) {
     const workerIndexes = this.#routes.get(sourceId)?.room.workerIndexes ?? [];
     if (workerIndexes.length > 0) {
-      // The socket sends asynchronously, and local delivery rewrites the header in place.
+      // The socket sends asynchronously, and viewers' streams rewrite the header in place.
       const copy = Buffer.from(packet);
       for (const workerIndex of workerIndexes) this.#relayPacket(workerIndex, copy);
     }
@@ -83,10 +79,7 @@ export class Router {
   #replaceSources(room, sources) {
     for (const source of room.sources) this.#routes.delete(source.id);
     for (const source of sources) this.#routes.set(source.id, { room, source });
-    room.sources = sources;
-    for (const member of room.members) {
-      if (member instanceof Viewer) member.setSources(sources);
-    }
+    room.setSources(sources);
   }
 
   #relayPacket(workerIndex, packet) {
@@ -96,7 +89,8 @@ export class Router {
 
   #deliverPacket(packet) {
     if (!isRtcp(packet)) {
-      this.#routes.get(readSsrc(packet))?.source.receivePacket(packet);
+      const route = this.#routes.get(readSsrc(packet));
+      route?.room.receivePacket(route.source, packet);
       return;
     }
     for (const message of parseRtcp(packet)) {

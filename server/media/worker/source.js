@@ -12,9 +12,10 @@ const KEYFRAME_INTERVAL_MS = 1000;
 // Decoding can start at any Opus packet.
 const AUDIO_DESCRIPTOR = { isKeyframeStart: true, pictureId: 0, pictureIdOffset: 0 };
 
-/** One published track. Its packet history serves the retransmissions of all its subscribers. */
+/** One published track. Its packet history serves the retransmissions of all its viewers. */
 export class Source {
-  subscribers = new Set();
+  /** The packets that have arrived since the last clearBatch() call. */
+  batch = [];
   highestIndex = null;
   #history = Array(HISTORY_SIZE).fill(null);
   #lastKeyframe = null;
@@ -44,8 +45,12 @@ export class Source {
       this.#lastKeyframe = { index, timeMs: getTimeMs() };
       this.#isKeyframeNeeded = false;
     }
-    for (const subscriber of this.subscribers) subscriber.forwardPacket(this, packet);
+    this.batch.push(packet);
     if (this.#isKeyframeNeeded) this.requestKeyframe();
+  }
+
+  clearBatch() {
+    this.batch = [];
   }
 
   synchronizeClock(senderReport) {

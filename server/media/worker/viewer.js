@@ -8,7 +8,9 @@ export class Viewer {
   #userId;
   #quality;
   #sources = [];
-  #reportTimer = null;
+  #activeStreams = [];
+  #isStarted = false;
+  #reportTimeMs = 0;
 
   constructor(tracks, userId, quality) {
     this.#outputs = tracks.map((track) => ({ track, stream: new OutgoingStream(track) }));
@@ -17,15 +19,13 @@ export class Viewer {
   }
 
   start() {
-    this.#reportTimer ??= setInterval(() => {
-      for (const { stream } of this.#outputs) stream.sendReport();
-    }, REPORT_INTERVAL_MS);
-    this.#updateSubscriptions();
+    this.#isStarted = true;
+    this.#updateStreams();
   }
 
   setSources(sources) {
     this.#sources = sources;
-    this.#updateSubscriptions();
+    this.#updateStreams();
   }
 
   setQuality(quality) {
@@ -34,12 +34,18 @@ export class Viewer {
       this.#outputs.find(({ track }) => track.kind === 'video')?.stream.setSource(null);
     }
     this.#quality = quality;
-    this.#updateSubscriptions();
+    this.#updateStreams();
+  }
+
+  sendBatch(timeMs) {
+    for (const stream of this.#activeStreams) stream.sendBatch();
+    if (timeMs - this.#reportTimeMs < REPORT_INTERVAL_MS) return;
+    this.#reportTimeMs = timeMs;
+    for (const stream of this.#activeStreams) stream.sendReport();
   }
 
   stop() {
     this.setSources([]);
-    clearInterval(this.#reportTimer);
   }
 
   #findSource({ name, kind }) {
@@ -48,9 +54,13 @@ export class Viewer {
     return this.#sources.find((source) => source.name === name && source.userId !== this.#userId);
   }
 
-  #updateSubscriptions() {
-    if (!this.#reportTimer) return;
-    for (const { track, stream } of this.#outputs)
-      stream.setSource(this.#findSource(track) ?? null);
+  #updateStreams() {
+    if (!this.#isStarted) return;
+    this.#activeStreams = [];
+    for (const { track, stream } of this.#outputs) {
+      const source = this.#findSource(track) ?? null;
+      stream.setSource(source);
+      if (source) this.#activeStreams.push(stream);
+    }
   }
 }

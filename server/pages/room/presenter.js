@@ -12,7 +12,8 @@ import { getStudentTracks, listenToStudentTracks } from './viewer.js';
 const SOURCE_STORAGE_KEY = `frontbench.source.${roomParameters.sessionId}`;
 
 const recorder = createRecorder();
-let connection = null;
+/** The intent of the latest startPresenting() call, or null while there is no connection. */
+let requestedIntent = null;
 let senders = null;
 let microphoneTrack = null;
 let isMicrophoneOn = true;
@@ -96,10 +97,11 @@ function stopCapture() {
 
 /** `intent` is 'takeover' to replace another device's presenter, or 'join' to yield to it. */
 export function startPresenting(intent) {
-  if (roomState.isPresenting) return;
-  connection?.close();
+  const isConnecting = requestedIntent !== null;
+  requestedIntent = intent;
+  if (isConnecting) return;
   listenToStudentTracks(distributeTracks);
-  connection = openConnection('presenter', {
+  openConnection('presenter', {
     intent,
     setUp(peerConnection) {
       senders = addRenditionSenders(peerConnection);
@@ -108,7 +110,12 @@ export function startPresenting(intent) {
       distributeTracks();
       enqueueOperation(startCapture);
     },
-    onRefused: () => enqueueOperation(stopCapture),
+    onRefused() {
+      const isTakeoverPending = !roomState.isPresenting && requestedIntent !== intent;
+      requestedIntent = null;
+      enqueueOperation(stopCapture);
+      if (isTakeoverPending) startPresenting('takeover');
+    },
   });
 }
 

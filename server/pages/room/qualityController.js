@@ -1,5 +1,5 @@
 const QUALITIES = ['audio', 'small', 'full'];
-const WINDOW_MS = 2000;
+const WINDOW_SIZE = 6;
 const MIN_LOST_PACKETS = 10;
 // Loss is counted after retransmission, which repairs nearly all loss that is not congestion.
 const CONGESTED_LOSS_RATIO = 0.15;
@@ -9,12 +9,20 @@ const FIRST_UPGRADE_DELAY_MS = 10_000;
 const MAX_UPGRADE_DELAY_MS = 270_000;
 const FAILED_UPGRADE_WINDOW_MS = 20_000;
 
+function sumProperty(samples, name) {
+  return samples.reduce((sum, sample) => sum + sample[name], 0);
+}
+
 function hasHeavyLoss(samples) {
-  const lostCount = samples.reduce((sum, sample) => sum + sample.lostCount, 0);
-  const receivedCount = samples.reduce((sum, sample) => sum + sample.receivedCount, 0);
-  return (
-    lostCount >= MIN_LOST_PACKETS && lostCount / (lostCount + receivedCount) > CONGESTED_LOSS_RATIO
-  );
+  const lostCount = sumProperty(samples, 'lostCount');
+  const lossRatio = lostCount / (lostCount + sumProperty(samples, 'receivedCount'));
+  return lostCount >= MIN_LOST_PACKETS && lossRatio > CONGESTED_LOSS_RATIO;
+}
+
+/** A slow link can drop part of every keyframe while its loss ratio stays moderate. */
+function isFrozenByLoss(samples) {
+  const isFrozen = samples.length === WINDOW_SIZE && sumProperty(samples, 'frameCount') === 0;
+  return isFrozen && sumProperty(samples, 'lostCount') > 0;
 }
 
 /**
@@ -41,21 +49,27 @@ export class QualityController {
     this.#maxLevel = maxLevel;
   }
 
-  /** `sample` is `{ timeMs, roundTripMs, receivedCount, lostCount }`, counted since the last one. */
+  /**
+   * `sample` is `{ timeMs, roundTripMs, receivedCount, lostCount, frameCount }`. The counts are
+   * those of the video since the previous sample.
+   */
   addSample(sample) {
     const { timeMs, roundTripMs } = sample;
     if (roundTripMs > 0) this.#minRoundTripMs = Math.min(this.#minRoundTripMs, roundTripMs);
     // Losses of the previous quality are still being reported.
     if (timeMs - this.#downgradeTimeMs < SETTLING_TIME_MS) return;
 
-    this.#samples = [...this.#samples.filter((older) => timeMs - older.timeMs < WINDOW_MS), sample];
+    const samples = [...this.#samples, sample].slice(-WINDOW_SIZE);
+    this.#samples = samples;
     const isQueueing = roundTripMs - this.#minRoundTripMs > CONGESTED_QUEUE_DELAY_MS;
-    if (isQueueing || hasHeavyLoss([sample]) || hasHeavyLoss(this.#samples)) this.#stepDown(timeMs);
+    const isLosing = hasHeavyLoss([sample]) || hasHeavyLoss(samples) || isFrozenByLoss(samples);
+    if (isQueueing || isLosing) this.#stepDown(timeMs);
     else this.#stepUpIfDue(timeMs);
   }
 
   #stepDown(timeMs) {
     this.#congestionTimeMs = timeMs;
+    this.#samples = [];
     if (this.#level === 0) return;
     const hasUpgradeFailed = timeMs - this.#upgradeTimeMs < FAILED_UPGRADE_WINDOW_MS;
     this.#upgradeDelayMs = hasUpgradeFailed

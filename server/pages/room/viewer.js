@@ -80,7 +80,7 @@ function updateTeacherPresence() {
 
 /** After a NAT changes this device's address, ICE recovers but media still goes to the old one. */
 function hasLostNetworkPath(previous, current) {
-  const hasStalled = current.receivedCount > 0 && current.receivedCount === previous.receivedCount;
+  const hasStalled = current.packetCount > 0 && current.packetCount === previous.packetCount;
   return hasStalled && current.localCandidateId !== previous.localCandidateId;
 }
 
@@ -95,11 +95,13 @@ async function sampleConnection() {
     return;
   }
   updateTeacherPresence();
+  const getIncrease = (name) => statistics.video[name] - (previous?.video[name] ?? 0);
   qualityController.addSample({
     timeMs: performance.now(),
     roundTripMs: statistics.roundTripMs,
-    receivedCount: statistics.receivedCount - (previous?.receivedCount ?? 0),
-    lostCount: statistics.lostCount - (previous?.lostCount ?? 0),
+    receivedCount: getIncrease('receivedCount'),
+    lostCount: getIncrease('lostCount'),
+    frameCount: getIncrease('frameCount'),
   });
   applyQuality();
 }

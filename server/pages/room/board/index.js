@@ -1,6 +1,6 @@
 import { reportProblem } from '../roomState.js';
 import { BOARD_HEIGHT, createBlankDocument, loadPdfDocument } from './documents.js';
-import { getStrokes, saveStrokes } from './strokeStore.js';
+import { getPageIndex, getStrokes, savePageIndex, saveStrokes } from './storage.js';
 import { Surface } from './surface.js';
 
 const FRAME_RATE = 15;
@@ -13,7 +13,6 @@ const canvas = board.querySelector('canvas');
 const surface = new Surface(canvas);
 const getButton = (name) => board.querySelector(`[name="${name}"]`);
 
-const pageIndexesByDocumentId = new Map();
 let boardDocument = createBlankDocument();
 let pageIndex = 0;
 let colorIndex = 0;
@@ -49,7 +48,7 @@ async function showPage(nextDocument, nextPageIndex) {
   if (nextDocument !== boardDocument) boardDocument.close();
   boardDocument = nextDocument;
   pageIndex = nextPageIndex;
-  pageIndexesByDocumentId.set(boardDocument.id, pageIndex);
+  savePageIndex(boardDocument.id, pageIndex);
   drawing = null;
   surface.showPage(page, getStrokes(getPageId()));
   renderToolbar();
@@ -62,8 +61,7 @@ function turnPage(step) {
 }
 
 function undoStroke() {
-  getStrokes(getPageId()).pop();
-  saveStrokes(getPageId());
+  saveStrokes(getPageId(), getStrokes(getPageId()).slice(0, -1));
   surface.redrawInk(getStrokes(getPageId()));
 }
 
@@ -72,7 +70,6 @@ function startStroke(event) {
   if (drawing || event.button !== 0) return;
   canvas.setPointerCapture(event.pointerId);
   const stroke = { color: isErasing ? null : getPenColor(), points: [] };
-  getStrokes(getPageId()).push(stroke);
   drawing = { pointerId: event.pointerId, stroke };
   extendStroke(event);
 }
@@ -89,8 +86,8 @@ function extendStroke(event) {
 
 function finishStroke(event) {
   if (event.pointerId !== drawing?.pointerId) return;
+  saveStrokes(getPageId(), [...getStrokes(getPageId()), drawing.stroke]);
   drawing = null;
-  saveStrokes(getPageId());
   renderToolbar();
 }
 
@@ -122,12 +119,12 @@ canvas.addEventListener('wheel', (event) => {
   surface.scrollBy(event.deltaY);
   renderToolbar();
 });
-showPage(boardDocument, 0);
+setBoardDocument(null);
 
 /** Puts the PDF at `url` under the ink, or the blank board if `url` is null. */
 export async function setBoardDocument(url) {
   const nextDocument = url ? await loadPdfDocument(url) : createBlankDocument();
-  await showPage(nextDocument, pageIndexesByDocumentId.get(nextDocument.id) ?? 0);
+  await showPage(nextDocument, getPageIndex(nextDocument.id));
 }
 
 export function captureBoard() {
