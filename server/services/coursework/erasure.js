@@ -20,6 +20,8 @@ export async function deleteCourseworkFiles(context, userId) {
       union all
       select file_id from doubt_replies
       join file_attachments on record_id = doubt_id and image_url = '/files/' || file_id
-      where author_id = ${userId})`,
+      where author_id = ${userId} and not exists (
+        select from file_attachments as published
+        where published.file_id = file_attachments.file_id and published.record_type = 'material'))`,
   );
 }

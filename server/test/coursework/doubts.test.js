@@ -151,6 +151,16 @@ describe('publishing', () => {
     await teacher.api.get(`/materials/${material.id}`).expect(404);
   });
 
+  test('keeps the answer’s image when its teacher is erased', async () => {
+    const imageUrl = await uploadImage(teacher);
+    await postReply(teacher, { imageUrl });
+    await postPublication(teacher);
+
+    await deleteCourseworkFiles(server.context, teacher.id);
+
+    await student.api.get(imageUrl).expect(200);
+  });
+
   test('is refused before an answer', async () => {
     await postPublication(teacher).expect(409);
   });
