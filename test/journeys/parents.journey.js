@@ -4,6 +4,7 @@ import {
   createLinkedParent,
   createUser,
 } from '../../server/test/support/factories.js';
+import { createImage } from '../../server/test/support/files.js';
 import {
   expect,
   expectNoSeriousAxeFindings,
@@ -12,6 +13,7 @@ import {
   getVisibleText,
   test,
 } from '../support/fixtures.js';
+import { chooseFiles } from '../support/photos.js';
 
 async function sendMessage(page, text) {
   await getField(page, 'Write a message').fill(text);
@@ -53,26 +55,55 @@ test('acceptance check 9: a linked parent sees scores and chats with the teacher
   await expectNoSeriousAxeFindings(parentPage);
 });
 
-test('a message whose reply was lost is not doubled by a retry', async ({ server, openApp }) => {
+/** Opens a new thread as its parent. `handleSend(route)` intercepts each message that they send. */
+async function openThread(server, openApp, handleSend) {
   const { student, teacher } = await createBatchWithMembers(server);
   const parent = await createLinkedParent(server, student);
   const members = { teacherId: teacher.id, studentId: student.id };
   const { body: thread } = await parent.api.post('/chats').send(members);
   const page = await openApp(parent, `chats/${thread.id}`);
-  await page.route('**/messages', async (route) => {
-    if (route.request().method() !== 'POST') return route.continue();
-    await route.fetch();
-    return route.abort();
-  });
-  await sendMessage(page, 'Is there class today?');
-  await expect(getVisibleText(page, /^Not sent/)).toBeVisible();
-  await page.unrouteAll({ behavior: 'wait' });
+  await page.route('**/messages', (route) =>
+    route.request().method() === 'POST' ? handleSend(route) : route.continue(),
+  );
+  const listMessages = async () =>
+    (await teacher.api.get(`/chats/${thread.id}/messages`)).body.items;
+  return { page, listMessages };
+}
 
-  await getButton(page, 'Send').click();
+test('a message whose reply was lost shows as sent, once', async ({ server, openApp }) => {
+  const { page, listMessages } = await openThread(server, openApp, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await sendMessage(page, 'Is there class today?');
 
   await expect(getField(page, 'Write a message')).toHaveValue('');
   await expect(getVisibleText(page, 'Is there class today?')).toHaveCount(1);
-  const { body: history } = await teacher.api.get(`/chats/${thread.id}/messages`);
-  expect(history.items).toHaveLength(1);
+  expect(await listMessages()).toHaveLength(1);
+});
+
+test('a failed message and its photo survive closing the app', async ({ server, openApp }) => {
+  const { page, listMessages } = await openThread(server, openApp, (route) => route.abort());
+  const photo = {
+    name: 'note.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createImage().toBuffer(),
+  };
+  await getButton(page, 'Add a photo').click();
+  await chooseFiles(page, 'Choose from gallery', [photo]);
+  await expect(getVisibleText(page, 'Photo attached')).toBeVisible();
+  await sendMessage(page, 'The doctor’s note');
+  await expect(getVisibleText(page, /^Not sent/)).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+
+  await page.reload();
+  await expect(getVisibleText(page, /^Not sent/)).toBeVisible();
   await expectNoSeriousAxeFindings(page);
+  await getButton(page, 'Send').click();
+
+  await expect(getVisibleText(page, /· Sent$/)).toBeVisible();
+  expect(await listMessages()).toMatchObject([
+    { text: 'The doctor’s note', imageUrl: expect.any(String) },
+  ]);
 });

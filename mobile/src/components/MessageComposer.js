@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
-import { ActivityIndicator, Image, Platform, View } from 'react-native';
-import { uploadFile } from '../api/files';
+import { useState } from 'react';
+import { ActivityIndicator, Platform, View } from 'react-native';
 import { useIsOnline } from '../api/hooks';
+import { useMessageDraft } from '../hooks/useMessageDraft';
+import { hasContent } from '../stores/messageDraftStore';
 import styles from '../styles/components/composerStyles';
 import { layout } from '../styles/layout';
 import previewStyles from '../styles/photos/previewStyles';
@@ -10,10 +10,10 @@ import { colors } from '../styles/theme';
 import ActionSheet from './ActionSheet';
 import AppText from './AppText';
 import TextBox from './forms/TextBox';
-import { useDiscardGuard } from './forms/useDiscardGuard';
 import IconButton from './IconButton';
 import Notice from './Notice';
 import { usePhotoPicker } from './photos/usePhotoPicker';
+import RemoteImage from './RemoteImage';
 
 const CHARACTERS_PER_ROW = 28;
 const MAX_ROW_COUNT = 4;
@@ -68,58 +68,40 @@ function PhotoButton({ isDisabled, onPicked }) {
 /**
  * Awaits `onSend({ text, imageUrl, clientId })` and keeps the message if that rejects. `clientId`
  * is the same for each retry of an unchanged message. `trailing` replaces Send while it is empty.
+ * With a `draftKey`, which `allowsPhoto` requires, an unsent message survives closing the app.
  */
 export default function MessageComposer({
   placeholder,
   maxLength,
+  draftKey,
   allowsPhoto = false,
   allowsEmpty = false,
-  confirmsDiscard = false,
   isDisabled = false,
   trailing,
   onSend,
 }) {
   const isOnline = useIsOnline();
-  const [text, setText] = useState('');
-  const [photo, setPhoto] = useState(null);
-  const [error, setError] = useState(null);
-  const [isSending, setIsSending] = useState(false);
-  // Refs change synchronously: state would miss a double tap.
-  const isSendingRef = useRef(false);
-  const attemptRef = useRef(null);
-  const hasContent = text.trim() !== '' || photo !== null;
-  const canSend = (hasContent || allowsEmpty) && isOnline && !isDisabled;
-  useDiscardGuard(confirmsDiscard && hasContent);
+  const { draft, isSending, sendError, sendDraft, setText, attachPhoto, removePhoto } =
+    useMessageDraft(draftKey, onSend);
+  const { text, photo, attempt } = draft;
+  const canSend = (hasContent(draft) || allowsEmpty) && isOnline && !isDisabled;
 
-  async function deliverMessage() {
-    if (attemptRef.current?.text !== text || attemptRef.current.photo !== photo) {
-      attemptRef.current = { text, photo, clientId: randomUUID() };
-    }
-    const attempt = attemptRef.current;
-    if (photo && !attempt.imageUrl) attempt.imageUrl = (await uploadFile(photo)).url;
-    await onSend({ text: text.trim(), imageUrl: attempt.imageUrl, clientId: attempt.clientId });
-    attemptRef.current = null;
-    // Keeps anything typed while the request was in flight.
-    setText((currentText) => currentText.replace(text, ''));
-    setPhoto(null);
-  }
-
-  async function handleSend() {
-    if (!canSend || isSendingRef.current) return;
-    isSendingRef.current = true;
-    setIsSending(true);
-    setError(null);
-    await deliverMessage().catch(setError);
-    isSendingRef.current = false;
-    setIsSending(false);
+  function handleSend() {
+    if (canSend) sendDraft();
   }
 
   return (
     <View style={styles.composer}>
-      {error && <Notice tone="danger" message={`Not sent. ${error.message}`} />}
+      {attempt && !isSending && (
+        <Notice tone="danger" message={`Not sent. ${sendError?.message ?? 'Send it again.'}`} />
+      )}
       {photo && (
         <View style={layout.row}>
-          <Image aria-hidden source={{ uri: photo.uri }} style={previewStyles.thumbnail} />
+          <RemoteImage
+            fileUrl={photo.storeKey}
+            label="Attached photo"
+            style={previewStyles.thumbnail}
+          />
           <AppText variant="caption" style={layout.fill}>
             {isSending ? 'Sending photo…' : 'Photo attached'}
           </AppText>
@@ -127,7 +109,7 @@ export default function MessageComposer({
             icon="close"
             label="Remove photo"
             isDisabled={isSending}
-            onPress={() => setPhoto(null)}
+            onPress={removePhoto}
           />
         </View>
       )}
@@ -135,7 +117,7 @@ export default function MessageComposer({
         {allowsPhoto && (
           <PhotoButton
             isDisabled={isDisabled || isSending}
-            onPicked={([picked]) => setPhoto(picked)}
+            onPicked={([picked]) => attachPhoto(picked)}
           />
         )}
         <TextBox
@@ -151,7 +133,7 @@ export default function MessageComposer({
           inputStyle={styles.input}
           {...(Platform.OS === 'web' && getBrowserInputProps(text, handleSend))}
         />
-        {trailing && !hasContent ? (
+        {trailing && !hasContent(draft) ? (
           trailing
         ) : (
           <SendButton isSending={isSending} isDisabled={!canSend} onPress={handleSend} />

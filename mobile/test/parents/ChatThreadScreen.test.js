@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { dropConnection, toPage } from '../support/memoryServer';
 import { parent, TEST_NOW } from '../support/records';
 import { pressButton, renderApp, typeInto } from '../support/renderApp';
@@ -73,6 +73,40 @@ test('retries a failed message with the same client id', async () => {
   await screen.findByText('5:30 pm · Sent');
   const [firstTry, secondTry] = server.getRequests(SEND_ROUTE);
   expect(secondTry.body.clientId).toMatch(firstTry.body.clientId);
+});
+
+test('clears a failed message that turns out to have arrived', async () => {
+  const { server, socket } = await renderThread({ [SEND_ROUTE]: dropConnection });
+  await sendText('Hello');
+  await screen.findByText(/Not sent/);
+  const [{ body }] = server.getRequests(SEND_ROUTE);
+
+  await socket.emitFromServer('chat:message', { ...ownMessage, clientId: body.clientId });
+
+  await waitFor(() => expect(screen.getByLabelText('Write a message')).toHaveDisplayValue(''));
+  expect(screen.queryByText(/Not sent/)).toBeNull();
+});
+
+test('keeps text that is typed while a message is being sent', async () => {
+  let resolveReply;
+  const reply = new Promise((resolve) => (resolveReply = resolve));
+  await renderThread({ [SEND_ROUTE]: () => reply });
+  await sendText('Hello');
+  await typeInto('Write a message', 'HelloThanks');
+
+  await act(async () => resolveReply(ownMessage));
+
+  expect(await screen.findByDisplayValue('Thanks')).toBeVisible();
+});
+
+test('keeps a draft after leaving, and shows it in the list of chats', async () => {
+  await renderThread({ 'GET /chats': toPage([thread]), 'GET /parent-links': toPage([]) });
+  await typeInto('Write a message', 'About Sunday');
+
+  await pressButton('Back');
+  await pressButton('Chat', 'tab');
+
+  expect(await screen.findByText('Draft: About Sunday')).toBeVisible();
 });
 
 test('loads earlier messages', async () => {

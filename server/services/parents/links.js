@@ -2,7 +2,7 @@ import { addMilliseconds, DAY_MS } from '@frontbench/rules/dates';
 import { INVITE_CODE_LENGTH, INVITE_LIFETIME_DAYS } from '@frontbench/rules/parents';
 import { FAMILY_ROLES } from '@frontbench/rules/roles';
 import { findPage, isUniqueViolation, sql, withTransaction } from '../../db/index.js';
-import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
+import { ConflictError, NotFoundError, RequestError, ValidationError } from '../../errors.js';
 import { assertCanViewStudent, assertRole } from '../access/index.js';
 import { enforceSharedLimit } from '../accounts/limits.js';
 import { generateReadableCode } from '../secrets.js';
@@ -79,7 +79,7 @@ export async function claimInvite(context, user, { inviteCode }) {
         returning id`);
       if (!linkId) {
         const message = 'Code not found. It may have expired or been used. Ask for a new one.';
-        throw new NotFoundError(message, 'code_not_found');
+        throw new RequestError(404, 'code_not_found', message, { inviteCode: message });
       }
       const link = await getLink(transaction, user, linkId);
       await notifyLinkRequested(transaction, link);

@@ -39,6 +39,12 @@ test('a claim, in any case, makes a pending link and asks the student', async ()
   ]);
 });
 
+test('a code typed in groups is accepted', async () => {
+  const groupedCode = `${invite.inviteCode.slice(0, 4)} - ${invite.inviteCode.slice(4)}`;
+
+  await claimInvite(parent, groupedCode).expect(200);
+});
+
 test('approval gives the parent access and tells them', async () => {
   await claimInvite(parent);
 

@@ -1,14 +1,12 @@
-import { MAX_CHAT_MESSAGE_LENGTH } from '@frontbench/rules/chat';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { sendMessage, useMarkThreadRead, useMessages, useThread } from '../../api/chat';
+import { useMarkThreadRead, useMessages, useThread } from '../../api/chat';
 import { useIsOnline } from '../../api/hooks';
 import { describeContact } from '../../components/chat/describeContact';
 import MessageList from '../../components/chat/MessageList';
+import ThreadComposer from '../../components/chat/ThreadComposer';
 import EmptyState from '../../components/EmptyState';
-import MessageComposer from '../../components/MessageComposer';
-import Notice from '../../components/Notice';
 import QueryState, { hasUsableData } from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import StaleDataNotice from '../../components/StaleDataNotice';
@@ -23,27 +21,6 @@ function useReadMark(threadId, messageId) {
   useEffect(() => {
     if (messageId && isScreenFocused && isAppActive && isOnline) markRead(messageId);
   }, [messageId, isScreenFocused, isAppActive, isOnline, markRead]);
-}
-
-function ThreadComposer({ thread }) {
-  if (!thread.canSend) {
-    return (
-      <Notice
-        tone="neutral"
-        icon="lock-closed-outline"
-        message="This chat is closed, because the parent link or the teaching has ended."
-      />
-    );
-  }
-  return (
-    <MessageComposer
-      placeholder="Write a message"
-      maxLength={MAX_CHAT_MESSAGE_LENGTH}
-      allowsPhoto
-      confirmsDiscard
-      onSend={(message) => sendMessage(thread.id, message)}
-    />
-  );
 }
 
 export default function ChatThreadScreen({ route }) {
@@ -78,7 +55,7 @@ export default function ChatThreadScreen({ route }) {
         thread && (
           <>
             <StaleDataNotice query={messagesQuery} />
-            <ThreadComposer thread={thread} />
+            <ThreadComposer thread={thread} messages={messagesQuery.data?.items} />
           </>
         )
       }

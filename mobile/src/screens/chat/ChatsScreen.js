@@ -1,3 +1,4 @@
+import { joinDetails } from '@frontbench/rules/text';
 import { View } from 'react-native';
 import { useThreads } from '../../api/chat';
 import AppText from '../../components/AppText';
@@ -11,7 +12,8 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useUser } from '../../stores/authStore';
-import styles from '../../styles/chat/chatStyles';
+import { hasContent, useStoredDraft } from '../../stores/messageDraftStore';
+import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
 
 const EMPTY_MESSAGES = {
@@ -20,27 +22,45 @@ const EMPTY_MESSAGES = {
   admin: 'Chats are private to a parent and a teacher. You see only those of batches you teach.',
 };
 
+function MessagePreview({ thread: { id, lastMessage, unreadCount } }) {
+  const user = useUser();
+  const draft = useStoredDraft(id);
+  if (hasContent(draft)) {
+    return (
+      <AppText numberOfLines={1} color={colors.inkMuted} style={layout.fill}>
+        <AppText color={colors.danger}>{draft.attempt ? 'Not sent: ' : 'Draft: '}</AppText>
+        {draft.text.trim() || 'Photo'}
+      </AppText>
+    );
+  }
+  return (
+    <AppText
+      numberOfLines={1}
+      color={unreadCount > 0 ? colors.ink : colors.inkMuted}
+      style={layout.fill}
+    >
+      {lastMessage.senderId === user.id && 'You: '}
+      {lastMessage.text ?? 'Photo'}
+    </AppText>
+  );
+}
+
 function ThreadRow({ thread, onPress }) {
   const user = useUser();
   const { formatTimeAgo } = useDateFormat();
-  const { contactName, lastMessage, unreadCount } = thread;
+  const { contactName, unreadCount } = thread;
   return (
     <ListRow
       leading={<Avatar name={contactName} photoUrl={thread.contactPhotoUrl} size={48} />}
       title={contactName}
-      subtitle={describeContact(thread, user)}
-      trailing={
-        <View style={styles.threadStatus}>
-          <AppText variant="caption">{formatTimeAgo(thread.lastMessageAt)}</AppText>
-          <View>{unreadCount > 0 && <Badge tone="gold" label={`${unreadCount} new`} />}</View>
-        </View>
-      }
+      subtitle={joinDetails(describeContact(thread, user), formatTimeAgo(thread.lastMessageAt))}
+      hasChevron={false}
       onPress={onPress}
     >
-      <AppText numberOfLines={1} color={unreadCount > 0 ? colors.ink : colors.inkMuted}>
-        {lastMessage.senderId === user.id && 'You: '}
-        {lastMessage.text ?? 'Photo'}
-      </AppText>
+      <View style={layout.row}>
+        <MessagePreview thread={thread} />
+        {unreadCount > 0 && <Badge tone="gold" label={`${unreadCount} new`} />}
+      </View>
     </ListRow>
   );
 }

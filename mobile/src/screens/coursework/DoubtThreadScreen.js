@@ -54,7 +54,7 @@ export default function DoubtThreadScreen({ route }) {
             placeholder={isStaff(user) ? 'Write an answer' : 'Ask a follow-up'}
             maxLength={MAX_REPLY_LENGTH}
             allowsPhoto
-            confirmsDiscard
+            draftKey={doubtId}
             onSend={replyToDoubt.mutateAsync}
           />
         )

@@ -69,14 +69,16 @@ function renderChild(link) {
 
 function LinkedParents({ links }) {
   const issueInvite = useIssueInvite();
+  const hasPendingLink = links.data?.items.some(({ status }) => status === 'pending');
   return (
     <Screen
       title="Linked parents"
       isScrollable={false}
       footer={
         <Button
+          variant={hasPendingLink ? 'secondary' : 'primary'}
           icon="person-add-outline"
-          label="Invite a parent"
+          label={hasPendingLink ? 'Invite another parent' : 'Invite a parent'}
           requiresNetwork
           isLoading={issueInvite.isPending}
           onPress={() => issueInvite.mutate()}
