@@ -15,9 +15,14 @@ export function FeeReportsPage() {
         {(overview) => (
           <StatTiles
             tiles={[
-              { label: 'Collected today', value: formatMoney(overview.collectedTodayMinor) },
               {
-                label: 'Collected this month',
+                label: 'Today',
+                detail: 'Collected, less refunds',
+                value: formatMoney(overview.collectedTodayMinor),
+              },
+              {
+                label: 'This month',
+                detail: 'Collected, less refunds',
                 value: formatMoney(overview.collectedThisMonthMinor),
               },
               { label: 'Unpaid', value: formatMoney(overview.outstandingMinor) },

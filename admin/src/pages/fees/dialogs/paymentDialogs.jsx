@@ -3,6 +3,7 @@ import { OFFICE_METHOD_LABELS } from '@frontbench/rules/invoices';
 import { formatMoney } from '@frontbench/rules/money';
 import { formatReceiptNumber } from '@frontbench/rules/receipts';
 import { useState } from 'react';
+import { toast } from 'sonner';
 import { v4 as generateId } from 'uuid';
 import { keepPayment, refundPayment } from '../../../api/fees';
 import { useInstitute } from '../../../api/institute';
@@ -36,6 +37,12 @@ export function KeepPaymentDialog({ payment, onClose }) {
   );
 }
 
+function showRefundResult({ status }) {
+  if (status === 'succeeded') toast.success('Refund issued');
+  else if (status === 'pending') toast.info('Refund requested. It is waiting for the gateway.');
+  else toast.error('The gateway refused this refund.');
+}
+
 export function RefundDialog({ payment, onClose }) {
   const [id] = useState(generateId);
   const canUseGateway = useInstitute().hasOnlinePayments && Boolean(payment.sessionId);
@@ -53,6 +60,7 @@ export function RefundDialog({ payment, onClose }) {
       defaultValues={{ id, method, amountMinor: payment.refundableMinor, reason: '' }}
       save={(values) => refundPayment(payment.id, values)}
       submitLabel="Issue refund"
+      onSaved={({ refunds }) => showRefundResult(refunds.find((refund) => refund.id === id))}
       onClose={onClose}
     >
       <FieldRow>
