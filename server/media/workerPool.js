@@ -6,8 +6,7 @@ import { getMediaAddresses } from './network.js';
 const WORKER_URL = new URL('./worker/index.js', import.meta.url);
 // Forwarding allocates little, so a small young generation saves memory at no cost in CPU.
 const WORKER_NODE_OPTIONS = ['--max-semi-space-size=1'];
-const EXIT_TIMEOUT_MS = 2000;
-// This many viewers take about a third of a core, which leaves room for bursts of keyframes.
+// This many viewers take under a third of a core, which leaves room for bursts of keyframes.
 export const PEERS_PER_WORKER = 250;
 
 /** The server's handle on one forwarding process, which listens on MEDIA_PORT + `index`. */
@@ -23,7 +22,7 @@ class WorkerProcess {
     this.child.on('error', (error) => logger.warn({ error }, 'media worker is unreachable'));
     this.exitPromise = new Promise((resolve) => {
       this.child.once('close', (exitCode, signal) => {
-        if (exitCode !== 0) logger.warn({ exitCode, signal }, 'media worker exited');
+        if (!this.child.killed) logger.warn({ exitCode, signal }, 'media worker exited');
         onExit();
         onPeersClosed([...this.peers.values()]);
         resolve();
@@ -62,11 +61,9 @@ class WorkerProcess {
     this.send('removePeer', { peerId: id });
   }
 
-  async stop() {
-    const killTimer = setTimeout(() => this.child.kill('SIGKILL'), EXIT_TIMEOUT_MS);
-    this.send('stop');
-    await this.exitPromise;
-    clearTimeout(killTimer);
+  stop() {
+    this.child.kill();
+    return this.exitPromise;
   }
 }
 

@@ -72,11 +72,12 @@ test.describe('in a live class', () => {
     await dragAcrossCentre(teacherPage);
     await expectPicture(studentPage, 'paper with ink');
 
+    await teacherPage.waitForRequest(/\/chunks\//);
     await endClass(teacherPage);
     await getButton(studentPage, 'Watch recording').click();
     await expectVideoToPlay(studentPage);
     const recording = getPlayerVideo(studentPage);
-    await recording.evaluate((video) => (video.currentTime = video.duration - 0.5));
+    await recording.evaluate((video) => (video.currentTime = video.duration));
     await expect
       .poll(async () => describePicture(await sampleVideo(recording)))
       .toBe('paper with ink');

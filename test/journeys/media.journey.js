@@ -156,8 +156,8 @@ test('the data saver turns the picture off and on again', async ({ openApp }) =>
   await expectMovingPicture(page);
 
   await chooseQuality('Sound only, least data', 'audio');
-  await expectStatus(page, 'The picture is off to save data.');
   await expectSound(page, 'teacher');
+  await expectStatus(page, 'The picture is off to save data.');
 
   await chooseQuality('Best picture', 'full');
   await expectMovingPicture(page);

@@ -1,5 +1,4 @@
 // The entry point of a forwarding process. It knows nothing of users' rights: it obeys the server.
-import { cleanup } from 'node-datachannel';
 import { answerOffer } from './connection.js';
 import { Publisher } from './publisher.js';
 import { Router } from './router.js';
@@ -41,21 +40,14 @@ function removePeer({ peerId }) {
   router.removeMember(peer.sessionId, peer.member);
 }
 
-/** Closing each peer sends a DTLS alert, which makes its page reconnect without a timeout. */
-function stop() {
-  for (const peerId of peers.keys()) removePeer({ peerId });
-  cleanup();
-  process.exit(0);
-}
-
 const messageHandlers = {
   addPeer,
   removePeer,
   setQuality: ({ peerId, quality }) => peers.get(peerId)?.member.setQuality(quality),
   setRoutes: (routes) => router.setRoutes(routes),
   setRelayPorts: (relayPorts) => router.setRelayPorts(relayPorts),
-  stop,
 };
 
 process.on('message', ({ type, payload }) => messageHandlers[type](payload));
-process.on('disconnect', stop);
+// Unlike process.exit(), a signal does not wait for the native library's threads.
+process.on('disconnect', () => process.kill(process.pid));

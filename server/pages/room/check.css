@@ -12,7 +12,7 @@ body {
 
 .check .stage {
   flex: 1;
-  min-height: 150px;
+  min-height: 128px;
   border-radius: 20px;
 }
 

@@ -1,4 +1,3 @@
-import { postToHost } from '../hostBridge.js';
 import { describeDeviceProblem, openDevice, saveDeviceChoice } from './devices.js';
 
 const DEVICE_KINDS = { microphone: 'audioinput', camera: 'videoinput' };
@@ -28,8 +27,7 @@ function renderPreview({ track }) {
   document.querySelector('video').srcObject = track ? new MediaStream([track]) : null;
   document.querySelector('.status').hidden = Boolean(track);
   document.querySelector('.status-title').textContent = 'No camera';
-  document.querySelector('.status-detail').textContent =
-    'You can still start the class and teach on the board.';
+  document.querySelector('.status-detail').textContent = 'You can still teach on the board.';
 }
 
 function renderProblem() {
@@ -62,11 +60,6 @@ async function checkDevices() {
   connectLevelMeter(microphone);
   renderProblem();
   await Promise.all(DEVICES.map(renderChoices));
-  postToHost({
-    type: 'devices',
-    camera: camera.problem ?? 'ready',
-    microphone: microphone.problem ?? 'ready',
-  });
 }
 
 for (const device of DEVICES) {

@@ -15,9 +15,6 @@ function waitForDisconnection(peerConnection, signal, onConnected) {
       clearTimeout(connectTimer);
       onConnected();
     });
-    // When the server closes the peer, only the DTLS transport's state changes.
-    const { transport } = peerConnection.getReceivers()[0];
-    transport.addEventListener('statechange', () => transport.state === 'closed' && resolve());
     signal.addEventListener('abort', resolve);
   });
 }

@@ -55,6 +55,9 @@
         </div>
       </div>
 
+      <p id="uplink-warning" class="uplink-warning" role="alert" hidden>
+        Students cannot see or hear you. Trying again…
+      </p>
       <button id="enable-sound" class="button sound-button" hidden>Tap for sound</button>
     </main>
   </body>

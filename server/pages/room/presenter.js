@@ -110,6 +110,7 @@ export function startPresenting(intent) {
       distributeTracks();
       enqueueOperation(startCapture);
     },
+    onStateChange: (state) => updateRoomState({ isUplinkDown: state === 'reconnecting' }),
     onRefused() {
       const isTakeoverPending = !roomState.isPresenting && requestedIntent !== intent;
       requestedIntent = null;

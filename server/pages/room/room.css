@@ -113,3 +113,23 @@ button:disabled {
   transform: translateX(-50%);
   white-space: nowrap;
 }
+
+.stage:has(.sound-button:not([hidden])) .status-detail {
+  visibility: hidden;
+}
+
+.uplink-warning {
+  position: absolute;
+  top: 52px;
+  right: 12px;
+  left: 12px;
+  width: fit-content;
+  margin: auto;
+  padding: 8px 14px;
+  border-radius: 12px;
+  background: var(--warning-surface);
+  color: var(--warning);
+  font-size: 13px;
+  font-weight: 700;
+  pointer-events: none;
+}

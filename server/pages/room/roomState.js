@@ -6,6 +6,7 @@ export const roomState = {
   /** The server's refusal, as `{ code, message }`, while `connection` is 'closed'. */
   refusal: null,
   isPresenting: false,
+  isUplinkDown: false,
   isTeacherLive: false,
   hasPicture: false,
   source: null,

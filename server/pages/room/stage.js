@@ -11,10 +11,7 @@ function describeStatus(state) {
     const detail = 'If this lasts, try another network.';
     return { icon: 'signal', title: 'Restoring the video…', detail };
   }
-  if (!state.isTeacherLive) {
-    const detail = 'Stay here. The class continues by itself.';
-    return { icon: 'person', title: 'Waiting for the teacher', detail };
-  }
+  if (!state.isTeacherLive) return { icon: 'person', title: 'Waiting for the teacher' };
   if (state.quality === 'audio') {
     const detail =
       state.preferredQuality === 'audio'
@@ -38,6 +35,7 @@ export function renderStage(state) {
   if (picture.srcObject !== stream) picture.srcObject = stream;
   picture.hidden = state.isPresenting && state.source === 'board';
   document.querySelector('#board').hidden = !picture.hidden;
+  document.querySelector('#uplink-warning').hidden = !(state.isPresenting && state.isUplinkDown);
   // Browsers allow a page that is capturing to play without a tap.
   if (state.microphone === 'on') enableSound();
 }

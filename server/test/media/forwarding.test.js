@@ -79,20 +79,22 @@ describe('an allowed student', () => {
   });
 });
 
-describe("a viewer's connection is closed", () => {
+describe('a viewer stops receiving', () => {
+  beforeEach(() => viewer.waitForLabels(['teacher', 'full']));
+
   test('when the device signs out', async () => {
     await student.api.post('/auth/signout');
-    await viewer.waitUntilClosed();
+    await viewer.waitUntilPacketsStop();
   });
 
   test('when the student is removed from the batch', async () => {
     await teacher.api.delete(`/batches/${batch.id}/students/${student.id}`);
-    await viewer.waitUntilClosed();
+    await viewer.waitUntilPacketsStop();
   });
 
   test('when the class ends', async () => {
     await teacher.api.post(`/sessions/${session.id}/end`);
-    await viewer.waitUntilClosed();
+    await viewer.waitUntilPacketsStop();
   });
 });
 
@@ -167,7 +169,7 @@ describe('with a second node on the same database', () => {
     );
 
     test('the first node closes its peers', async () => {
-      await viewer.waitUntilClosed();
+      await viewer.waitUntilPacketsStop();
     });
 
     test('the second node takes over the class', async () => {

@@ -59,5 +59,14 @@ export async function startViewer(server, session, user) {
     );
   }
 
-  return { ...client, waitForLabels };
+  function waitUntilPacketsStop() {
+    let emptyPollCount = 0;
+    return waitUntil(() => {
+      emptyPollCount = labels.length === 0 ? emptyPollCount + 1 : 0;
+      labels = [];
+      return emptyPollCount === 10;
+    });
+  }
+
+  return { waitForLabels, waitUntilPacketsStop };
 }

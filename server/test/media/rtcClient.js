@@ -33,7 +33,6 @@ export function createRtcClient(kinds, direction) {
     tracks,
     offer: connection.localDescription().sdp,
     isConnected: () => connection.state() === 'connected',
-    waitUntilClosed: () => closePromise,
     acceptAnswer: (answer) =>
       new Promise((resolve, reject) => {
         tracks.at(-1).onOpen(resolve);
