@@ -24,13 +24,16 @@ export const emailField = z
   .max(254, 'This e-mail address is too long.')
   .pipe(z.email('Enter a valid e-mail address.'));
 
-/** Trimmed text that may be empty. PostgreSQL stores neither NUL nor a lone surrogate. */
+// Excludes lone surrogates, which PostgreSQL cannot store, and non-whitespace control characters.
+const PRINTABLE_TEXT_PATTERN = /^[\t-\r -\uD7FF\uE000-\u{10FFFF}]*$/u;
+
+/** Trimmed text that may be empty. */
 export function createTextField(maxLength, missingMessage = 'Enter some text.') {
   return z
     .string(missingMessage)
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters.`)
-    .regex(/^[^\0\uD800-\uDFFF]*$/u, 'Remove the characters that cannot be shown.');
+    .regex(PRINTABLE_TEXT_PATTERN, 'Remove the characters that cannot be shown.');
 }
 
 export function createRequiredTextField(maxLength, missingMessage) {

@@ -7,7 +7,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { sm: 12, md: 16, lg: 20, header: 28, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
-export const CONTENT_MAX_WIDTH = 760;
+export const CONTENT_MAX_WIDTH = 840;
 export const cardShadow = { boxShadow: `0 1px 4px ${colors.shadow}` };
 
 /** System fonts only: they cover Indian scripts and cost no download. */

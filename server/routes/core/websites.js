@@ -32,6 +32,7 @@ function createSiteHandlers(directory) {
 export function createWebsitesRouter() {
   const router = Router();
   router.get('/', (request, response) => response.redirect('/app/'));
+  router.get('/favicon.ico', (request, response) => response.redirect('/app/favicon.ico'));
   router.use('/app', createSiteHandlers(resolveFromRoot('mobile/dist/web')));
   router.use('/admin', createSiteHandlers(resolveFromRoot('admin/dist')));
   router.use('/pages', express.static(resolveFromRoot('server/pages')));
