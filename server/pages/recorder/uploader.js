@@ -49,9 +49,9 @@ export function createUploader(onProgress) {
   return {
     getPendingCount: () => queue.length,
     /** Resolves once the chunk is saved on the device. */
-    uploadChunk(chunk) {
+    async uploadChunk(chunk) {
+      await store.saveChunk(chunk);
       enqueueChunk(chunk);
-      return store.saveChunk(chunk);
     },
   };
 }

@@ -40,7 +40,7 @@ export default function ClassStage({
       ) : (
         <ActivityIndicator aria-label="Joining" color={colors.gold} style={layout.fill} />
       )}
-      {isRecording && (
+      {isRecording && !isFullScreen && (
         <View style={styles.badgeOverlay}>
           <Badge label="Recording" tone="live" icon="ellipse" />
         </View>

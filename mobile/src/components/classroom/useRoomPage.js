@@ -50,7 +50,8 @@ export function useRoomPage(sessionId, liveClass, isStartedHere) {
     problem: ({ message }) => showErrorToast(message),
     ready() {
       markReady();
-      if (isStartedHere) postMessage({ type: 'present' });
+      // A teacher's page presents by itself. An admin's only watches unless asked.
+      if (isStartedHere && user.role === 'admin') postMessage({ type: 'present' });
     },
     async ticketNeeded() {
       // After a failure the page asks again.
