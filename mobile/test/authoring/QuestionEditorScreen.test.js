@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { acceptUpload } from '../coursework/deviceMocks';
+import { acceptUpload } from '../support/deviceMocks';
 import { pressButton, typeInto } from '../support/renderApp';
 import { buildQuestion, draftTest, renderEditor } from './support';
 

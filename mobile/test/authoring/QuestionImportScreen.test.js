@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { mockPickedDocuments } from '../coursework/deviceMocks';
+import { mockPickedDocuments } from '../support/deviceMocks';
 import { failWith } from '../support/memoryServer';
 import { pressButton } from '../support/renderApp';
 import { buildQuestion, draftTest, renderEditor } from './support';

@@ -1,4 +1,4 @@
-import { mockPickedDocuments } from './deviceMocks';
+import { mockPickedDocuments } from '../support/deviceMocks';
 import { screen } from '@testing-library/react-native';
 import { batch, teacher } from '../support/records';
 import { pressButton, renderApp, typeInto } from '../support/renderApp';

@@ -1,4 +1,4 @@
-import { manipulatorContext } from './deviceMocks';
+import { manipulatorContext } from '../support/deviceMocks';
 import { screen } from '@testing-library/react-native';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { randomUUID } from 'node:crypto';

@@ -1,4 +1,4 @@
-import { drawStroke } from './deviceMocks';
+import { drawStroke } from '../support/deviceMocks';
 import { teacher } from '../support/records';
 import { pressButton, renderApp } from '../support/renderApp';
 import { answeredDoubt, PAGE_FILE_ID, pageFile } from './records';

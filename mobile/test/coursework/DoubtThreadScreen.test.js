@@ -1,4 +1,4 @@
-import './deviceMocks';
+import '../support/deviceMocks';
 import { screen } from '@testing-library/react-native';
 import { dropConnection } from '../support/memoryServer';
 import { student } from '../support/records';

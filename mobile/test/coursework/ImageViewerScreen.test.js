@@ -1,4 +1,4 @@
-import './deviceMocks';
+import '../support/deviceMocks';
 import { screen } from '@testing-library/react-native';
 import { parent } from '../support/records';
 import { renderApp } from '../support/renderApp';

@@ -1,4 +1,4 @@
-import { drawStroke } from './deviceMocks';
+import { drawStroke } from '../support/deviceMocks';
 import { screen } from '@testing-library/react-native';
 import { teacher } from '../support/records';
 import { pressButton, renderApp } from '../support/renderApp';

@@ -1,4 +1,4 @@
-import { acceptUpload, buildPickerResult, mockPickedDocuments } from './deviceMocks';
+import { acceptUpload, buildPickerResult, mockPickedDocuments } from '../support/deviceMocks';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, screen } from '@testing-library/react-native';
 import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';

@@ -1,4 +1,4 @@
-import { acceptUpload, buildPickerResult, mockPickedDocuments } from './deviceMocks';
+import { acceptUpload, buildPickerResult, mockPickedDocuments } from '../support/deviceMocks';
 import { MEGABYTE } from '@frontbench/rules/files';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';

@@ -1,4 +1,4 @@
-import './deviceMocks';
+import '../support/deviceMocks';
 import { screen } from '@testing-library/react-native';
 import { failWith } from '../support/memoryServer';
 import { teacher } from '../support/records';

@@ -1,4 +1,4 @@
-import './deviceMocks';
+import '../support/deviceMocks';
 import { screen } from '@testing-library/react-native';
 import { resolveNotificationTarget } from '../../src/navigation/registry';
 import { parent, student, teacher } from '../support/records';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { acceptUpload, mockPickedDocuments } from '../coursework/deviceMocks';
+import { acceptUpload, mockPickedDocuments } from '../support/deviceMocks';
 import { pdf } from './support';
 import { toPage } from '../support/memoryServer';
 import { teacher } from '../support/records';
