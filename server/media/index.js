@@ -2,7 +2,7 @@ import { assertCanConnect, findForbiddenPeers } from './access.js';
 import { createRoomUrl } from './classTickets.js';
 import { joinCluster } from './cluster.js';
 import { acquireLease, releaseLeases, renewLease } from './leases.js';
-import { getMediaAddresses } from './network.js';
+import { getMediaAddresses, isMediaUnreachable } from './network.js';
 import { parseOffer } from './offers.js';
 import { createPeerRegistry } from './peerRegistry.js';
 
@@ -16,6 +16,9 @@ export async function startMedia(context) {
   const { settings, logger } = context;
   const nodeId = `${getMediaAddresses(settings).candidateAddresses}:${settings.MEDIA_PORT}`;
   const registry = createPeerRegistry(context);
+  if (isMediaUnreachable(settings)) {
+    logger.warn('HOST is loopback, so live video reaches no device: set MEDIA_PUBLIC_IP');
+  }
 
   async function enforceAccess(sessionId) {
     const peers = registry.listPeers(sessionId);

@@ -27,6 +27,12 @@ export function getMediaAddresses({ HOST, MEDIA_PUBLIC_IP }) {
   return { candidateAddresses: listInterfaceAddresses() };
 }
 
+/** True for a public server, behind a proxy, whose workers no other machine can reach. */
+export function isMediaUnreachable({ HOST, MEDIA_PUBLIC_IP, PUBLIC_URL }) {
+  const isPublic = !LOOPBACK_HOSTS.includes(new URL(PUBLIC_URL).hostname);
+  return isPublic && LOOPBACK_HOSTS.includes(MEDIA_PUBLIC_IP ?? HOST);
+}
+
 /** RTCIceServer entries with a time-limited credential, as coturn's `use-auth-secret` expects. */
 export function createIceServers({ settings, clock }, user) {
   if (!settings.TURN_URL) return [];

@@ -122,6 +122,8 @@ export function startPresenting(intent) {
 
 export function setMicrophone(isOn) {
   isMicrophoneOn = isOn;
+  // Muting does not wait in the queue, where an open screen picker could delay it.
+  if (microphoneTrack) microphoneTrack.enabled = isOn;
   enqueueOperation(updateMicrophone);
 }
 

@@ -1,4 +1,4 @@
-import { createIceServers, getMediaAddresses } from '../../media/network.js';
+import { createIceServers, getMediaAddresses, isMediaUnreachable } from '../../media/network.js';
 
 test.each([
   [{ HOST: 'localhost' }, '127.0.0.1', '127.0.0.1'],
@@ -10,6 +10,12 @@ test.each([
     bindAddress,
     candidateAddresses: [candidateAddress],
   });
+});
+
+test('a loopback HOST behind a proxy leaves media unreachable without MEDIA_PUBLIC_IP', () => {
+  const settings = { HOST: '127.0.0.1', PUBLIC_URL: 'https://learn.example.org' };
+  expect(isMediaUnreachable(settings)).toBe(true);
+  expect(isMediaUnreachable({ ...settings, MEDIA_PUBLIC_IP: '203.0.113.5' })).toBe(false);
 });
 
 describe('ICE servers', () => {
