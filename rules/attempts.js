@@ -12,13 +12,21 @@ const answersField = z
   )
   .max(MAX_QUESTIONS, ANSWERS_MESSAGE);
 
-export const saveAnswersSchema = z.object({ answers: answersField, revision: z.int().min(0) });
+/**
+ * `answerTimesMs` says when each answer was last changed, counted from the start of the attempt.
+ * It is 0 for a question that was never answered.
+ */
+export const answerSheetSchema = z
+  .object({ answers: answersField, answerTimesMs: z.array(z.int32().min(0)).optional() })
+  .refine(
+    ({ answers, answerTimesMs }) => !answerTimesMs || answerTimesMs.length === answers.length,
+    {
+      path: ['answerTimesMs'],
+      error: 'Send one time for each answer.',
+    },
+  );
 
-/** With `changedIndexes`, every other question keeps the answer that the server has saved. */
-export const submitAttemptSchema = z.object({
-  answers: answersField,
-  changedIndexes: z.array(z.int().min(0)).max(MAX_QUESTIONS).optional(),
-});
+export const saveAnswersSchema = answerSheetSchema.safeExtend({ revision: z.int().min(0) });
 
 export const rankListQuerySchema = pageQuerySchema.extend({
   isLate: z.stringbool().default(false),
@@ -34,11 +42,15 @@ export function findAnswersProblem(questions, answers) {
   return isValid ? null : ANSWERS_MESSAGE;
 }
 
-/** Takes `changedIndexes` from `deviceAnswers` and every other index from `savedAnswers`. */
-export function mergeAnswers(savedAnswers, deviceAnswers, changedIndexes) {
-  return savedAnswers.map((savedAnswer, index) =>
-    changedIndexes.includes(index) ? deviceAnswers[index] : savedAnswer,
+/** Keeps the later answer to each question, and the saved one if the times are equal. */
+export function mergeAnswerSheets(savedSheet, deviceSheet) {
+  const laterSheets = savedSheet.answers.map((_, index) =>
+    deviceSheet.answerTimesMs[index] > savedSheet.answerTimesMs[index] ? deviceSheet : savedSheet,
   );
+  return {
+    answers: laterSheets.map((sheet, index) => sheet.answers[index]),
+    answerTimesMs: laterSheets.map((sheet, index) => sheet.answerTimesMs[index]),
+  };
 }
 
 export function countMinutesLate({ lateArrivedAt, deadline }) {

@@ -50,6 +50,8 @@ export async function up(knex) {
       test_id uuid not null references tests on delete cascade,
       student_id uuid references users on delete set null,
       answers smallint[] not null,
+      -- When each answer was last changed, counted from started_at.
+      answer_times_ms integer[] not null default '{}',
       revision bigint not null default 0,
       started_at timestamptz not null,
       deadline timestamptz not null,

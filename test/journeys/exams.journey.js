@@ -147,6 +147,26 @@ test('a reload with the clock moved an hour keeps the answers and the time left'
   await expect(page.getByRole('timer')).toHaveAccessibleName(/Time left 2\d:\d\d/);
 });
 
+test('an answer left on an offline device does not replace a later one', async ({
+  server,
+  openApp,
+}) => {
+  const { student, exam } = await createBatchWithTest(server);
+  const firstPage = await openApp(student, `tests/${exam.id}`);
+  await getButton(firstPage, 'Start test').click();
+  await expect(getOption(firstPage, 'Joule')).toBeVisible();
+  await firstPage.context().setOffline(true);
+  await getOption(firstPage, 'Joule').check();
+
+  server.clock.advance(MINUTE_MS);
+  const secondPage = await openApp(student, `tests/${exam.id}`);
+  await getButton(secondPage, 'Resume test').click();
+  await chooseAndWaitForSave(secondPage, 'Newton');
+  await firstPage.context().setOffline(false);
+
+  await expect(getOption(firstPage, 'Newton')).toBeChecked();
+});
+
 test('Close now ends a running attempt, and the teacher exports its rank', async ({
   server,
   openApp,

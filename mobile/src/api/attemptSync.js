@@ -45,15 +45,16 @@ async function discardAttempt({ testId, imageUrls }) {
 }
 
 async function submitAnswers(attempt) {
-  const { id, answers, unsavedIndexes } = attempt;
-  await client.post(`/attempts/${id}/submit`, { answers, changedIndexes: unsavedIndexes });
+  const { id, answers, answerTimesMs } = attempt;
+  await client.post(`/attempts/${id}/submit`, { answers, answerTimesMs });
   await discardAttempt(attempt);
 }
 
 /** With nothing unsaved this repeats the last revision, which only reads the server's state. */
-async function saveAnswers({ id, testId, answers, unsavedIndexes, revision }) {
-  const body = { answers, revision: unsavedIndexes.length > 0 ? revision + 1 : revision };
-  applySaveReply(testId, answers, await client.put(`/attempts/${id}/answers`, body));
+async function saveAnswers({ id, testId, answers, answerTimesMs, unsavedIndexes, revision }) {
+  const sheet = { answers, answerTimesMs };
+  const body = { ...sheet, revision: unsavedIndexes.length > 0 ? revision + 1 : revision };
+  applySaveReply(testId, sheet, await client.put(`/attempts/${id}/answers`, body));
 }
 
 function needsSync({ isFinished, unsavedIndexes, countdown }) {

@@ -19,7 +19,11 @@ export function useTests(batchId, period) {
 }
 
 export function useTest(testId) {
-  return useApiQuery(`/tests/${testId}`);
+  // Staleness goes by the device's clock, so a clock moved back would keep an old `serverTime`.
+  return useApiQuery(`/tests/${testId}`, {
+    refetchOnMount: 'always',
+    refetchOnWindowFocus: 'always',
+  });
 }
 
 export function useStartAttempt(testId) {

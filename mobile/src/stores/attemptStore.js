@@ -1,4 +1,4 @@
-import { mergeAnswers } from '@frontbench/rules/attempts';
+import { mergeAnswerSheets } from '@frontbench/rules/attempts';
 import { advanceCountdown, startCountdown } from '@frontbench/rules/countdown';
 import { readClocks } from '../device/clocks';
 import { createUserStore, useIsHydrated } from './createUserStore';
@@ -17,6 +17,11 @@ export function useAreAttemptsLoaded() {
 
 export function useStoredAttempt(testId) {
   return useAttemptStore((attempts) => attempts[testId]);
+}
+
+/** The id of the test that was started last on this device and is not submitted yet, if any. */
+export function useUnsubmittedTestId() {
+  return useAttemptStore((attempts) => Object.keys(attempts).pop());
 }
 
 export function getStoredAttempt(testId) {
@@ -45,27 +50,43 @@ function updateAttempt(testId, getChanges) {
   if (attempt) useAttemptStore.setState({ [testId]: { ...attempt, ...getChanges(attempt) } });
 }
 
-/** Stores the server's reply to starting or resuming an attempt. */
-export function storeAttempt(reply) {
-  const { id, testId, title, answers, revision, questions, formulae } = reply;
+/** The changes to `attempt` once it is known that the server holds `saved`. */
+function mergeServerState(attempt, saved) {
+  return {
+    ...mergeAnswerSheets(saved, attempt),
+    unsavedIndexes: attempt.unsavedIndexes.filter(
+      (index) => attempt.answerTimesMs[index] > saved.answerTimesMs[index],
+    ),
+    revision: saved.revision,
+    deadline: saved.deadline,
+    countdown: startCountdown(saved, readClocks()),
+  };
+}
+
+function buildAttempt({ id, testId, title, startedAt, answers, answerTimesMs, questions }) {
   const imageUrls = [...new Set(questions.flatMap(({ imageUrl }) => imageUrl ?? []))];
+  return {
+    id,
+    testId,
+    title,
+    startedAt,
+    answers,
+    answerTimesMs,
+    imageUrls,
+    missingImageUrls: imageUrls,
+    unsavedIndexes: [],
+    reviewIndexes: [],
+    currentIndex: 0,
+    isFinished: false,
+  };
+}
+
+/** Stores the reply to a start or resume. A device that lost only the paper keeps its answers. */
+export function storeAttempt(reply) {
+  const { testId, questions, formulae } = reply;
+  const attempt = getStoredAttempt(testId) ?? buildAttempt(reply);
   usePaperStore.setState({ [testId]: { questions, formulae } });
-  useAttemptStore.setState({
-    [testId]: {
-      id,
-      testId,
-      title,
-      answers,
-      revision,
-      imageUrls,
-      missingImageUrls: imageUrls,
-      unsavedIndexes: [],
-      reviewIndexes: [],
-      currentIndex: 0,
-      countdown: startCountdown(reply, readClocks()),
-      isFinished: false,
-    },
-  });
+  useAttemptStore.setState({ [testId]: { ...attempt, ...mergeServerState(attempt, reply) } });
 }
 
 export function removeAttempt(testId) {
@@ -74,15 +95,22 @@ export function removeAttempt(testId) {
   }
 }
 
+function replaceItem(items, itemIndex, newItem) {
+  return items.map((item, index) => (index === itemIndex ? newItem : item));
+}
+
 /** `answer` is an option's index, or null to clear it. */
 export function setAnswer(testId, questionIndex, answer) {
   updateAttempt(testId, (attempt) => {
     if (isFrozen(attempt)) return {};
+    const { answers, answerTimesMs, unsavedIndexes, startedAt, deadline } = attempt;
+    const elapsedMs = new Date(deadline) - new Date(startedAt) - getRemainingMs(attempt);
+    // A correction can move the timer back, and an answer must be later than the one it replaces.
+    const timeMs = Math.max(Math.round(elapsedMs), answerTimesMs[questionIndex] + 1);
     return {
-      answers: attempt.answers.map((current, index) =>
-        index === questionIndex ? answer : current,
-      ),
-      unsavedIndexes: [...new Set([...attempt.unsavedIndexes, questionIndex])],
+      answers: replaceItem(answers, questionIndex, answer),
+      answerTimesMs: replaceItem(answerTimesMs, questionIndex, timeMs),
+      unsavedIndexes: [...new Set([...unsavedIndexes, questionIndex])],
     };
   });
 }
@@ -109,15 +137,9 @@ export function markImageDownloaded(testId, imageUrl) {
   }));
 }
 
-/** A stale save means that another device saved first: its answers merge under the unsaved ones. */
-export function applySaveReply(testId, sentAnswers, reply) {
-  const savedAnswers = reply.isStale ? reply.answers : sentAnswers;
-  updateAttempt(testId, ({ answers, unsavedIndexes }) => ({
-    answers: mergeAnswers(savedAnswers, answers, unsavedIndexes),
-    unsavedIndexes: unsavedIndexes.filter((index) => answers[index] !== savedAnswers[index]),
-    revision: reply.revision,
-    countdown: startCountdown(reply, readClocks()),
-  }));
+/** The reply to a stale save holds the server's answers, which take the place of `sentSheet`. */
+export function applySaveReply(testId, sentSheet, reply) {
+  updateAttempt(testId, (attempt) => mergeServerState(attempt, { ...sentSheet, ...reply }));
 }
 
 /** Writes each attempt to storage with its time left, and finishes one whose time is surely up. */

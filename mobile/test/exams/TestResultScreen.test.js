@@ -16,7 +16,7 @@ test('shows the rank and the percentile', async () => {
 
 test('before the close, says when the rank comes and that the comparison is provisional', async () => {
   await renderResult({ rank: null, percentile: null, isProvisional: true });
-  expect(await screen.findByText(/Today, 7:30 pm/)).toBeVisible();
+  expect(await screen.findByText(/today, 7:30 pm/)).toBeVisible();
   expect(screen.getByText('Provisional')).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@frontbench/rules/dates';
 import { act, screen } from '@testing-library/react-native';
+import { queryClient } from '../../src/api/queryClient';
 import { student } from '../support/records';
 import { renderApp } from '../support/renderApp';
 import { exam, getTimeFromNow } from './examRecords';
@@ -21,6 +22,16 @@ test('near the close, shows the time left by the server’s clock', async () => 
   jest.setSystemTime(Date.now() - HOUR_MS);
   await renderStart({ closesAt: getTimeFromNow(12) });
   expect(await screen.findByText(/You have only 12:00 of its 30 min/)).toBeVisible();
+});
+
+test('cached details count the time that has passed since they arrived', async () => {
+  await renderStart();
+  await screen.findByText('You will have 30 min.');
+  const cachedExam = { ...exam, closesAt: getTimeFromNow(12), serverTime: getTimeFromNow(-60) };
+  await act(() =>
+    queryClient.setQueryData(['tests', exam.id], cachedExam, { updatedAt: Date.now() - HOUR_MS }),
+  );
+  expect(await screen.findByText(/You have only 1[12]:\d\d of its 30 min/)).toBeVisible();
 });
 
 test('enables Start when the test opens', async () => {

@@ -1,4 +1,4 @@
-import { saveAnswersSchema, submitAttemptSchema } from '@frontbench/rules/attempts';
+import { answerSheetSchema, saveAnswersSchema } from '@frontbench/rules/attempts';
 import { Router } from 'express';
 import { getIdParam } from '../../middleware/params.js';
 import { saveAnswers, startAttempt } from '../../services/exams/attempts.js';
@@ -18,7 +18,7 @@ export function createAttemptsRouter(context) {
   });
 
   router.post('/attempts/:id/submit', async (request, response) => {
-    const input = submitAttemptSchema.parse(request.body);
+    const input = answerSheetSchema.parse(request.body);
     response.json(await submitAttempt(context, request.user, getIdParam(request), input));
   });
 

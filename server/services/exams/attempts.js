@@ -8,9 +8,9 @@ import { selectDeadline, settleTest } from './settlement.js';
 import { getVisibleTest } from './tests.js';
 
 export const ATTEMPT_COLUMNS = sql`
-  attempts.id, test_id, attempts.student_id, to_json(answers) as answers, attempts.revision,
-  started_at, deadline, submitted_at, score, rank, percentile, is_closed_by_server,
-  is_result_seen, late_status`;
+  attempts.id, test_id, attempts.student_id, to_json(answers) as answers,
+  to_json(answer_times_ms) as answer_times_ms, attempts.revision, started_at, deadline,
+  submitted_at, score, rank, percentile, is_closed_by_server, is_result_seen, late_status`;
 
 const START_REFUSALS = {
   upcoming: ['This test has not opened yet.', 'test_not_open'],
@@ -53,9 +53,9 @@ export function assertAnswersFit(questions, answers) {
 function insertAttempt({ db }, studentId, test, now) {
   return db.findOne(
     sql`
-      insert into attempts (test_id, student_id, answers, started_at, deadline)
-      select id, ${studentId}, array_fill(null::smallint, array[question_count]), ${now},
-        ${selectDeadline(now)}
+      insert into attempts (test_id, student_id, answers, answer_times_ms, started_at, deadline)
+      select id, ${studentId}, array_fill(null::smallint, array[question_count]),
+        array_fill(0, array[question_count]), ${now}, ${selectDeadline(now)}
       from tests where id = ${test.id} and version = ${test.version} for share
       on conflict (student_id, test_id) do nothing
       returning ${ATTEMPT_COLUMNS}`,
@@ -82,10 +82,11 @@ export async function startAttempt(context, user, testId) {
 }
 
 /** Returns `{ deadline }`, or undefined if any precondition of a save fails. */
-function updateAnswers({ db }, user, attemptId, { answers, revision }, now) {
+function updateAnswers({ db }, user, attemptId, { answers, answerTimesMs = null, revision }, now) {
   return db.findOne(
     sql`
-      update attempts set answers = input.answers, revision = ${revision}
+      update attempts set answers = input.answers, revision = ${revision},
+        answer_times_ms = coalesce(${answerTimesMs}, answer_times_ms)
       from (select ${answers}::smallint[] as answers) as input
       where id = ${attemptId} and student_id = ${user.id}
         and submitted_at is null and deadline > ${now} and revision < ${revision}
@@ -116,9 +117,9 @@ export async function saveAnswers(context, user, attemptId, input) {
   const test = await getVisibleTest(context, user, attempt.testId);
   const { questions } = await getPaper(context, test);
   assertAnswersFit(questions, input.answers);
-  const { answers, revision, deadline, submittedAt } = attempt;
+  const { answers, answerTimesMs, revision, deadline, submittedAt } = attempt;
   if (submittedAt || deadline <= serverTime) {
     throw new ConflictError('This attempt has ended.', 'attempt_ended');
   }
-  return { isStale: true, answers, revision, deadline, serverTime };
+  return { isStale: true, answers, answerTimesMs, revision, deadline, serverTime };
 }

@@ -1,4 +1,4 @@
-import { mergeAnswers } from '@frontbench/rules/attempts';
+import { mergeAnswerSheets } from '@frontbench/rules/attempts';
 import { SECOND_MS } from '@frontbench/rules/dates';
 import { computeScore, formatMarks } from '@frontbench/rules/scoring';
 import { isKeyReleased } from '@frontbench/rules/tests';
@@ -41,40 +41,48 @@ async function lockOwnAttempt({ db }, user, attemptId) {
 
 const isSubmittedByDevice = (attempt) => attempt.submittedAt !== null && !attempt.isClosedByServer;
 
-/** True if another device submitted as the timer ended, while this one held unsent answers. */
-function hasStrandedAnswers(attempt, { answers, changedIndexes = [] }) {
-  const hasNewAnswers = changedIndexes.some((index) => answers[index] !== attempt.answers[index]);
-  return hasNewAnswers && attempt.submittedAt >= attempt.deadline && attempt.lateStatus === null;
+/** Without `answerTimesMs`, the submitted answers replace all of the saved ones. */
+function buildSubmittedSheet(attempt, input) {
+  if (input.answerTimesMs) return mergeAnswerSheets(attempt, input);
+  return { answers: input.answers, answerTimesMs: attempt.answerTimesMs };
 }
 
-/** Returns null for a submission in time, accepted if it counts, and pending for the teacher. */
+/** True if another device submitted after the timer ended, while this one held later answers. */
+function hasUndeliveredAnswers(attempt, input) {
+  const hasReachedTeacher = ['pending', 'declined'].includes(attempt.lateStatus);
+  if (!input.answerTimesMs || hasReachedTeacher || attempt.submittedAt < attempt.deadline) {
+    return false;
+  }
+  return !isEqual(mergeAnswerSheets(attempt, input).answers, attempt.answers);
+}
+
+/** Returns null if no answer is late, accepted if late ones count, and pending for the teacher. */
 function getLateStatus(test, attempt, answers, now) {
+  if (isEqual(answers, attempt.answers)) return null;
   const mayKnowAnswers =
     attempt.isResultSeen || isSubmittedByDevice(attempt) || isKeyReleased(test, now);
-  if (mayKnowAnswers && !isEqual(answers, attempt.answers)) return 'pending';
+  if (mayKnowAnswers) return 'pending';
   return now - attempt.deadline > TRANSIT_ALLOWANCE_MS ? 'accepted' : null;
 }
 
 async function storeSubmission(context, user, { test, attempt }, input) {
   const { questions } = await getPaper(context, test);
   assertAnswersFit(questions, input.answers);
-  const sentAnswers = input.changedIndexes
-    ? mergeAnswers(attempt.answers, input.answers, input.changedIndexes)
-    : input.answers;
+  const sheet = buildSubmittedSheet(attempt, input);
   const now = context.clock.now();
-  const lateStatus = getLateStatus(test, attempt, sentAnswers, now);
+  const lateStatus = getLateStatus(test, attempt, sheet.answers, now);
   const isPending = lateStatus === 'pending';
-  const answers = isPending ? attempt.answers : sentAnswers;
+  const { answers, answerTimesMs } = isPending ? attempt : sheet;
   const score = computeScore(questions, answers);
 
   if (isPending) await announceLateSubmission(context, test, user);
   return context.db.findOne(
     sql`
-      update attempts set answers = ${answers}, score = ${score},
+      update attempts set answers = ${answers}, answer_times_ms = ${answerTimesMs}, score = ${score},
         rank = ${score === attempt.score ? attempt.rank : null},
         submitted_at = least(${now}, deadline), is_closed_by_server = false,
         late_status = ${lateStatus}, late_arrived_at = ${lateStatus && now},
-        late_answers = ${isPending ? sentAnswers : null}
+        late_answers = ${isPending ? sheet.answers : null}
       where id = ${attempt.id}
       returning ${ATTEMPT_COLUMNS}`,
     'storeSubmission',
@@ -85,8 +93,9 @@ async function storeSubmission(context, user, { test, attempt }, input) {
 export async function submitAttempt(context, user, attemptId, input) {
   const { test, attempt, isRankDue } = await withTransaction(context, async (transaction) => {
     const locked = await lockOwnAttempt(transaction, user, attemptId);
-    if (isSubmittedByDevice(locked.attempt) && !hasStrandedAnswers(locked.attempt, input))
+    if (isSubmittedByDevice(locked.attempt) && !hasUndeliveredAnswers(locked.attempt, input)) {
       return locked;
+    }
 
     const stored = await storeSubmission(transaction, user, locked, input);
     const isUnranked = stored.rank === null && locked.test.closesAt <= context.clock.now();

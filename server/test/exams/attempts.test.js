@@ -117,24 +117,19 @@ describe('submitting', () => {
     expect(new Set(replies.map(({ text }) => text)).size).toBe(1);
   });
 
-  test('changedIndexes keeps the answers that another device saved', async () => {
+  test('with times, each question keeps its later answer', async () => {
     const attempt = await startAttempt(student, exam);
-    await saveAnswers(student, attempt, [0, 1, null]).expect(200);
-    const { body } = await student.api
-      .post(`/attempts/${attempt.id}/submit`)
-      .send({ answers: [null, null, 2], changedIndexes: [2] });
+    await student.api
+      .put(`/attempts/${attempt.id}/answers`)
+      .send({ answers: [0, 1, 0], answerTimesMs: [5000, 6000, 7000], revision: 1 })
+      .expect(200);
+    const { body } = await submitAnswers(student, attempt, [null, 0, 2], [0, 1000, 9000]);
     expect(body.answers).toEqual([0, 1, 2]);
   });
 
-  test('offline answers wait for the teacher if another device’s timer submitted first', async () => {
-    const attempt = await takeTest(student, exam, ANSWERS_SCORING[8]);
-    await server.db.execute(
-      sql`update attempts set deadline = submitted_at where id = ${attempt.id}`,
-    );
-    const { body } = await student.api
-      .post(`/attempts/${attempt.id}/submit`)
-      .send({ answers: ANSWERS_SCORING[12], changedIndexes: [2] });
-    expect(body).toMatchObject({ score: 8, lateStatus: 'pending' });
+  test('times that do not match the answers in number are refused', async () => {
+    const attempt = await startAttempt(student, exam);
+    await submitAnswers(student, attempt, ANSWERS_SCORING[4], [1000]).expect(400);
   });
 
   test('a running attempt has no result', async () => {

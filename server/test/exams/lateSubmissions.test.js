@@ -68,10 +68,30 @@ test.each([
   expect((await submitLateAnswers()).body).toMatchObject({ score: 4, lateStatus: 'pending' });
 });
 
-test('late answers that match the saved ones need no decision', async () => {
-  await getResult(student, exam);
-  const { body } = await submitAnswers(student, attempt, ANSWERS_SCORING[4]);
-  expect(body.lateStatus).toBe('accepted');
+test('a device that reconnects with nothing new is not a late arrival', async () => {
+  await submitAnswers(student, attempt, ANSWERS_SCORING[4]).expect(200);
+  expect(await listLateArrivals()).toEqual([]);
+});
+
+describe('when another device has submitted since the deadline', () => {
+  const submitOfflineAnswers = () =>
+    submitAnswers(student, attempt, [0, null, 2], [0, 0, 9000]).expect(200);
+
+  test.each([
+    ['nothing new', 4],
+    ['late answers of its own', 8],
+  ])('with %s, offline answers wait for the teacher', async (_, score) => {
+    await submitAnswers(student, attempt, ANSWERS_SCORING[score]).expect(200);
+    await submitOfflineAnswers();
+    expect(await listLateArrivals()).toMatchObject([{ score, lateScore: score + 4 }]);
+  });
+
+  test('repeating declined answers does not ask the teacher again', async () => {
+    await submitAnswers(student, attempt, ANSWERS_SCORING[4]).expect(200);
+    await submitOfflineAnswers();
+    await sendDecision('declined').expect(204);
+    expect((await submitOfflineAnswers()).body.lateStatus).toBe('declined');
+  });
 });
 
 describe('with answers waiting', () => {

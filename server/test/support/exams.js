@@ -72,8 +72,8 @@ export function saveAnswers(student, attempt, answers, revision = 1) {
   return student.api.put(`/attempts/${attempt.id}/answers`).send({ answers, revision });
 }
 
-export function submitAnswers(student, attempt, answers) {
-  return student.api.post(`/attempts/${attempt.id}/submit`).send({ answers });
+export function submitAnswers(student, attempt, answers, answerTimesMs) {
+  return student.api.post(`/attempts/${attempt.id}/submit`).send({ answers, answerTimesMs });
 }
 
 export async function takeTest(student, exam, answers) {

@@ -12,6 +12,12 @@ import {
 
 const CHECKPOINT_INTERVAL_MS = 10_000;
 
+function handleAppStateChange(appState) {
+  checkpointAttempts();
+  // The student may have answered or submitted on another device in the meantime.
+  if (appState === 'active') invalidateAttempts();
+}
+
 /** Saves and submits attempts whichever screen is open. Every change to the store starts a sync. */
 export default function AttemptSyncTask() {
   const areAttemptsLoaded = useAreAttemptsLoaded();
@@ -23,7 +29,7 @@ export default function AttemptSyncTask() {
     if (!areAttemptsLoaded) return undefined;
     const unsubscribeFromStore = useAttemptStore.subscribe(syncAttempts);
     const unsubscribeFromNetwork = onlineManager.subscribe(syncAttempts);
-    const appStateSubscription = AppState.addEventListener('change', checkpointAttempts);
+    const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
     const timer = setInterval(checkpointAttempts, CHECKPOINT_INTERVAL_MS);
     checkpointAttempts();
     return () => {

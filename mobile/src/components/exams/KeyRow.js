@@ -4,13 +4,15 @@ import ListRow from '../ListRow';
 
 export default function KeyRow({ testId, isKeyReleased, keyReleaseAt }) {
   const navigation = useNavigation();
-  const { formatDayAndTime } = useDateFormat();
+  const { formatDayAndTimeInSentence } = useDateFormat();
   return (
     <ListRow
       icon={isKeyReleased ? 'checkmark-done-outline' : 'lock-closed-outline'}
       title="Answers and explanations"
       subtitle={
-        isKeyReleased ? 'Go through each question' : `Out by ${formatDayAndTime(keyReleaseAt)}`
+        isKeyReleased
+          ? 'Go through each question'
+          : `Out by ${formatDayAndTimeInSentence(keyReleaseAt)}`
       }
       onPress={isKeyReleased ? () => navigation.navigate('TestReview', { testId }) : undefined}
     />

@@ -1,7 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { openQuestion, setAnswer, toggleReviewMark } from '../../stores/attemptStore';
+import {
+  invalidateAttempts,
+  openQuestion,
+  setAnswer,
+  toggleReviewMark,
+} from '../../stores/attemptStore';
 import styles from '../../styles/exams/attemptStyles';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
@@ -52,19 +57,19 @@ function CurrentQuestion({ attempt, paper }) {
 function QuestionFooter({ attempt: { testId, currentIndex, answers }, onOpenSummary }) {
   const isLast = currentIndex === answers.length - 1;
   return (
-    <View style={layout.row}>
+    <View style={layout.wrappingRow}>
       <Button
         variant="secondary"
         label="Previous"
         isDisabled={currentIndex === 0}
-        style={layout.fill}
+        style={styles.rowButton}
         onPress={() => openQuestion(testId, currentIndex - 1)}
       />
       <IconButton icon="grid-outline" label="All questions" onPress={onOpenSummary} />
       <Button
         variant={isLast ? 'gold' : 'primary'}
         label={isLast ? 'Finish' : 'Next'}
-        style={layout.fill}
+        style={styles.rowButton}
         onPress={isLast ? onOpenSummary : () => openQuestion(testId, currentIndex + 1)}
       />
     </View>
@@ -74,9 +79,14 @@ function QuestionFooter({ attempt: { testId, currentIndex, answers }, onOpenSumm
 function SummaryFooter({ attempt, onCloseSummary }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <View style={layout.row}>
-      <Button variant="secondary" label="Keep going" style={layout.fill} onPress={onCloseSummary} />
-      <Button label="Submit test" style={layout.fill} onPress={() => setIsConfirming(true)} />
+    <View style={layout.wrappingRow}>
+      <Button
+        variant="secondary"
+        label="Keep going"
+        style={styles.rowButton}
+        onPress={onCloseSummary}
+      />
+      <Button label="Submit test" style={styles.rowButton} onPress={() => setIsConfirming(true)} />
       {isConfirming && <SubmitDialog attempt={attempt} onDismiss={() => setIsConfirming(false)} />}
     </View>
   );
@@ -86,6 +96,12 @@ export default function RunningAttempt({ attempt, paper }) {
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   // A browser may refuse the wake lock, and releasing a lock that was refused throws.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  function handleOpenSummary() {
+    // The summary must count the answers that another device has saved.
+    invalidateAttempts();
+    setIsSummaryOpen(true);
+  }
 
   function handleSelectQuestion(index) {
     openQuestion(attempt.testId, index);
@@ -102,7 +118,7 @@ export default function RunningAttempt({ attempt, paper }) {
         isSummaryOpen ? (
           <SummaryFooter attempt={attempt} onCloseSummary={() => setIsSummaryOpen(false)} />
         ) : (
-          <QuestionFooter attempt={attempt} onOpenSummary={() => setIsSummaryOpen(true)} />
+          <QuestionFooter attempt={attempt} onOpenSummary={handleOpenSummary} />
         )
       }
     >

@@ -1,5 +1,5 @@
 import { formatScore } from '@frontbench/rules/scoring';
-import { formatCount } from '@frontbench/rules/text';
+import { formatCount, joinDetails } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import AppText from '../AppText';
@@ -11,14 +11,17 @@ function getScreenName({ status, attempt }) {
   return attempt?.submittedAt ? 'TestResult' : 'TestDetail';
 }
 
-function describeSchedule({ status, opensAt, closesAt }, { formatDay, formatDayAndTime }) {
-  if (status === 'closed') return formatDay(closesAt);
-  return status === 'open' ? `Until ${formatDayAndTime(closesAt)}` : formatDayAndTime(opensAt);
+function describeSchedule({ status, opensAt, closesAt }, dateFormat) {
+  if (status === 'closed') return dateFormat.formatDay(closesAt);
+  if (status === 'open') return `Until ${dateFormat.formatDayAndTimeInSentence(closesAt)}`;
+  return dateFormat.formatDayAndTime(opensAt);
 }
 
-function describeSize({ attempt, rankedCount, questionCount }) {
+function describeSize({ attempt, rankedCount, questionCount, durationMin }) {
   if (attempt?.rank) return `Rank ${attempt.rank} of ${rankedCount}`;
-  if (rankedCount === null) return formatCount(questionCount, 'question');
+  if (rankedCount === null) {
+    return joinDetails(formatCount(questionCount, 'question'), `${durationMin} min`);
+  }
   return formatCount(rankedCount, 'attempt');
 }
 

@@ -1,6 +1,6 @@
 import { MIN_PEER_ATTEMPTS } from '@frontbench/rules/groups';
 import { computePercentage, formatMarks } from '@frontbench/rules/scoring';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import styles from '../../styles/exams/chartStyles';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
@@ -11,13 +11,16 @@ import ProgressBar from '../ProgressBar';
 
 function ScoreBar({ label, score, maxScore, color }) {
   const fraction = computePercentage(score, maxScore) / 100;
+  // Columns that grow with the text keep the three bars on one scale.
+  const { fontScale } = useWindowDimensions();
+  const scaleColumn = (style) => [style, { minWidth: style.minWidth * fontScale }];
   return (
     <View accessible role="group" aria-label={`${label} ${formatMarks(score)}`} style={layout.row}>
-      <AppText numberOfLines={1} style={styles.barLabel}>
+      <AppText numberOfLines={1} style={scaleColumn(styles.barLabel)}>
         {label}
       </AppText>
       <ProgressBar label={label} fraction={fraction} color={color} style={styles.bar} />
-      <AppText variant="strong" style={styles.barValue}>
+      <AppText variant="strong" style={scaleColumn(styles.barValue)}>
         {formatMarks(score)}
       </AppText>
     </View>

@@ -10,6 +10,7 @@ import { confirmAction } from '../../components/confirmAction';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
+import styles from '../../styles/exams/attemptStyles';
 import { layout } from '../../styles/layout';
 
 const STATUS_BADGES = {
@@ -20,7 +21,11 @@ const STATUS_BADGES = {
 
 function DecisionControls({ testId, attempt }) {
   const decide = useDecideLateSubmission(testId, attempt.id);
-  const buttonProps = { requiresNetwork: true, isDisabled: decide.isPending, style: layout.fill };
+  const buttonProps = {
+    requiresNetwork: true,
+    isDisabled: decide.isPending,
+    style: styles.rowButton,
+  };
 
   async function handleDecision(status, verb, score) {
     const isConfirmed = await confirmAction({
@@ -37,7 +42,7 @@ function DecisionControls({ testId, attempt }) {
         These answers would score {formatMarks(attempt.lateScore)}. They came after the student
         could see their result or the key.
       </AppText>
-      <View style={layout.row}>
+      <View style={layout.wrappingRow}>
         <Button
           variant="secondary"
           label="Decline"

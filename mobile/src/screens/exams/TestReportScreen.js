@@ -17,9 +17,10 @@ const UNOPENED_MESSAGES = {
   upcoming: 'Students and parents are notified when the test opens. Progress then appears here.',
 };
 
-function TestReport({ test }) {
+function TestReport({ testQuery }) {
   const navigation = useNavigation();
-  const now = useServerNow(test.serverTime);
+  const test = testQuery.data;
+  const now = useServerNow(testQuery);
   const status = getTestStatus(test, now);
 
   if (status in UNOPENED_MESSAGES) {
@@ -71,7 +72,7 @@ export default function TestReportScreen({ route }) {
       query={testQuery}
       headerActions={hasUsableData(testQuery) && <HeaderActions test={testQuery.data} />}
     >
-      {(test) => <TestReport test={test} />}
+      {() => <TestReport testQuery={testQuery} />}
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ const LATE_NOTICES = {
 
 function ResultDetails({ result }) {
   const navigation = useNavigation();
-  const { formatDayAndTime } = useDateFormat();
+  const { formatDayAndTime, formatDayAndTimeInSentence } = useDateFormat();
   const { testId, isProvisional } = result;
   return (
     <>
@@ -64,7 +64,7 @@ function ResultDetails({ result }) {
           <ListRow
             icon="ribbon-outline"
             title="Rank and percentile"
-            subtitle={`Out ${formatDayAndTime(result.closesAt)}, when the test closes`}
+            subtitle={`Out when the test closes, ${formatDayAndTimeInSentence(result.closesAt)}`}
           />
         )}
         <KeyRow

@@ -14,7 +14,8 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import { storeAttempt } from '../../stores/attemptStore';
 
-const formatTimeLeft = (durationMs) => formatClockDuration(Math.max(0, durationMs) / SECOND_MS);
+const formatTimeLeft = (durationMs) =>
+  formatClockDuration(Math.ceil(Math.max(0, durationMs) / SECOND_MS));
 
 function describeTimeLeft({ attempt, opensAt, closesAt, durationMin }, now) {
   if (attempt) return `You have ${formatTimeLeft(new Date(attempt.deadline) - now)} left.`;
@@ -49,9 +50,10 @@ function StartControls({ test, status, now }) {
   );
 }
 
-function TestOverview({ test }) {
+function TestOverview({ testQuery }) {
   const navigation = useNavigation();
-  const now = useServerNow(test.serverTime);
+  const test = testQuery.data;
+  const now = useServerNow(testQuery);
   const status = getTestStatus(test, now);
   const isOver = status === 'closed' || Boolean(test.attempt?.submittedAt);
   return (
@@ -81,9 +83,10 @@ function TestOverview({ test }) {
 }
 
 function TestStart({ testId }) {
+  const testQuery = useTest(testId);
   return (
-    <Screen title="Test" query={useTest(testId)}>
-      {(test) => <TestOverview test={test} />}
+    <Screen title="Test" query={testQuery}>
+      {() => <TestOverview testQuery={testQuery} />}
     </Screen>
   );
 }

@@ -15,6 +15,8 @@ export default StyleSheet.create({
   progress: { height: 4, borderRadius: 0 },
   content: { flexGrow: 1, padding: spacing.lg, paddingBottom: spacing.sm, gap: spacing.md },
   questionActions: { marginHorizontal: -spacing.md, marginTop: -spacing.xs },
+  // Sized by its label, so that large text wraps the row instead of being cut off.
+  rowButton: { flexGrow: 1, minWidth: '38%' },
   saveState: {
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
