@@ -7,7 +7,7 @@ import { persistOptions, queryClient } from './src/api/queryClient';
 import CrashBoundary from './src/components/CrashBoundary';
 import LaunchView from './src/components/LaunchView';
 import SignedOutApp from './src/navigation/SignedOutApp';
-import { restoreSignIn, useAuthStore } from './src/stores/authStore';
+import { restoreSignIn, subscribeToSignOut, useAuthStore } from './src/stores/authStore';
 
 // A separate chunk on the web, so that the sign-in screen loads without the rest of the app.
 const SignedInApp = lazy(() => import('./src/navigation/SignedInApp'));
@@ -25,6 +25,7 @@ export default function App({ services }) {
     configureClient(services.http);
     restoreSignIn();
   }, [services]);
+  useEffect(subscribeToSignOut, []);
 
   return (
     <SafeAreaProvider>

@@ -27,14 +27,16 @@ export async function uploadFile(localFile, { path = '/files', onProgress, signa
 
 /** Downloads the server's `path` into `store` under the key `path`, and resolves to its URI. */
 export async function downloadToStore(store, path, options) {
-  try {
-    return await store.download(path, resolveServerUrl(path), {
-      ...options,
-      headers: getAuthHeaders(),
-    });
-  } catch {
+  const headers = getAuthHeaders();
+  const uri = await store
+    .download(path, resolveServerUrl(path), { ...options, headers })
+    .catch(() => null);
+  const hasSignedOut = getAuthHeaders().Authorization !== headers.Authorization;
+  if (uri && hasSignedOut) await store.remove(path);
+  if (!uri || hasSignedOut) {
     throw new ApiError({ message: 'The download did not finish. Try again.', code: 'network' });
   }
+  return uri;
 }
 
 /** A local URI for a file URL: the saved copy, the cached copy, or a new download. */

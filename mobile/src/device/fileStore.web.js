@@ -51,5 +51,7 @@ export async function getFileSize(uri) {
 }
 
 export async function clearStoredFiles() {
+  // The room page keeps a teacher's board strokes there.
+  sessionStorage.clear();
   await Promise.all(Object.values(CACHE_NAMES).map((cacheName) => caches.delete(cacheName)));
 }

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext } from 'react';
 import { create } from 'zustand';
-import { queryClient } from '../api/queryClient';
+import { persistOptions, queryClient } from '../api/queryClient';
 import { clearStoredFiles } from '../device/fileStore';
+import { subscribeToKeyRemoval } from '../device/otherTabs';
 import { deleteSecret, readSecret, writeSecret } from '../device/secureStorage';
 import { clearUserStores } from './createUserStore';
 
@@ -51,11 +52,17 @@ export async function storeUser(user) {
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
 }
 
-/** Keeps drafts, so that unsent work survives if the same user signs in again. */
-export async function handleRevokedToken() {
+function clearUserFromMemory() {
   useAuthStore.setState({ token: null, user: null });
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'institute' });
   queryClient.getMutationCache().clear();
+}
+
+/** Keeps drafts, so that unsent work survives if the same user signs in again. */
+export async function handleRevokedToken() {
+  clearUserFromMemory();
+  // The persister's next write is throttled, and never happens if the app is closed first.
+  await persistOptions.persister.removeClient();
   await deleteSecret(TOKEN_KEY);
   await AsyncStorage.removeItem(USER_KEY);
 }
@@ -64,4 +71,14 @@ export async function handleRevokedToken() {
 export async function clearSignIn() {
   await handleRevokedToken();
   await clearDraftsAndFiles();
+}
+
+/** Signs this browser tab out when another one signs out. Returns the unsubscribe function. */
+export function subscribeToSignOut() {
+  return subscribeToKeyRemoval(DATA_OWNER_KEY, async () => {
+    if (!useAuthStore.getState().token) return;
+    clearUserFromMemory();
+    // A suspended tab gets the event late, when the storage may belong to the next user.
+    if (!(await readSecret(TOKEN_KEY))) await clearSignIn();
+  });
 }

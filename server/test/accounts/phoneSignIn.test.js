@@ -45,7 +45,7 @@ test('asks a new user for a name and a role without consuming the code', async (
   await verifyCode({ ...credentials, ...profile }).expect(200);
 });
 
-test.each(['teacher', 'admin'])('refuses to sign up a %s', async (role) => {
+test.each(['teacher', 'admin'])('refuses a sign-up with the %s role', async (role) => {
   await verifyCode({ ...(await requestCode()), ...profile, role }).expect(400);
 });
 

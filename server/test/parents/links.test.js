@@ -128,7 +128,7 @@ test('a parent cannot approve their own request', async () => {
   await approveLink(parent).expect(403);
 });
 
-test.each(['student', 'teacher', 'admin'])('a %s cannot claim a code', async (role) => {
+test.each(['student', 'teacher', 'admin'])('the %s role cannot claim a code', async (role) => {
   await claimInvite(await createUser(server, role)).expect(403);
 });
 
@@ -145,7 +145,7 @@ test.each([
   ['teacher', 403],
   ['parent', 403],
   ['student', 404],
-])('a code for someone else answers a %s with %i', async (role, expectedStatus) => {
+])('a code for someone else answers the %s role with %i', async (role, expectedStatus) => {
   const user = await createUser(server, role);
 
   await user.api.post('/parent-links').send({ studentId: student.id }).expect(expectedStatus);

@@ -53,7 +53,7 @@ function ThreadRow({ thread, onPress }) {
     <ListRow
       leading={<Avatar name={contactName} photoUrl={thread.contactPhotoUrl} size={48} />}
       title={contactName}
-      subtitle={joinDetails(describeContact(thread, user), formatTimeAgo(thread.lastMessageAt))}
+      subtitle={joinDetails(formatTimeAgo(thread.lastMessageAt), describeContact(thread, user))}
       hasChevron={false}
       onPress={onPress}
     >
