@@ -14,6 +14,8 @@ import { getBackgroundTasks, getLinkingConfig, getStackScreens } from './registr
 import RoleTabs from './RoleTabs';
 import SideRail from './SideRail';
 
+const SCREEN_CLOSING_ACTIONS = ['GO_BACK', 'POP', 'POP_TO', 'REPLACE'];
+
 const Stack = createNativeStackNavigator();
 
 function renderShell({ state, navigation, children }) {
@@ -25,6 +27,18 @@ function renderShell({ state, navigation, children }) {
       </View>
     </View>
   );
+}
+
+/** A save can finish after its screen has closed. Its navigation must not move another screen. */
+function ignoreClosedScreens(router) {
+  return {
+    getStateForAction(state, action, options) {
+      const isFromClosedScreen =
+        action.source && !state.routes.some(({ key }) => key === action.source);
+      if (isFromClosedScreen && SCREEN_CLOSING_ACTIONS.includes(action.type)) return state;
+      return router.getStateForAction(state, action, options);
+    },
+  };
 }
 
 export default function SignedInApp({ services, token, user }) {
@@ -39,7 +53,11 @@ export default function SignedInApp({ services, token, user }) {
       <UserContext value={user}>
         <SocketContext value={socket}>
           <NavigationRoot key={user.role} linkingConfig={linkingConfig}>
-            <Stack.Navigator layout={renderShell} screenOptions={{ headerShown: false }}>
+            <Stack.Navigator
+              layout={renderShell}
+              UNSTABLE_router={ignoreClosedScreens}
+              screenOptions={{ headerShown: false }}
+            >
               <Stack.Screen name="Tabs" component={RoleTabs} />
               {getStackScreens(user.role).map(({ name, load, options }) => (
                 <Stack.Screen

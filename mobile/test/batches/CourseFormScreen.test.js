@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { failWith, toPage } from '../support/memoryServer';
 import { course, teacher } from '../support/records';
 import { pressButton, renderApp, typeInto } from '../support/renderApp';
@@ -50,4 +50,17 @@ test('asks before discarding typed text', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a save that finishes after the form was left opens nothing', async () => {
+  let finishSave;
+  await renderCourseForm(() => new Promise((resolve) => (finishSave = resolve)));
+  await typeInto('Course title', 'Physics');
+  await pressButton('Create course');
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await act(async () => finishSave(course));
+
+  expect(screen.getByRole('heading', { name: /^Good evening/ })).toBeVisible();
 });

@@ -16,10 +16,10 @@ export async function normalizeImage(upload, maxEdge) {
     const { data, info } = await sharp(upload.path, inputOptions)
       .autoOrient()
       .resize(getResizeOptions(maxEdge))
+      .flatten({ background: colors.white })
       .toBuffer({ resolveWithObject: true });
     const thumbnail = await sharp(data)
       .resize(getResizeOptions(THUMBNAIL_EDGE))
-      .flatten({ background: colors.white })
       .jpeg({ quality: 70 })
       .toBuffer();
     return { data, thumbnail, width: info.width, height: info.height };
