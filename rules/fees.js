@@ -108,7 +108,9 @@ export const refundSchema = z.object({
 });
 
 export const invoiceQuerySchema = searchQuerySchema.extend({
-  status: z.enum(['all', 'unpaid', 'overdue', 'paid', 'refunded', 'void']).default('all'),
+  status: z
+    .enum(['all', 'unpaid', 'overdue', 'after_removal', 'paid', 'refunded', 'void'])
+    .default('all'),
   batchId: idField.optional(),
 });
 

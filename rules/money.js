@@ -2,9 +2,10 @@ export const MAX_AMOUNT_MINOR = 100_000_000_000;
 /** Rates are integer basis points: 1800 is 18%. */
 export const FULL_RATE_BP = 10_000;
 
-// ISO 4217 exponents, which gateways use. Intl reports cash conventions instead, such as 0 for IQD.
+// These must equal Hyperswitch's exponents, or it would charge a multiple of the amount. They follow
+// ISO 4217 except for IRR, ISK and MGA. Intl reports cash conventions instead, such as 0 for IQD.
 const ZERO_DECIMAL_CURRENCIES =
-  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+  'BIF CLP DJF GNF IRR JPY KMF KRW MGA PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMAL_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 const RUPEE_CURRENCIES = ['INR', 'LKR', 'MUR', 'NPR', 'PKR'];
 

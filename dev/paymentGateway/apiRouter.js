@@ -25,7 +25,11 @@ const newRefundSchema = z.strictObject({
   refund_id: gatewayIdField,
   payment_id: gatewayIdField,
   amount: z.int().positive(),
-  reason: z.string().max(255).optional(),
+});
+const refundQuerySchema = z.object({
+  start_time: z.iso.datetime(),
+  limit: z.int().min(1).max(100),
+  offset: z.int().min(0),
 });
 
 class ApiError extends Error {
@@ -40,10 +44,8 @@ function getRecord(records, id) {
   return records.get(id);
 }
 
-function insertRecord(records, id, record) {
+function assertNewId(records, id) {
   if (records.has(id)) throw new ApiError(400, 'HE_01', `${id} already exists in our records`);
-  records.set(id, record);
-  return record;
 }
 
 function assertRefundable(store, refund) {
@@ -77,7 +79,9 @@ export function createApiRouter(store, settings, faults) {
       expires_on: new Date(Date.now() + input.session_expiry * 1000).toISOString(),
       payment_link: { link: `${settings.HYPERSWITCH_URL}/payment_link/${input.payment_id}` },
     };
-    response.json(insertRecord(store.payments, payment.payment_id, payment));
+    assertNewId(store.payments, payment.payment_id);
+    store.payments.set(payment.payment_id, payment);
+    response.json(payment);
   });
 
   router.get('/payments/:id', (request, response) => {
@@ -98,12 +102,18 @@ export function createApiRouter(store, settings, faults) {
   });
 
   router.post('/refunds', async (request, response) => {
-    const refund = { ...newRefundSchema.parse(request.body), status: 'pending' };
+    const input = newRefundSchema.parse(request.body);
     // As in Hyperswitch, the amount is checked before the id.
-    assertRefundable(store, refund);
-    insertRecord(store.refunds, refund.refund_id, refund);
-    if (!faults.delaysRefunds) await store.updateRefund(refund.refund_id, { status: 'succeeded' });
-    response.json(refund);
+    assertRefundable(store, input);
+    assertNewId(store.refunds, input.refund_id);
+    response.json(await store.createRefund(input));
+  });
+
+  router.post('/refunds/list', (request, response) => {
+    const { start_time, limit, offset } = refundQuerySchema.parse(request.body);
+    const refunds = [...store.refunds.values()].filter((refund) => refund.created_at >= start_time);
+    const data = refunds.reverse().slice(offset, offset + limit);
+    response.json({ count: data.length, total_count: refunds.length, data });
   });
 
   router.get('/refunds/:id', (request, response) => {

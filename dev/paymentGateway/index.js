@@ -25,7 +25,7 @@ export async function startPaymentGateway({ HOST, PUBLIC_URL }) {
   const faults = { isDown: false, withholdsWebhooks: false, delaysRefunds: false };
   const webhookUrl = `${PUBLIC_URL}/webhooks/payments`;
   const webhooks = createWebhookSender(webhookUrl, settings.HYPERSWITCH_WEBHOOK_KEY, faults);
-  const store = createGatewayStore(webhooks);
+  const store = createGatewayStore(webhooks, faults);
   app.use(createCheckoutRouter(store), createApiRouter(store, settings, faults));
 
   async function close() {

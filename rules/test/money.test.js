@@ -30,6 +30,8 @@ test.each([
   ['19.99', 'USD', 1999],
   ['18,500', 'JPY', 18_500],
   ['18.505', 'KWD', 18_505],
+  ['500', 'MGA', 500],
+  ['500', 'ISK', 50_000],
 ])('parseMoney reads %j in %s as %d', (text, currency, expected) => {
   expect(parseMoney(text, currency)).toBe(expected);
 });

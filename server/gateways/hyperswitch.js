@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { PaymentGatewayError } from './paymentGateway.js';
 
 const REQUEST_TIMEOUT_MS = 8000;
+const REFUND_PAGE_SIZE = 100;
 const UNKNOWN_ID_CODE = 'HE_02';
 const UNCANCELLABLE_CODE = 'IR_16';
 // A duplicate id, an excessive amount, an unrefundable state and an unknown payment.
@@ -33,7 +34,8 @@ const paymentSchema = z
   .transform((payment) => ({
     id: payment.payment_id,
     status: PAYMENT_STATUSES[payment.status] ?? 'processing',
-    amountMinor: payment.amount_received || payment.amount,
+    // `amount_received` exceeds `amount` when Hyperswitch adds a surcharge, which is not a fee.
+    amountMinor: Math.min(payment.amount_received || payment.amount, payment.amount),
     currency: payment.currency,
     method: ['card', 'upi'].includes(payment.payment_method) ? payment.payment_method : 'online',
     failureReason: payment.error_message ?? null,
@@ -44,12 +46,24 @@ const paymentLinkSchema = z
   .transform((payment) => payment.payment_link.link);
 
 const refundSchema = z
-  .object({ refund_id: z.string(), status: z.string(), error_message: z.string().nullish() })
+  .object({
+    refund_id: z.string(),
+    payment_id: z.string(),
+    status: z.string(),
+    amount: z.int(),
+    currency: z.string(),
+    error_message: z.string().nullish(),
+  })
   .transform((refund) => ({
     id: refund.refund_id,
+    paymentId: refund.payment_id,
     status: ['succeeded', 'failed'].includes(refund.status) ? refund.status : 'pending',
+    amountMinor: refund.amount,
+    currency: refund.currency,
     failureReason: refund.error_message ?? null,
   }));
+
+const refundPageSchema = z.object({ data: z.array(refundSchema) }).transform((page) => page.data);
 
 function isSignatureValid(rawBody, signature, key) {
   const expected = createHmac('sha512', key).update(rawBody).digest();
@@ -110,19 +124,34 @@ export function createHyperswitchPayments(settings) {
     return data ?? getPayment(id);
   }
 
-  async function submitRefund({ id, paymentId, amountMinor, reason }) {
-    const existingRefund = await getRefund(id);
+  async function submitRefund(refund) {
+    const existingRefund = await getRefund(refund.id);
     if (existingRefund) return existingRefund;
 
     const { data, refusal } = await sendRequest('/refunds', {
-      body: { refund_id: id, payment_id: paymentId, amount: amountMinor, reason },
+      body: { refund_id: refund.id, payment_id: refund.paymentId, amount: refund.amountMinor },
       schema: refundSchema,
       refusalCodes: REFUND_REFUSAL_CODES,
     });
+    if (data) return data;
     // A concurrent submission of the same id is also refused, so only a missing refund has failed.
-    return (
-      data ?? (await getRefund(id)) ?? { id, status: 'failed', failureReason: refusal.message }
-    );
+    const failedState = { ...refund, status: 'failed', failureReason: refusal.message };
+    return (await getRefund(refund.id)) ?? failedState;
+  }
+
+  async function listRefunds(startTime) {
+    const refunds = [];
+    for (;;) {
+      const body = {
+        start_time: startTime.toISOString(),
+        profile_id: settings.HYPERSWITCH_PROFILE_ID,
+        limit: REFUND_PAGE_SIZE,
+        offset: refunds.length,
+      };
+      const { data: page } = await sendRequest('/refunds/list', { body, schema: refundPageSchema });
+      refunds.push(...page);
+      if (page.length < REFUND_PAGE_SIZE) return refunds;
+    }
   }
 
   function parseWebhook(rawBody, headers) {
@@ -134,5 +163,5 @@ export function createHyperswitchPayments(settings) {
     return {};
   }
 
-  return { createPayment, getPayment, cancelPayment, submitRefund, parseWebhook };
+  return { createPayment, getPayment, cancelPayment, submitRefund, listRefunds, parseWebhook };
 }

@@ -6,13 +6,16 @@ import { RequestError } from '../errors.js';
  *   address of the hosted payment page.
  * - getPayment(id), cancelPayment(id) → PaymentState, or null for an unknown id. cancelPayment
  *   returns the unchanged state of a payment that can no longer be cancelled.
- * - submitRefund({ id, paymentId, amountMinor, reason }) → RefundState. It is idempotent.
+ * - submitRefund({ id, paymentId, amountMinor, currency }) → RefundState. It is idempotent.
+ * - listRefunds(startTime) → the RefundState of each refund created since then, including those
+ *   issued in the gateway's dashboard.
  * - parseWebhook(rawBody, headers) → { payment?: PaymentState, refund?: RefundState }, or null if
  *   the signature is wrong.
  *
  * PaymentState: { id, status, amountMinor, currency, method, failureReason }, where status is open,
  * processing, failed, cancelled or succeeded, and method is card, upi or online.
- * RefundState: { id, status, failureReason }, where status is pending, failed or succeeded.
+ * RefundState: { id, paymentId, status, amountMinor, currency, failureReason }, where status is
+ * pending, failed or succeeded.
  */
 
 /** The gateway was unreachable or answered unexpectedly. `cause` has the technical reason. */

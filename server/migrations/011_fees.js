@@ -124,8 +124,8 @@ const PAYMENT_TABLES = `
 
   create table payment_reviews (
     payment_id uuid primary key references payments on delete cascade,
-    reason text not null
-      check (reason in ('duplicate', 'after_cancel', 'invoice_changed', 'refund_failed')),
+    reason text not null check (
+      reason in ('duplicate', 'after_cancel', 'invoice_changed', 'refund_failed', 'excess_refund')),
     decision text
   );
   create index payment_reviews_open_index on payment_reviews (payment_id) where decision is null;
@@ -186,8 +186,10 @@ const LEDGER_TRIGGERS = `
     return null;
   end $$;
 
+  -- A gateway refund is exempt: its money has already moved, so it must be recorded.
   create trigger refunds_within_payment after insert on refunds
-    for each row execute function check_refund_total();
+    for each row when (new.method in ('cash', 'cheque', 'bank_transfer'))
+    execute function check_refund_total();
 `;
 
 export async function up(knex) {

@@ -79,6 +79,28 @@ test('going back and tapping Pay again opens the same payment', async ({ server,
   await expect(page).toHaveURL(paymentUrl);
 });
 
+test('the office voids the later fees of a student whom a teacher removed', async ({
+  server,
+  openAdminSite,
+}) => {
+  const { admin, teacher, student, batch } = await createFeeParties(server);
+  const plan = { name: 'Physics', kind: 'once', amountMinor: 500_000, dueDates: ['2090-01-15'] };
+  await admin.api
+    .post('/fee-plans')
+    .send({ ...plan, batchId: batch.id })
+    .expect(201);
+  await teacher.api.delete(`/batches/${batch.id}/students/${student.id}`).expect(204);
+  const page = await openAdminSite(admin, 'fees/invoices');
+
+  await getField(page, 'Status').selectOption('Left the batch');
+  await page.getByRole('link', { name: student.name }).click();
+  await expect(page.getByText('₹5,000.00 falls due after they left the batch.')).toBeVisible();
+  await getButton(page, 'Void').click();
+  await getButton(page, 'Void invoices').click();
+
+  await expect(page.getByRole('table', { name: 'Invoices' })).toContainText('Cancelled');
+});
+
 test('the office charges a batch, takes a part payment and refunds some of it', async ({
   server,
   openAdminSite,

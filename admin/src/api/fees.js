@@ -9,6 +9,8 @@ export const splitInvoice = (invoiceId, values) =>
   client.post(`/invoices/${invoiceId}/split`, values);
 export const voidInvoice = (invoiceId, values) =>
   client.post(`/invoices/${invoiceId}/void`, values);
+export const voidInvoicesDueAfterRemoval = (studentId) =>
+  client.post(`/students/${studentId}/invoices/void-after-removal`);
 
 export const keepPayment = (paymentId, values) =>
   client.post(`/payments/${paymentId}/keep`, values);

@@ -19,6 +19,17 @@ test('payments that need a decision come first', async () => {
   expect(reviewTable).toHaveTextContent('Paid twice');
 });
 
+test('an excess refund asks for a decision and states the excess', async () => {
+  const refundedMinor = payment.amountMinor + 50_000;
+  const { user } = renderPayments([
+    { ...payment, reviewReason: 'excess_refund', refundedMinor, refundableMinor: 0 },
+  ]);
+
+  await user.click((await screen.findAllByRole('button', { name: 'Resolve' }))[0]);
+
+  expect(screen.getByRole('dialog')).toHaveTextContent('₹500.00 too much was refunded');
+});
+
 test('a refund that is sent again after a lost reply keeps its id', async () => {
   const { user, server } = renderPayments([payment]);
   await user.click(await screen.findByRole('button', { name: 'Refund' }));

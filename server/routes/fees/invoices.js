@@ -11,6 +11,7 @@ import { pageQuerySchema } from '@frontbench/rules/fields';
 import { Router } from 'express';
 import { requireRole } from '../../middleware/authenticate.js';
 import { getIdParam } from '../../middleware/params.js';
+import { voidInvoicesDueAfterRemoval } from '../../services/fees/formerStudents.js';
 import {
   discountInvoice,
   recordOfficePayment,
@@ -72,6 +73,15 @@ export function createInvoicesRouter(context) {
     const input = reasonSchema.parse(request.body);
     response.json(await voidInvoice(context, request.user, getIdParam(request), input));
   });
+
+  router.post(
+    '/students/:id/invoices/void-after-removal',
+    requireAdmin,
+    async (request, response) => {
+      await voidInvoicesDueAfterRemoval(context, request.user, getIdParam(request));
+      response.status(204).end();
+    },
+  );
 
   return router;
 }

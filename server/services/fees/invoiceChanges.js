@@ -8,12 +8,7 @@ import {
 import { formatMoney } from '@frontbench/rules/money';
 import { sql } from '../../db/index.js';
 import { ConflictError, ValidationError } from '../../errors.js';
-import {
-  assertInvoiceStatus,
-  insertInvoices,
-  setInvoiceStatus,
-  withLockedInvoice,
-} from './invoiceRecords.js';
+import { assertInvoiceStatus, insertInvoices, withLockedInvoice } from './invoiceRecords.js';
 import { getInvoice } from './invoices.js';
 import { recordPayment } from './ledger.js';
 import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
@@ -96,10 +91,19 @@ export function splitInvoice(context, admin, invoiceId, { amountMinor, balanceDu
   return changeInvoice(context, admin, invoiceId, PAYABLE_STATUSES, applySplit);
 }
 
+/** Voids the editable invoices that match the SQL `condition`, and returns their count. */
+export async function voidMatchingInvoices(context, condition, reason) {
+  const invoiceIds = await context.db.findValues(sql`
+    update invoices set status = 'void', status_reason = ${reason}
+    where ${condition} and status = any(${EDITABLE_STATUSES})
+    returning id`);
+  for (const invoiceId of invoiceIds) await closeActiveSession(context, invoiceId);
+  return invoiceIds.length;
+}
+
 export function voidInvoice(context, admin, invoiceId, { reason }) {
   async function applyVoid(transaction, invoice) {
-    await closeActiveSession(transaction, invoiceId);
-    await setInvoiceStatus(transaction, invoiceId, 'void', reason);
+    await voidMatchingInvoices(transaction, sql`id = ${invoiceId}`, reason);
     const summary = `Voided an invoice for ${formatAmountOf(invoice)}`;
     await recordMoneyAudit(transaction, admin, invoice.studentId, summary);
   }

@@ -11,7 +11,7 @@ import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
 import { listInvoicePayments } from './payments.js';
 import { ACTIVE_SESSION_STATUSES } from './sessionRecords.js';
 import { matchesStudentSearch } from './studentSearch.js';
-import { INVOICE_COLUMNS } from './summaries.js';
+import { INVOICE_COLUMNS, IS_DUE_AFTER_REMOVAL } from './summaries.js';
 
 /** `relation` is the invoices table or a view of it. */
 export function selectInvoicesWithNames(relation = sql`invoices`) {
@@ -50,8 +50,9 @@ export async function listStudentInvoices(context, user, studentId, page) {
   const { items, nextCursor } = await findPage(context.db, query, { ...page, orderBy });
   const totals = await context.db.findOne(sql`
     select coalesce(sum(amount_minor), 0) as outstanding_minor,
-      coalesce(sum(amount_minor) filter (where due_at < ${context.clock.now()}), 0) as overdue_minor
-    from unpaid_invoices where student_id = ${studentId}`);
+      coalesce(sum(amount_minor) filter (where due_at < ${context.clock.now()}), 0) as overdue_minor,
+      coalesce(sum(amount_minor) filter (where ${IS_DUE_AFTER_REMOVAL}), 0) as due_after_removal_minor
+    from unpaid_invoices as invoices where student_id = ${studentId}`);
   const invoices = items.map((item) => omit(item, ['isClosed', 'sortKey']));
   return { items: invoices, nextCursor, ...totals };
 }
@@ -60,6 +61,7 @@ function selectInvoicesByStatus(status, now) {
   const unpaidQuery = selectInvoicesWithNames(sql`unpaid_invoices`);
   if (status === 'unpaid') return sql`${unpaidQuery} where true`;
   if (status === 'overdue') return sql`${unpaidQuery} where due_at < ${now}`;
+  if (status === 'after_removal') return sql`${unpaidQuery} where ${IS_DUE_AFTER_REMOVAL}`;
   return sql`${selectInvoicesWithNames()} where (${status === 'all'} or status = ${status})`;
 }
 
@@ -69,7 +71,7 @@ export function listInvoices({ db, clock }, { status, batchId, search, ...page }
     ${selectInvoicesByStatus(status, clock.now())}
       and (${batchId}::uuid is null or batch_id = ${batchId})
       and ${matchesStudentSearch(search)}`;
-  const descending = status !== 'unpaid' && status !== 'overdue';
+  const descending = !['unpaid', 'overdue', 'after_removal'].includes(status);
   return findPage(db, query, { ...page, orderBy: ['due_at', 'id'], descending });
 }
 

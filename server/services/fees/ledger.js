@@ -5,6 +5,7 @@ import { sql } from '../../db/index.js';
 import { getInstitute } from '../institute.js';
 import { notifyFamilies } from './familyAlerts.js';
 import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
+import { openReview } from './payments.js';
 import { closeActiveSession } from './sessionRecords.js';
 
 const PRICE_FIELDS = ['baseMinor', 'discountMinor', 'discountLabel', 'taxRateBp', 'taxMinor'];
@@ -67,11 +68,7 @@ export async function recordPayment(context, actor, invoice, { wasCancelled, ...
   if (settlesInvoice) await markInvoicePaid(context, payment);
 
   const reviewReason = getReviewReason(invoice, { settlesInvoice, wasCancelled });
-  if (reviewReason) {
-    await context.db.execute(
-      sql`insert into payment_reviews (payment_id, reason) values (${payment.id}, ${reviewReason})`,
-    );
-  }
+  if (reviewReason) await openReview(context, payment.id, reviewReason);
 
   const amount = formatAmountOf(payment);
   const receiptNumber = formatReceiptNumber(payment.receiptNumber);

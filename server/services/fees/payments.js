@@ -11,7 +11,7 @@ const PAYMENTS_QUERY = sql`
     receipt->>'studentName' as student_name, receipt->>'description' as description,
     case when reviews.decision is null then reviews.reason end as review_reason,
     reviews.decision as review_decision, requests.refunds, requests.refunded_minor,
-    payments.amount_minor - requests.reserved_minor as refundable_minor
+    greatest(payments.amount_minor - requests.reserved_minor, 0) as refundable_minor
   from payments
   join invoices on invoices.id = invoice_id
   left join payment_reviews as reviews on reviews.payment_id = payments.id
@@ -51,6 +51,13 @@ export function listPayments({ db }, { search, needsDecision, ...page }) {
   return findPage(db, query, { ...page, orderBy: ['receipt_number'], descending: true });
 }
 
+/** Puts the payment before an admin, replacing any earlier review. */
+export async function openReview({ db }, paymentId, reason) {
+  await db.execute(sql`
+    insert into payment_reviews (payment_id, reason) values (${paymentId}, ${reason})
+    on conflict (payment_id) do update set reason = excluded.reason, decision = null`);
+}
+
 /** Returns false if the payment has no open review. */
 export function closeReview({ db }, paymentId, decision) {
   return db.hasRows(sql`
@@ -58,13 +65,13 @@ export function closeReview({ db }, paymentId, decision) {
     where payment_id = ${paymentId} and decision is null`);
 }
 
-/** Records the admin's decision not to refund a payment under review. */
+/** Closes a payment's review without a refund. */
 export function keepPayment(context, admin, paymentId, { reason }) {
   return withTransaction(context, async (transaction) => {
     const wasOpen = await closeReview(transaction, paymentId, reason);
     const payment = await getPayment(transaction, paymentId);
     if (!wasOpen) throw new ConflictError('This payment needs no decision.');
-    const summary = `Kept a reviewed payment of ${formatAmountOf(payment)}`;
+    const summary = `Closed the review of a payment of ${formatAmountOf(payment)}`;
     await recordMoneyAudit(transaction, admin, payment.studentId, summary);
     return payment;
   });

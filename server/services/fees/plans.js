@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { fromLocalDateTime } from '@frontbench/rules/dates';
 import { buildPlanSchedule, getDueTime } from '@frontbench/rules/feePlans';
-import { EDITABLE_STATUSES } from '@frontbench/rules/invoices';
 import { formatCount } from '@frontbench/rules/text';
 import { findPage, sql, withTransaction } from '../../db/index.js';
 import { NotFoundError, ValidationError } from '../../errors.js';
 import { getBatch } from '../batches/batches.js';
 import { getInstitute } from '../institute.js';
+import { voidMatchingInvoices } from './invoiceChanges.js';
 import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
 import { raiseInvoicesForBatch } from './planInvoices.js';
-import { closeActiveSession } from './sessionRecords.js';
 
 const MONTHLY_RAISE_TIME = '08:00';
 
@@ -78,14 +77,9 @@ export async function createFeePlan(context, admin, input) {
   });
 }
 
-async function voidUnpaidPlanInvoices(context, planId) {
-  const invoiceIds = await context.db.findValues(sql`
-    update invoices set status = 'void', status_reason = 'The fee plan was withdrawn.'
-    where instalment_id in (select id from fee_instalments where plan_id = ${planId})
-      and status = any(${EDITABLE_STATUSES})
-    returning id`);
-  for (const invoiceId of invoiceIds) await closeActiveSession(context, invoiceId);
-  return invoiceIds.length;
+function voidUnpaidPlanInvoices(context, planId) {
+  const condition = sql`instalment_id in (select id from fee_instalments where plan_id = ${planId})`;
+  return voidMatchingInvoices(context, condition, 'The fee plan was withdrawn.');
 }
 
 /** A stopped plan raises nothing more. `voidsUnpaid` also withdraws a plan that was a mistake. */

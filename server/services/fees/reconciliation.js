@@ -1,14 +1,16 @@
-import { DAY_MS } from '@frontbench/rules/dates';
+import { addMilliseconds, DAY_MS } from '@frontbench/rules/dates';
 import { sql } from '../../db/index.js';
 import { NotFoundError, UnauthorizedError, ValidationError } from '../../errors.js';
-import { ignoreGatewayError } from './gatewayCalls.js';
-import { syncGatewayRefund } from './refunds.js';
+import { callGateway, ignoreGatewayError } from './gatewayCalls.js';
+import { applyRefundState, submitPendingRefund } from './gatewayRefunds.js';
 import { ACTIVE_SESSION_STATUSES, findSession } from './sessionRecords.js';
 import { applyPaymentState, syncSession } from './sessionSync.js';
 
 const CONCURRENT_CHECK_COUNT = 8;
 // A failed or cancelled payment can still succeed late, so it is checked for this long.
 const LATE_SUCCESS_WINDOW_MS = 3 * DAY_MS;
+// A dashboard refund whose webhook was lost is found if it is at most this old.
+const REFUND_LOOKBACK_MS = 30 * DAY_MS;
 
 export async function handleWebhook(context, rawBody, headers) {
   if (!context.payments) throw new NotFoundError();
@@ -20,7 +22,7 @@ export async function handleWebhook(context, rawBody, headers) {
   if (session && !(await applyPaymentState(context, session, event.payment))) {
     throw new ValidationError('The amount or currency does not match the payment.');
   }
-  if (event.refund) await syncGatewayRefund(context, event.refund.id);
+  if (event.refund) await applyRefundState(context, event.refund);
 }
 
 /** Claims sessions by scheduling their next check, at an interval that grows with their age. */
@@ -58,10 +60,19 @@ export async function reconcilePayments(context) {
   }
 }
 
+async function applyRecentRefunds(context) {
+  const startTime = addMilliseconds(context.clock.now(), -REFUND_LOOKBACK_MS);
+  const states = await callGateway(context, 'listRefunds', startTime);
+  for (const state of states) await applyRefundState(context, state).catch(ignoreGatewayError);
+}
+
+/** Records refunds whose webhook was lost, and submits pending requests again. */
 export async function reconcileRefunds(context) {
   if (!context.payments) return;
+  await applyRecentRefunds(context).catch(ignoreGatewayError);
   const gatewayRefundIds = await context.db.findValues(
     sql`select gateway_refund_id from refund_requests where status = 'pending' order by created_at`,
   );
-  for (const id of gatewayRefundIds) await syncGatewayRefund(context, id).catch(ignoreGatewayError);
+  for (const id of gatewayRefundIds)
+    await submitPendingRefund(context, id).catch(ignoreGatewayError);
 }

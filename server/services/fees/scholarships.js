@@ -43,8 +43,9 @@ export async function setScholarship(context, admin, studentId, scholarship) {
   return scholarship;
 }
 
-export function removeScholarship(context, admin, studentId) {
-  return withTransaction(context, async (transaction) => {
+export async function removeScholarship(context, admin, studentId) {
+  await assertCanViewFees(context, admin, studentId);
+  await withTransaction(context, async (transaction) => {
     const deletion = sql`delete from scholarships where student_id = ${studentId}`;
     if (!(await transaction.db.hasRows(deletion))) return;
     await repricePlanInvoices(transaction, studentId, NO_SCHOLARSHIP);

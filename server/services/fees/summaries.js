@@ -1,11 +1,20 @@
-import { raw, sql } from '../../db/index.js';
+import { PAYABLE_STATUSES } from '@frontbench/rules/invoices';
+import { sql } from '../../db/index.js';
+
+/** True for a payable invoice that falls due after its student was removed from its batch. */
+export const IS_DUE_AFTER_REMOVAL = sql`(
+  invoices.status = any(${PAYABLE_STATUSES}) and exists (
+    select from enrollments
+    where enrollments.batch_id = invoices.batch_id and enrollments.student_id = invoices.student_id
+      and removed_at < invoices.due_at))`;
 
 /** For a query in which the invoice's relation is named `invoices`. */
-export const INVOICE_COLUMNS = raw(`
+export const INVOICE_COLUMNS = sql`
   invoices.id, invoices.student_id, invoices.batch_id, invoices.description, invoices.base_minor,
   invoices.discount_minor, invoices.discount_label, invoices.tax_rate_bp, invoices.tax_minor,
   invoices.amount_minor, invoices.currency, invoices.due_at, invoices.status,
-  invoices.status_reason, invoices.payment_id, invoices.payment_ref, invoices.paid_at`);
+  invoices.status_reason, invoices.payment_id, invoices.payment_ref, invoices.paid_at,
+  ${IS_DUE_AFTER_REMOVAL} as is_due_after_removal`;
 
 /** The student's due, failed and processing invoices, earliest due date first. */
 export function listUnpaidInvoices({ db }, studentId) {

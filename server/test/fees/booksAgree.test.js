@@ -2,6 +2,7 @@ import { HOUR_MS } from '@frontbench/rules/dates';
 import { range, sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { sql } from '../../db/index.js';
+import { generateGatewayId } from '../../services/fees/gatewayCalls.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import {
   createFeeParties,
@@ -27,6 +28,10 @@ const NEXT_STATUSES = {
 
 const server = setUpTestServer();
 const pickItem = (items, seed) => items[seed % items.length];
+const listSucceededPayments = (store) =>
+  [...store.payments.values()].filter(({ status }) => status === 'succeeded');
+const sumRefunds = (store, paymentId) =>
+  sumBy(store.listRefunds(paymentId), ({ amount }) => amount);
 
 async function expectHandled(request) {
   expect([200, 201, 400, 409, 503]).toContain((await request).status);
@@ -46,6 +51,15 @@ const ACTIONS = {
     const method = payment.sessionId ? 'gateway' : 'cash';
     const amountMinor = invoice.amountMinor / 2;
     await expectHandled(requestRefund(admin, payment.id, { method, amountMinor }));
+  },
+  async refundHalfInDashboard({ store }, seed) {
+    const { payment_id, amount } = pickItem(listSucceededPayments(store), seed) ?? {};
+    if (!payment_id || sumRefunds(store, payment_id) === amount) return;
+    await store.createRefund({
+      refund_id: generateGatewayId('ref'),
+      payment_id,
+      amount: amount / 2,
+    });
   },
   async advanceGatewayPayment({ store }, seed) {
     const changes = [...store.payments.values()].flatMap(({ payment_id: id, status }) =>
@@ -75,14 +89,22 @@ const ACTIONS = {
 
 const anyActionName = fc.oneof(
   fc.constantFrom(...Object.keys(ACTIONS)),
-  fc.constantFrom('tapPay', 'advanceGatewayPayment', 'deliverEvent', 'refundHalf'),
+  fc.constantFrom(
+    'tapPay',
+    'advanceGatewayPayment',
+    'deliverEvent',
+    'refundHalf',
+    'refundHalfInDashboard',
+  ),
 );
 // The actions of one step run concurrently.
 const anyStep = fc.array(fc.tuple(anyActionName, fc.nat(1000)), { minLength: 1, maxLength: 3 });
 
 async function createScenario() {
   const { store, webhooks, faults } = server.paymentGateway;
+  server.clock.reset();
   store.payments.clear();
+  store.refunds.clear();
   webhooks.events.length = 0;
   Object.assign(faults, { withholdsWebhooks: true, isDown: false });
   await server.db.execute(sql`update payment_sessions set next_check_at = null`);
@@ -97,13 +119,11 @@ function expectLedgerMatchesGateway(payments, store) {
   const ledgerEntries = payments
     .filter(({ sessionId }) => sessionId)
     .map((payment) => [payment.sessionId, payment.amountMinor, payment.refundedMinor]);
-  const gatewayEntries = [...store.payments.values()]
-    .filter(({ status }) => status === 'succeeded')
-    .map(({ payment_id: id, amount }) => [
-      id,
-      amount,
-      sumBy(store.listRefunds(id), (refund) => refund.amount),
-    ]);
+  const gatewayEntries = listSucceededPayments(store).map(({ payment_id: id, amount }) => [
+    id,
+    amount,
+    sumRefunds(store, id),
+  ]);
   expect(ledgerEntries.sort()).toEqual(gatewayEntries.sort());
 }
 

@@ -170,11 +170,23 @@ describe('webhooks', () => {
     await server.api.post('/webhooks/payments').expect(401);
   });
 
-  test.each([{ amount_received: 100 }, { currency: 'USD' }])('%j is refused', async (overrides) => {
+  test.each([
+    { amount_received: 100 },
+    { amount: 9_000_000, amount_received: 9_000_000 },
+    { currency: 'USD' },
+  ])('%j is refused', async (overrides) => {
     const event = await createEvent('succeeded', overrides);
 
     expect(await gateway.webhooks.deliverEvent(event)).toBe(400);
     expect(await getStatus()).toBe('due');
+  });
+
+  test("the gateway's surcharge does not stop a payment from settling", async () => {
+    const event = await createEvent('succeeded', { amount_received: invoice.amountMinor + 2000 });
+
+    await gateway.webhooks.deliverEvent(event);
+
+    expect(await getStatus()).toBe('paid');
   });
 
   test("another application's payment is acknowledged", async () => {

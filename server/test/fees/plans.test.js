@@ -3,7 +3,7 @@ import { enrollStudents } from '../../services/batches/enrollments.js';
 import { createUser } from '../support/factories.js';
 import { getNotificationTitles } from '../support/notifications.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { createFeeParties, listInvoices, payAtOffice } from './support.js';
+import { createFeeParties, getBody, listInvoices, payAtOffice } from './support.js';
 
 const MONTHLY = { kind: 'monthly', dueDates: ['2030-01-15'], monthCount: 3 };
 const server = setUpTestServer();
@@ -90,6 +90,48 @@ describe('instalments', () => {
 
   test('must be in date order', async () => {
     await createPlan({ dueDates: ['2030-02-15', '2030-01-15'] }).expect(400);
+  });
+});
+
+describe('a student who is removed after the first instalment', () => {
+  const voidAfterRemoval = (user) =>
+    user.api.post(`/students/${student.id}/invoices/void-after-removal`);
+  let classmate;
+
+  beforeEach(async () => {
+    await createPlan();
+    classmate = await createJoiner();
+    setDate('2030-02-01');
+    await admin.api.delete(`/batches/${batch.id}/students/${student.id}`).expect(204);
+  });
+
+  test('has the later instalments listed for the office', async () => {
+    const { items } = await getBody(admin, '/invoices', {
+      status: 'after_removal',
+      batchId: batch.id,
+    });
+
+    expect(items).toMatchObject([
+      { studentId: student.id, description: 'Physics, instalment 2 of 3' },
+      { studentId: student.id, description: 'Physics, instalment 3 of 3' },
+    ]);
+  });
+
+  test('has the later instalments totalled', async () => {
+    const totals = await getBody(admin, `/students/${student.id}/invoices`);
+
+    expect(totals.dueAfterRemovalMinor).toBe(666_600);
+  });
+
+  test('still owes the first instalment after the office voids the later ones', async () => {
+    await voidAfterRemoval(admin).expect(204);
+
+    expect(await listField(student, 'status')).toEqual(['due', 'void', 'void']);
+    expect(await listField(classmate, 'status')).toEqual(['due', 'due', 'due']);
+  });
+
+  test('cannot void them', async () => {
+    await voidAfterRemoval(student).expect(403);
   });
 });
 

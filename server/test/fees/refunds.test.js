@@ -90,6 +90,12 @@ test("a family does not see the office's reason", async () => {
   expect(JSON.stringify(await getInvoice(student, invoice))).not.toContain('Hardship');
 });
 
+test("the gateway does not receive the office's reason", async () => {
+  await refundInvoice({ reason: 'Hardship' });
+
+  expect(listGatewayRefunds()).toEqual([expect.not.objectContaining({ reason: 'Hardship' })]);
+});
+
 test.each([0, 1])('refunding payment %d of a duplicate pair settles the review', async (index) => {
   invoice = await createInvoice(admin, student);
   const sessionId = await startPayment(student, invoice);

@@ -13,6 +13,7 @@ import { NewInvoiceDialog } from './dialogs/NewInvoiceDialog';
 const STATUS_OPTIONS = {
   unpaid: 'Unpaid',
   overdue: 'Overdue',
+  after_removal: 'Left the batch',
   paid: 'Paid',
   refunded: 'Refunded',
   void: 'Cancelled',

@@ -18,7 +18,7 @@ function ReviewCard() {
   if (query.isPending || (query.data?.items.length === 0 && pager.pageNumber === 1)) return null;
   const label = 'Needs a decision';
   return (
-    <Card tone="cream" title={label} subtitle="Refund each of these, or keep it and say why.">
+    <Card tone="cream" title={label} subtitle="Refund each of these, or record what you decided.">
       <QueryState query={query}>
         {({ items }) => <Table label={label} columns={COLUMNS} rows={items} />}
       </QueryState>

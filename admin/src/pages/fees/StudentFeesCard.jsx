@@ -12,6 +12,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Notice } from '../../components/Notice';
 import { PagedTable } from '../../components/tables/PagedTable';
 import { RateField } from './components/fields';
+import { FormerBatchNotice } from './components/FormerBatchNotice';
 import { INVOICE_COLUMNS } from './components/invoiceColumns';
 import { NewInvoiceDialog } from './dialogs/NewInvoiceDialog';
 
@@ -75,6 +76,7 @@ export function StudentFeesCard({ student }) {
   return (
     <Card title="Fees" actions={actions}>
       {scholarship?.rateBp > 0 && <ScholarshipNotice student={student} scholarship={scholarship} />}
+      <FormerBatchNotice student={student} />
       <PagedTable
         label="Invoices"
         path={`/students/${student.id}/invoices`}

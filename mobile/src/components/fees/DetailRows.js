@@ -8,7 +8,7 @@ export default function DetailRows({ details }) {
   return (
     <View style={styles.rows}>
       {details.map(({ label, value }) => (
-        <View key={label} style={styles.row} accessible>
+        <View key={label} style={styles.detailRow} accessible>
           <AppText variant="caption">{label}</AppText>
           <AppText variant="caption" color={colors.ink} selectable style={styles.detailValue}>
             {value}

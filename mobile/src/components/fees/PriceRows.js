@@ -1,7 +1,6 @@
 import { listPriceRows } from '@frontbench/rules/receipts';
 import { View } from 'react-native';
 import styles from '../../styles/fees/invoiceStyles';
-import { layout } from '../../styles/layout';
 import AppText from '../AppText';
 
 /** The fee, discount, tax and total of an invoice or a receipt. */
@@ -12,8 +11,8 @@ export default function PriceRows({ record, totalLabel }) {
       {rows.map(({ label, value }, index) => {
         const variant = index === rows.length - 1 ? 'strong' : 'body';
         return (
-          <View key={index} style={styles.row} accessible>
-            <AppText variant={variant} style={layout.fill}>
+          <View key={index} style={styles.priceRow} accessible>
+            <AppText variant={variant} style={styles.priceLabel}>
               {label}
             </AppText>
             <AppText variant={variant}>{value}</AppText>

@@ -3,7 +3,15 @@ import { colors, radii, spacing } from '../theme';
 
 export default StyleSheet.create({
   rows: { gap: spacing.sm },
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg },
+  detailRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg },
+  // With large text, the amount moves to its own line instead of overflowing the card.
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
+  },
+  priceLabel: { flexGrow: 1, flexBasis: '45%' },
   detailValue: { flex: 1, textAlign: 'right' },
   divider: { height: 1, backgroundColor: colors.border },
   receiptSummary: { alignItems: 'center', gap: 2 },
@@ -14,5 +22,5 @@ export default StyleSheet.create({
     backgroundColor: colors.boardLight,
   },
   receiptButton: { flexGrow: 1, flexBasis: 130 },
-  rowFooter: { marginTop: 2 },
+  rowFooter: { marginTop: 2, flexWrap: 'wrap' },
 });

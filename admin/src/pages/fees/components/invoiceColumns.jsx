@@ -10,7 +10,12 @@ import { OfficePaymentDialog } from '../dialogs/OfficePaymentDialog';
 
 export function InvoiceBadge({ invoice }) {
   const { label, tone } = describeInvoiceStatus(invoice, useInstitute().timeZone, new Date());
-  return <Badge tone={tone}>{label}</Badge>;
+  return (
+    <div className="actions">
+      <Badge tone={tone}>{label}</Badge>
+      {invoice.isDueAfterRemoval && <Badge tone="neutral">Left the batch</Badge>}
+    </div>
+  );
 }
 
 /** `record` is an invoice or a payment. Its student may have been erased. */

@@ -7,7 +7,7 @@ import { Link } from 'react-router';
 import { Badge } from '../../../components/Badge';
 import { DialogButton } from '../../../components/dialogs/DialogButton';
 import { LocalTime } from '../../../components/LocalTime';
-import { KeepPaymentDialog, RefundDialog } from '../dialogs/paymentDialogs';
+import { ExcessRefundDialog, KeepPaymentDialog, RefundDialog } from '../dialogs/paymentDialogs';
 import { ReceiptDialog } from '../dialogs/ReceiptDialog';
 
 const REVIEW_LABELS = {
@@ -15,6 +15,7 @@ const REVIEW_LABELS = {
   after_cancel: 'Paid after cancelling',
   invoice_changed: 'Invoice had changed',
   refund_failed: 'Refund failed',
+  excess_refund: 'Refunded too much',
 };
 const REFUND_LABELS = { pending: 'Refunding', succeeded: 'Refunded', failed: 'Could not refund' };
 
@@ -34,6 +35,9 @@ function PaymentSummary({ payment }) {
       {reviewDecision && payment.refundedMinor === 0 && (
         <div className="detail">Kept: {reviewDecision}</div>
       )}
+      {reviewDecision && payment.refundedMinor > payment.amountMinor && (
+        <div className="detail">Resolved: {reviewDecision}</div>
+      )}
     </>
   );
 }
@@ -51,6 +55,7 @@ function PaymentActions({ payment }) {
   return (
     <>
       {isRefundable && payment.reviewReason && renderButton('Keep', KeepPaymentDialog)}
+      {payment.reviewReason === 'excess_refund' && renderButton('Resolve', ExcessRefundDialog)}
       {isRefundable && renderButton('Refund', RefundDialog)}
       {renderButton('Receipt', ReceiptDialog)}
     </>

@@ -20,20 +20,44 @@ const REVIEW_EXPLANATIONS = {
   refund_failed: 'The gateway could not send this money back.',
 };
 
-export function KeepPaymentDialog({ payment, onClose }) {
+function DecisionDialog({ payment, reasonLabel, ...dialogProps }) {
   return (
     <FormDialog
-      title={`Keep ${formatMoney(payment.amountMinor, payment.currency)}?`}
-      description={REVIEW_EXPLANATIONS[payment.reviewReason]}
       schema={reasonSchema}
       defaultValues={{ reason: '' }}
       save={(values) => keepPayment(payment.id, values)}
-      submitLabel="Keep payment"
       successMessage="Decision recorded"
-      onClose={onClose}
+      {...dialogProps}
     >
-      <TextField name="reason" label="Reason" hint="Only the office sees this." />
+      <TextField name="reason" label={reasonLabel} hint="Only the office sees this." />
     </FormDialog>
+  );
+}
+
+export function KeepPaymentDialog({ payment, onClose }) {
+  return (
+    <DecisionDialog
+      payment={payment}
+      title={`Keep ${formatMoney(payment.refundableMinor, payment.currency)}?`}
+      description={REVIEW_EXPLANATIONS[payment.reviewReason]}
+      reasonLabel="Reason"
+      submitLabel="Keep payment"
+      onClose={onClose}
+    />
+  );
+}
+
+export function ExcessRefundDialog({ payment, onClose }) {
+  const excess = formatMoney(payment.refundedMinor - payment.amountMinor, payment.currency);
+  return (
+    <DecisionDialog
+      payment={payment}
+      title={`${excess} too much was refunded`}
+      description="This payment was refunded at the office and also in the gateway’s dashboard. To collect the difference, raise a new invoice."
+      reasonLabel="What was decided"
+      submitLabel="Record decision"
+      onClose={onClose}
+    />
   );
 }
 
