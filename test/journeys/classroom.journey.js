@@ -1,4 +1,5 @@
 import { RECONNECT_TIMEOUT_MS } from '@frontbench/rules/classroom';
+import { createLiveClass } from '../../server/test/media/liveClass.js';
 import {
   createBatchWithMembers,
   createSession,
@@ -6,7 +7,6 @@ import {
 } from '../../server/test/support/factories.js';
 import { LAPTOP_VIEWPORT } from '../support/chromium.js';
 import {
-  createLiveClass,
   endClass,
   expectVideoToPlay,
   getVideoProperty,

@@ -57,8 +57,10 @@ test('a muted student who keeps sending is not heard', async ({ openApp }) => {
 test.describe('sound and picture return', () => {
   let page, link;
 
-  test.beforeEach(async ({ openApp }) => {
+  test.beforeEach(async ({ server, openApp }) => {
     await openRoomPage(openApp, teacher);
+    // Lets the student's ticket expire before the class counts as abandoned by its teacher.
+    server.clock.advance(-5 * MINUTE_MS);
     page = await openApp(student, 'about:blank');
     link = await attachUdpLink(page.context());
     await page.goto(path);

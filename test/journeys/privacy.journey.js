@@ -1,3 +1,4 @@
+import { createLiveClass } from '../../server/test/media/liveClass.js';
 import { loadDemoInstitute } from '../../dev/demo/index.js';
 import { sql } from '../../server/db/index.js';
 import { hashPassword } from '../../server/services/accounts/hashing.js';
@@ -5,7 +6,7 @@ import { TEST_PASSWORD } from '../../server/test/accounts/support.js';
 import { createBatchWithMembers } from '../../server/test/support/factories.js';
 import { createPdf, uploadFile } from '../../server/test/support/files.js';
 import { LAPTOP_VIEWPORT } from '../support/chromium.js';
-import { createLiveClass, endClass, expectVideoToPlay } from '../support/classroom.js';
+import { endClass, expectVideoToPlay } from '../support/classroom.js';
 import { expect, getButton, test } from '../support/fixtures.js';
 import { expectMovingPicture } from '../support/media.js';
 import { signInByEmail } from '../support/signIn.js';

@@ -1,12 +1,8 @@
+import { createLiveClass } from '../../server/test/media/liveClass.js';
 import { sql } from '../../server/db/index.js';
 import { startKillableNode } from '../../server/test/classroom/killableNode.js';
 import { LAPTOP_VIEWPORT } from '../support/chromium.js';
-import {
-  createLiveClass,
-  endClass,
-  getPlayerVideo,
-  getVideoProperty,
-} from '../support/classroom.js';
+import { endClass, getPlayerVideo, getVideoProperty } from '../support/classroom.js';
 import { test as base, expect, getButton, getVisibleText } from '../support/fixtures.js';
 import { expectSound } from '../support/media.js';
 

@@ -1,13 +1,4 @@
-import { createBatchWithMembers } from '../../server/test/support/factories.js';
-import { createLiveSession } from '../../server/test/classroom/support.js';
 import { expect, getButton } from './fixtures.js';
-
-/** A batch with a live session, and the app's address of that class as `path`. */
-export async function createLiveClass(server, sessionOverrides) {
-  const members = await createBatchWithMembers(server);
-  const session = await createLiveSession(server, members.batch, sessionOverrides);
-  return { ...members, session, path: `sessions/${session.id}/live` };
-}
 
 export async function endClass(teacherPage) {
   await getButton(teacherPage, 'End class').click();
