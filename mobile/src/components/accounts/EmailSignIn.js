@@ -21,7 +21,10 @@ export default function EmailSignIn({ email, methodChooser, onSwitchMode }) {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField form={form} />
+      <PasswordField
+        form={form}
+        hint="Added by the office? Tap Create an account to set your first password."
+      />
       <Button
         variant="text"
         isCompact
