@@ -1,5 +1,8 @@
-import { MEGABYTE } from '@frontbench/rules/files';
+import { writeFile } from 'node:fs/promises';
+import { buildFileUrl, MEGABYTE } from '@frontbench/rules/files';
+import { chunk } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
+import { sql } from '../../server/db/index.js';
 import {
   createOrientedPhoto,
   ORIENTATIONS,
@@ -25,12 +28,33 @@ import {
 } from '../support/fixtures.js';
 import { chooseFiles, dragWithMouse } from '../support/photos.js';
 
-async function buildPdf(name, byteCount) {
-  return { name, mimeType: 'application/pdf', buffer: await createPdf({ byteCount }) };
+// Playwright passes a path to the browser at once, but takes seconds to transfer a large buffer.
+async function writeInputFile(name, content) {
+  const filePath = test.info().outputPath(name);
+  await writeFile(filePath, content);
+  return filePath;
 }
 
-async function buildPhoto(name) {
-  return { name, mimeType: 'image/jpeg', buffer: await createImage(1200, 1200).toBuffer() };
+async function writePdf(name, byteCount) {
+  return writeInputFile(name, await createPdf({ byteCount }));
+}
+
+async function writePhoto(name) {
+  return writeInputFile(name, await createImage(1200, 1200).toBuffer());
+}
+
+async function writeOrientedPhoto(orientation) {
+  return writeInputFile(`${orientation}.jpg`, await createOrientedPhoto(orientation));
+}
+
+async function uploadFromGallery(page, filePaths) {
+  await chooseFiles(page, 'Gallery', filePaths);
+  await expect(getButton(page, /Uploaded/)).toHaveCount(filePaths.length, { timeout: 60_000 });
+}
+
+async function readUploadedImages(server, user) {
+  const fileIds = await server.db.findValues(sql`select id from files where owner_id = ${user.id}`);
+  return Promise.all(fileIds.map((fileId) => readStoredImage(user, buildFileUrl(fileId))));
 }
 
 async function fetchSubmission(student, assignment) {
@@ -38,7 +62,7 @@ async function fetchSubmission(student, assignment) {
 }
 
 async function submitDraft(page) {
-  await getButton(page, 'Submit').click({ timeout: 90_000 });
+  await getButton(page, 'Submit').click();
   await expect(getButton(page, 'Change files')).toBeVisible();
 }
 
@@ -50,8 +74,8 @@ test('acceptance check 8: a 12 MB file is rejected with a size message', async (
   const page = await openApp(student, `assignments/${assignment.id}`);
 
   await chooseFiles(page, 'Files', [
-    await buildPdf('scan.pdf', 12 * MEGABYTE),
-    await buildPdf('notes.pdf'),
+    await writePdf('scan.pdf', 12 * MEGABYTE),
+    await writePdf('notes.pdf'),
   ]);
 
   await expect(
@@ -71,7 +95,7 @@ test('an assignment is set, submitted, returned, resubmitted and graded', async 
   const teacherPage = await openApp(teacher, sectionPath, { viewport: LAPTOP_VIEWPORT });
   await getButton(teacherPage, 'Add assignment').click();
   await getField(teacherPage, 'Title').fill('Optics');
-  await chooseFiles(teacherPage, 'Files', [await buildPdf('questions.pdf')]);
+  await chooseFiles(teacherPage, 'Files', [await writePdf('questions.pdf')]);
   await expect(getButton(teacherPage, /questions.pdf.*Uploaded/)).toBeVisible();
   await getButton(teacherPage, 'Create assignment').click();
   await getButton(teacherPage, /^Optics/).click();
@@ -79,7 +103,7 @@ test('an assignment is set, submitted, returned, resubmitted and graded', async 
   const studentPage = await openApp(student, sectionPath);
   await getButton(studentPage, /Optics.*Pending/).click();
   await expect(getVisibleText(studentPage, 'questions.pdf')).toBeVisible();
-  await chooseFiles(studentPage, 'Gallery', [await buildPhoto('first.jpg')]);
+  await chooseFiles(studentPage, 'Gallery', [await writePhoto('first.jpg')]);
   await submitDraft(studentPage);
 
   await getButton(teacherPage, 'Open grading').click();
@@ -94,7 +118,7 @@ test('an assignment is set, submitted, returned, resubmitted and graded', async 
   await expect(getVisibleText(studentPage, 'Add the ray diagram.')).toBeVisible();
   await expect(getVisibleText(studentPage, 'Marked by your teacher')).toBeVisible();
   await getButton(studentPage, 'Revise my work').click();
-  await chooseFiles(studentPage, 'Files', [await buildPdf('diagram.pdf')]);
+  await chooseFiles(studentPage, 'Files', [await writePdf('diagram.pdf')]);
   await getButton(studentPage, 'Move diagram.pdf up').click();
   await submitDraft(studentPage);
 
@@ -120,7 +144,7 @@ test('a draft survives a reload, and only its failed upload is sent again', asyn
   const page = await openApp(student, `assignments/${assignment.id}`);
   let uploadCount = 0;
   await page.route('**/files', (route) => (++uploadCount === 1 ? route.abort() : route.continue()));
-  await chooseFiles(page, 'Files', [await buildPdf('first.pdf'), await buildPdf('second.pdf')]);
+  await chooseFiles(page, 'Files', [await writePdf('first.pdf'), await writePdf('second.pdf')]);
   await expect(getButton(page, 'Retry first.pdf')).toBeVisible();
   await expect(getButton(page, /second.pdf.*Uploaded/)).toBeVisible();
 
@@ -134,32 +158,25 @@ test('a draft survives a reload, and only its failed upload is sent again', asyn
   ]);
 });
 
-for (const orientations of [ORIENTATIONS.slice(0, 4), ORIENTATIONS.slice(4)]) {
-  test(`the picker makes 4000 × 3000 photos with EXIF orientations ${orientations} upright within 1600 px`, async ({
-    server,
-    openApp,
-  }) => {
-    // The server leaves a teacher's images at up to 4096 px, so the stored size is the app's doing.
-    const { teacher, assignment } = await setUpAssignment(server);
-    const page = await openApp(teacher, `assignments/${assignment.id}`);
-    await getButton(page, 'Edit assignment').click();
-    for (const orientation of orientations) {
-      const name = `${orientation}.jpg`;
-      await chooseFiles(page, 'Gallery', [
-        { name, mimeType: 'image/jpeg', buffer: await createOrientedPhoto(orientation) },
-      ]);
-      await expect(getVisibleText(page, name)).toBeVisible();
-    }
-    await getButton(page, 'Save').click();
-    await expect(getButton(page, 'Open grading')).toBeVisible();
+test('the picker makes 4000 × 3000 photos in all eight orientations upright within 1600 px', async ({
+  server,
+  openApp,
+}) => {
+  // The server leaves a teacher's images at up to 4096 px, so the stored size is the app's doing.
+  const { teacher, batch } = await createBatchWithMembers(server);
+  const page = await openApp(teacher, `edit-assignment?batchId=${batch.id}`);
 
-    const { fileUrls } = (await teacher.api.get(`/assignments/${assignment.id}`)).body;
-    const images = await Promise.all(fileUrls.map((fileUrl) => readStoredImage(teacher, fileUrl)));
-    expect(images).toMatchObject(
-      orientations.map(() => ({ width: 1600, height: 1200, quadrants: UPRIGHT_QUADRANTS })),
-    );
-  });
-}
+  // The form holds five files at a time.
+  for (const orientations of chunk(ORIENTATIONS, 4)) {
+    await uploadFromGallery(page, await Promise.all(orientations.map(writeOrientedPhoto)));
+    for (const orientation of orientations)
+      await getButton(page, `Remove ${orientation}.jpg`).click();
+  }
+
+  expect(await readUploadedImages(server, teacher)).toMatchObject(
+    ORIENTATIONS.map(() => ({ width: 1600, height: 1200, quadrants: UPRIGHT_QUADRANTS })),
+  );
+});
 
 test('the grading list scrolls through 1,000 students with a bounded number of rows', async ({
   server,
@@ -181,7 +198,7 @@ test('the grading list scrolls through 1,000 students with a bounded number of r
   await getVisibleText(page, 'Student 1001').hover();
 
   await expect(async () => {
-    await page.mouse.wheel(0, 3000);
+    await page.mouse.wheel(0, 10_000);
     expect(await getVisibleText(page, 'Student 1998').count()).toBe(1);
   }).toPass({ intervals: [50] });
 

@@ -1,6 +1,6 @@
 import { getButton } from './fixtures.js';
 
-/** Presses `buttonName` and answers its file chooser with `[{ name, mimeType, buffer }]`. */
+/** Presses `buttonName` and answers its file chooser with paths or `{ name, mimeType, buffer }`s. */
 export async function chooseFiles(page, buttonName, files) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -11,6 +11,8 @@ export async function chooseFiles(page, buttonName, files) {
 
 async function toPagePoints(locator, fractionPoints) {
   await locator.waitFor();
+  // Also waits until the box has stopped changing.
+  await locator.scrollIntoViewIfNeeded();
   const box = await locator.boundingBox();
   return fractionPoints.map(([x, y]) => ({ x: box.x + x * box.width, y: box.y + y * box.height }));
 }

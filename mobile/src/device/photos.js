@@ -1,46 +1,14 @@
-import { MAX_PHOTO_EDGE } from '@frontbench/rules/files';
+import { MAX_PHOTO_EDGE, MEGABYTE } from '@frontbench/rules/files';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import * as ImagePicker from 'expo-image-picker';
 import { getFileSize } from './fileStore';
+import { removeTemporaryFile } from './temporaryFiles';
 
-const DEFAULT_PHOTO_NAME = 'Photo.jpg';
+const JPEG = { format: SaveFormat.JPEG, contentType: 'image/jpeg', extension: 'jpg' };
+const PNG = { format: SaveFormat.PNG, contentType: 'image/png', extension: 'png' };
 const JPEG_QUALITY = 0.8;
-// Quality 1 makes the picker copy the file, EXIF orientation included, without re-encoding it.
-const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
+const MAX_PNG_BYTES = MEGABYTE / 2;
 
-function toSourceImages(result) {
-  return (result?.assets ?? []).map(({ uri, fileName, fileSize }) => ({
-    uri,
-    name: fileName ?? DEFAULT_PHOTO_NAME,
-    size: fileSize,
-  }));
-}
-
-// The camera's own file name is a UUID.
-function toCameraImages(result) {
-  return toSourceImages(result).map((image) => ({ ...image, name: DEFAULT_PHOTO_NAME }));
-}
-
-export async function requestCameraAccess() {
-  return (await ImagePicker.requestCameraPermissionsAsync()).granted;
-}
-
-/** Like the two functions below, resolves to `[{ uri, name, size }]`; empty if cancelled. */
-export async function captureImage() {
-  return toCameraImages(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
-}
-
-export async function pickImages(allowsMultipleSelection) {
-  const options = { ...PICKER_OPTIONS, allowsMultipleSelection, orderedSelection: true };
-  return toSourceImages(await ImagePicker.launchImageLibraryAsync(options));
-}
-
-/** The result of a picker that finished after Android had destroyed the app's activity. */
-export async function recoverPendingImages() {
-  return toCameraImages(await ImagePicker.getPendingResultAsync());
-}
-
-async function renderImage(source, addTransforms = (context) => context) {
+async function renderImage(source, addTransforms) {
   const context = ImageManipulator.manipulate(source);
   try {
     return await addTransforms(context).renderAsync();
@@ -49,36 +17,58 @@ async function renderImage(source, addTransforms = (context) => context) {
   }
 }
 
-// Measures the decoded bitmap, because a picker's width and height can ignore EXIF orientation.
+function exceedsEdge({ width, height }, maxEdge) {
+  return Math.max(width, height) > maxEdge;
+}
+
+function addResize(context, { width, height }, maxEdge) {
+  return context.resize(width >= height ? { width: maxEdge } : { height: maxEdge });
+}
+
+// Measures the decoded bitmap, because a picker's width and height can be missing or swapped.
 async function limitLongEdge(image, maxEdge) {
-  if (Math.max(image.width, image.height) <= maxEdge) return image;
-  const size = image.width >= image.height ? { width: maxEdge } : { height: maxEdge };
+  if (!exceedsEdge(image, maxEdge)) return image;
   try {
-    return await renderImage(image, (context) => context.resize(size));
+    return await renderImage(image, (context) => addResize(context, image, maxEdge));
   } finally {
     image.release();
   }
 }
 
-async function convertToJpeg({ uri: sourceUri, name }, maxEdge, addTransforms) {
-  const image = await limitLongEdge(await renderImage(sourceUri, addTransforms), maxEdge);
+async function saveImage(image, sourceName, { format, contentType, extension }) {
+  const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  const name = sourceName.replace(/(\.\w+)?$/, `.${extension}`);
+  return { uri, name, contentType, size: await getFileSize(uri), width, height };
+}
+
+async function convertImage(source, maxEdge, addTransforms) {
+  const image = await limitLongEdge(await renderImage(source.uri, addTransforms), maxEdge);
   try {
-    const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
-    const { uri, width, height } = await image.saveAsync(options);
-    const jpegName = `${name.replace(/\.\w+$/, '')}.jpg`;
-    const size = await getFileSize(uri);
-    return { uri, name: jpegName, contentType: 'image/jpeg', size, width, height };
+    // JPEG turns transparent pixels black, which hides a diagram's lines.
+    if (source.contentType === PNG.contentType) {
+      const pngFile = await saveImage(image, source.name, PNG);
+      if (pngFile.size <= MAX_PNG_BYTES) return pngFile;
+      removeTemporaryFile(pngFile.uri);
+    }
+    return await saveImage(image, source.name, JPEG);
   } finally {
     image.release();
   }
 }
 
-/** Resolves to an upright JPEG local file within `maxEdge`, with its `width` and `height`. */
-export function preparePhoto(sourceImage, maxEdge = MAX_PHOTO_EDGE) {
-  return convertToJpeg(sourceImage, maxEdge);
+/**
+ * Resolves to an upright local file within `maxEdge`, with its `width` and `height`, and deletes
+ * the picker's full-size copy.
+ */
+export async function preparePhoto(pickedImage, maxEdge = MAX_PHOTO_EDGE) {
+  const photo = await convertImage(pickedImage, maxEdge, (context) =>
+    exceedsEdge(pickedImage, maxEdge) ? addResize(context, pickedImage, maxEdge) : context,
+  );
+  removeTemporaryFile(pickedImage.uri);
+  return photo;
 }
 
 /** Rotates clockwise, then crops to `rectangle`, `{ originX, originY, width, height }` in pixels. */
 export function cropPhoto(photo, degrees, rectangle) {
-  return convertToJpeg(photo, MAX_PHOTO_EDGE, (context) => context.rotate(degrees).crop(rectangle));
+  return convertImage(photo, MAX_PHOTO_EDGE, (context) => context.rotate(degrees).crop(rectangle));
 }

@@ -1,5 +1,5 @@
 import { manipulatorContext } from '../support/deviceMocks';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { randomUUID } from 'node:crypto';
 import { dropConnection, toPage } from '../support/memoryServer';
@@ -36,6 +36,15 @@ test('offers the gallery when the camera is denied', async () => {
 
   expect(await screen.findByText('Crop to the question')).toBeVisible();
   expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('offers the gallery when Android 9 denies the camera its storage permission', async () => {
+  await renderComposer();
+  launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  await pressButton('Camera');
+
+  expect(await screen.findByText('Open gallery')).toBeOnTheScreen();
 });
 
 test('crops in the rotated photo’s coordinates', async () => {
@@ -80,6 +89,20 @@ test('a retry repeats the same request without uploading again', async () => {
   const [firstRequest, secondRequest] = server.getRequests('POST /doubts');
   expect(secondRequest.body).toEqual(firstRequest.body);
   expect(server.getRequests('POST /files')).toHaveLength(1);
+});
+
+test('an upload that finishes after Back leaves the current screen open', async () => {
+  const { server } = await renderComposer();
+  let finishUpload;
+  server.routes['POST /files'] = () => new Promise((resolve) => (finishUpload = resolve));
+  await takePhoto();
+  await pressButton('Submit doubt');
+  await pressButton('Back');
+
+  await act(async () => finishUpload(pageFile));
+
+  await screen.findByText('Doubt sent to your teacher');
+  expect(server.getRequests('GET /doubts/:id')).toEqual([]);
 });
 
 test('sends a student with no batch to join one', async () => {

@@ -1,5 +1,6 @@
 import { drawStroke } from '../support/deviceMocks';
 import { screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { teacher } from '../support/records';
 import { pressButton, renderApp } from '../support/renderApp';
 import { PAGE_FILE_ID, pageFile } from './records';
@@ -39,6 +40,12 @@ test('adds a stroke, in image fractions, to the saved ones', async () => {
       ],
     },
   ]);
+});
+
+test('drops a stroke that the system cancels', async () => {
+  await renderMarking();
+  await drawStroke(State.CANCELLED);
+  expect(screen.getByRole('button', { name: 'Save drawing' })).toBeDisabled();
 });
 
 test('undoes a stroke from an earlier session', async () => {

@@ -1,4 +1,9 @@
-import { acceptUpload, buildPickerResult, mockPickedDocuments } from '../support/deviceMocks';
+import {
+  acceptUpload,
+  buildPickerResult,
+  manipulatorContext,
+  mockPickedDocuments,
+} from '../support/deviceMocks';
 import { MEGABYTE } from '@frontbench/rules/files';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -91,6 +96,27 @@ test('shows progress and disables Submit during an upload', async () => {
 
   expect(await screen.findByLabelText('Uploading notes.pdf')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
+test('disables Submit while another photo is being converted', async () => {
+  await renderAssignment();
+  await attachDocuments({ name: 'notes.pdf' });
+  await screen.findByText('1 KB · Uploaded');
+  manipulatorContext.renderAsync.mockReturnValueOnce(new Promise(() => {}));
+
+  await pressButton('Camera');
+
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
+test('takes no new file while submitting', async () => {
+  const { server } = await renderAssignment();
+  server.routes[SUBMIT_ROUTE] = () => new Promise(() => {});
+  await attachDocuments({ name: 'notes.pdf' });
+
+  await pressButton('Submit');
+
+  expect(await screen.findByRole('button', { name: 'Camera', disabled: true })).toBeVisible();
 });
 
 test('a stalled upload can be cancelled and retried', async () => {

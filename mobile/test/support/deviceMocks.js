@@ -6,23 +6,24 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { randomUUID } from 'node:crypto';
 import { Image } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
-function createLocalUri() {
+export function createLocalUri(content = 'content') {
   const file = new File(Paths.cache, randomUUID());
   file.create();
-  file.write('content');
+  file.write(content);
   return file.uri;
 }
 
-const renderedImage = {
+export const renderedImage = {
   width: 1200,
   height: 900,
   saveAsync: async () => ({ uri: createLocalUri(), width: 1200, height: 900 }),
@@ -32,7 +33,8 @@ const renderedImage = {
 export const manipulatorContext = {
   rotate: jest.fn().mockReturnThis(),
   crop: jest.fn().mockReturnThis(),
-  renderAsync: async () => renderedImage,
+  resize: jest.fn().mockReturnThis(),
+  renderAsync: jest.fn(async () => renderedImage),
   release() {},
 };
 
@@ -56,14 +58,16 @@ export function acceptUpload() {
   return { url: `/files/${randomUUID()}`, contentType: 'application/pdf' };
 }
 
-export async function drawStroke() {
+export async function drawStroke(finalState = State.END) {
   const photo = await screen.findByLabelText('Photo to draw on');
   fireEvent(photo, 'layout', { nativeEvent: { layout: { width: 400, height: 300 } } });
   await act(async () => jest.runAllTicks());
   await act(async () =>
     fireGestureHandler(getByGestureTestId('pen'), [
-      { x: 100, y: 150 },
-      { x: 300, y: 150 },
+      { state: State.BEGAN, x: 100, y: 150 },
+      { state: State.ACTIVE, x: 100, y: 150 },
+      { state: State.ACTIVE, x: 300, y: 150 },
+      { state: finalState, x: 300, y: 150 },
     ]),
   );
 }

@@ -1,5 +1,6 @@
 import { MAX_ASSIGNMENT_FILES } from '@frontbench/rules/assignments';
 import { getUploadLimits, MEGABYTE, UPLOAD_TYPES } from '@frontbench/rules/files';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { pickDocuments } from '../../device/documentPicker';
 import { useUser } from '../../stores/authStore';
@@ -10,7 +11,7 @@ import UploadList from '../files/UploadList';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 
 /** Adds, previews, reorders and removes the items of `uploads` (from useUploads). */
-export default function AttachmentEditor({ uploads, recoveryTarget }) {
+export default function AttachmentEditor({ uploads, recoveryTarget, isSubmitting }) {
   const { maxBytes } = getUploadLimits(useUser());
   const picker = usePhotoPicker({
     allowsMultiple: true,
@@ -19,6 +20,11 @@ export default function AttachmentEditor({ uploads, recoveryTarget }) {
     onPicked: uploads.addFiles,
     onProblems: uploads.addProblems,
   });
+  const { setIsPreparing } = uploads;
+  useEffect(() => {
+    setIsPreparing(picker.isPreparing);
+    return () => setIsPreparing(false);
+  }, [picker.isPreparing, setIsPreparing]);
 
   async function addDocuments() {
     try {
@@ -33,6 +39,7 @@ export default function AttachmentEditor({ uploads, recoveryTarget }) {
       <UploadList uploads={uploads} />
       <SourceTiles
         picker={picker}
+        isDisabled={isSubmitting}
         extraSources={[{ label: 'Files', icon: 'document-outline', onPress: addDocuments }]}
       />
       <AppText variant="caption">

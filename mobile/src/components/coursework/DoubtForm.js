@@ -12,8 +12,6 @@ import ProgressBar from '../ProgressBar';
 import Screen from '../Screen';
 import DoubtPhotoField from './DoubtPhotoField';
 
-// The file's own name may identify the student, and a published doubt shares the file.
-const PHOTO_NAME = 'Question.jpg';
 const formSchema = newDoubtSchema.pick({ batchId: true, note: true });
 
 function getBatchOptions(batches) {
@@ -37,7 +35,8 @@ export default function DoubtForm({ title, batches, onCrop, onSent }) {
     if (lastUploadRef.current?.clientId !== clientId) {
       const localFile = {
         ...croppedPhoto,
-        name: PHOTO_NAME,
+        // The file's own name may identify the student, and a published doubt shares the file.
+        name: croppedPhoto.name.replace(/^.*\./, 'Question.'),
         uri: await resolveLocalUri(croppedPhoto.storeKey),
       };
       const { url } = await uploadFile(localFile, { onProgress: setUploadProgress });

@@ -32,7 +32,8 @@ export default function DoubtMessage({ doubt, message }) {
           variant="secondary"
           isCompact
           icon="pencil"
-          label="Draw on this photo"
+          label="Draw"
+          accessibilityLabel="Draw on this photo"
           requiresNetwork
           style={styles.drawButton}
           onPress={() =>

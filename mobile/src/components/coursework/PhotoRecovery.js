@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { documentStore } from '../../device/fileStore';
-import { recoverPendingImages } from '../../device/photos';
+import { recoverPendingImages } from '../../device/photoPicker';
 import { useIsHydrated } from '../../stores/createUserStore';
 import {
   MAX_UNCROPPED_EDGE,
@@ -16,9 +16,10 @@ import { preparePhotos } from '../photos/usePhotoPicker';
 import { showErrorToast } from '../toasts';
 
 async function addToDraft({ assignmentId }, images) {
-  const { photos } = await preparePhotos(images, {
+  const { photos, problems } = await preparePhotos(images, {
     maxEdge: assignmentId ? undefined : MAX_UNCROPPED_EDGE,
   });
+  if (problems.length > 0) showErrorToast(problems[0]);
   for (const photo of photos) {
     if (assignmentId) {
       const item = await createUploadItem(documentStore, photo);

@@ -1,10 +1,22 @@
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
+import AppText from '../AppText';
 import Button from '../Button';
 import { confirmAction } from '../confirmAction';
 import Notice from '../Notice';
 
 const EXPIRED_UPLOAD_MESSAGE = 'Your files are being uploaded again. Tap Submit when they finish.';
+
+function UploadHint({ items }) {
+  if (items.every((item) => item.status === 'uploaded')) return null;
+  return (
+    <AppText variant="caption" isCentered>
+      {items.some((item) => item.status === 'failed')
+        ? 'Retry or remove what did not upload.'
+        : 'Stay here while your files upload, then submit.'}
+    </AppText>
+  );
+}
 
 export default function SubmitFooter({ draft, submission }) {
   const { uploads, submitError } = draft;
@@ -43,6 +55,7 @@ export default function SubmitFooter({ draft, submission }) {
           }
         />
       )}
+      <UploadHint items={uploads.items} />
       <View style={layout.row}>
         {submission && <Button variant="text" label="Cancel" onPress={handleCancel} />}
         <Button

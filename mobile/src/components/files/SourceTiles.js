@@ -7,19 +7,26 @@ import LoadingState from '../LoadingState';
 import Touchable from '../Touchable';
 
 /** Tiles for the camera and gallery of `picker` (from usePhotoPicker), then `extraSources`. */
-export default function SourceTiles({ picker, extraSources = [] }) {
+export default function SourceTiles({ picker, extraSources = [], isDisabled = false }) {
   if (picker.isPreparing) return <LoadingState />;
   const sources = [
     { label: 'Camera', icon: 'camera-outline', onPress: picker.openCamera },
     { label: 'Gallery', icon: 'images-outline', onPress: picker.openGallery },
     ...extraSources,
   ];
+  const color = isDisabled ? colors.inkMuted : colors.board;
   return (
     <View style={styles.sources}>
       {sources.map(({ label, icon, onPress }) => (
-        <Touchable key={label} aria-label={label} style={styles.source} onPress={onPress}>
-          <Icon name={icon} size={26} />
-          <AppText variant="strong" color={colors.board}>
+        <Touchable
+          key={label}
+          aria-label={label}
+          style={styles.source}
+          disabled={isDisabled}
+          onPress={onPress}
+        >
+          <Icon name={icon} size={26} color={color} />
+          <AppText variant="strong" color={color}>
             {label}
           </AppText>
         </Touchable>

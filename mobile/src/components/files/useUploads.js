@@ -31,6 +31,8 @@ export function appendUploadItem(items, newItem) {
 /** useUploads for a caller that keeps `items` itself. `setItems` receives an updater function. */
 export function useControlledUploads({ items, setItems, fileStore, maxCount, limits }) {
   const [problems, setProblems] = useState([]);
+  // True while picked photos are being converted, before they become items.
+  const [isPreparing, setIsPreparing] = useState(false);
   const { getUploadState, retryItem, cancelItem } = useUploadQueue({
     items,
     fileStore,
@@ -79,7 +81,8 @@ export function useControlledUploads({ items, setItems, fileStore, maxCount, lim
   return {
     items: items.map((item) => ({ ...item, ...getUploadState(item) })),
     fileUrls: items.map((item) => item.url).filter(Boolean),
-    isComplete: items.every((item) => item.url),
+    isComplete: !isPreparing && items.every((item) => item.url),
+    setIsPreparing,
     problems,
     addProblems: (newProblems) => setProblems((list) => [...new Set([...list, ...newProblems])]),
     addFiles,

@@ -71,7 +71,7 @@ export default function CropStage({ photo, quarterTurns, crop, onCropChange }) {
             source={{ uri: photo.uri }}
             accessible
             accessibilityLabel="Photo to crop"
-            style={[rotateSize(imageSize, quarterTurns), rotation]}
+            style={[stageStyles.image, rotateSize(imageSize, quarterTurns), rotation]}
           />
           <CropFrame crop={crop} imageSize={imageSize} />
         </View>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, Image, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { useLocalUri } from '../../api/files';
 import { layout } from '../../styles/layout';
 import styles from '../../styles/photos/stageStyles';
@@ -36,7 +36,8 @@ function createGesture(zoom, pen) {
     .onUpdate((event) => pen.onMove(zoom.toImagePoint(event)))
     // A second finger starts a pinch, so the first one's stroke is unintended.
     .onTouchesDown((event) => event.numberOfTouches > 1 && pen.onCancel())
-    .onFinalize(pen.onEnd);
+    // The system cancels the touch that turns into Android's Back swipe.
+    .onFinalize(({ state }) => (state === State.CANCELLED ? pen.onCancel() : pen.onEnd()));
   return Gesture.Simultaneous(pinch, pan, stroke);
 }
 
@@ -61,7 +62,7 @@ function ImageStage({ uri, label, pen, renderOverlay }) {
               resizeMode="contain"
               // Android otherwise decodes a local file at the view's size, which blurs when zoomed.
               resizeMethod="scale"
-              style={imageSize}
+              style={[styles.image, imageSize]}
             />
             {renderOverlay?.(imageSize)}
           </Animated.View>

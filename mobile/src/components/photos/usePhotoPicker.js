@@ -1,6 +1,7 @@
 import { describeOversizedFile } from '@frontbench/rules/files';
 import { useState } from 'react';
-import { captureImage, pickImages, preparePhoto, requestCameraAccess } from '../../device/photos';
+import { CameraPermissionError, captureImage, pickImages } from '../../device/photoPicker';
+import { preparePhoto } from '../../device/photos';
 import { usePickerStore } from '../../stores/pickerStore';
 import { confirmAction } from '../confirmAction';
 import { showErrorToast } from '../toasts';
@@ -21,7 +22,7 @@ export async function preparePhotos(images, { maxEdge, maxBytes = Infinity }) {
 }
 
 /**
- * Calls `onPicked` with a non-empty array of upright JPEG local files within `maxEdge` (1600 px by
+ * Calls `onPicked` with a non-empty array of upright local files within `maxEdge` (1600 px by
  * default). `actions` lists both sources for an ActionSheet.
  */
 export function usePhotoPicker({
@@ -42,8 +43,9 @@ export function usePhotoPicker({
       const { photos, problems } = await preparePhotos(images, { maxEdge, maxBytes });
       if (photos.length > 0) await onPicked(photos);
       if (problems.length > 0) onProblems(problems);
-    } catch {
-      onProblems(['Could not get that photo. Try again, or choose another.']);
+    } catch (error) {
+      if (error instanceof CameraPermissionError) await offerGallery();
+      else onProblems(['Could not get that photo. Try again, or choose another.']);
     } finally {
       usePickerStore.setState({ recoveryTarget: null });
       setIsPreparing(false);
@@ -54,8 +56,11 @@ export function usePhotoPicker({
     return runPicker(() => pickImages(allowsMultiple), maxGalleryBytes);
   }
 
-  async function openCamera() {
-    if (await requestCameraAccess()) return runPicker(captureImage);
+  function openCamera() {
+    return runPicker(captureImage);
+  }
+
+  async function offerGallery() {
     const isConfirmed = await confirmAction({
       title: 'The camera is not allowed',
       message: 'Choose a photo from your gallery instead, or allow the camera in Settings.',

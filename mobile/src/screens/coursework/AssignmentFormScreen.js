@@ -72,7 +72,7 @@ function AssignmentForm({ title, batchId, assignment, onSaved }) {
       />
       <NumberField form={form} name="maxMarks" label="Maximum marks" />
       <FieldFrame label="Attachments">
-        <AttachmentEditor uploads={uploads} />
+        <AttachmentEditor uploads={uploads} isSubmitting={form.formState.isSubmitting} />
       </FieldFrame>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { joinDetails } from '@frontbench/rules/text';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useDoubt, useReplyToDoubt } from '../../api/doubts';
+import AppText from '../../components/AppText';
 import DoubtActions from '../../components/coursework/DoubtActions';
 import DoubtMessage from '../../components/coursework/DoubtMessage';
 import DoubtStatusBadge from '../../components/coursework/DoubtStatusBadge';
@@ -68,6 +69,11 @@ export default function DoubtThreadScreen({ route }) {
           {listMessages(doubt).map((message) => (
             <DoubtMessage key={message.id} doubt={doubt} message={message} />
           ))}
+          {doubt.status === 'open' && !isStaff(user) && (
+            <AppText variant="caption" isCentered>
+              You will get a notification when your teacher answers.
+            </AppText>
+          )}
           <DoubtActions doubt={doubt} />
         </View>
       )}

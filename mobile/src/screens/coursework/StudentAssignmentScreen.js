@@ -66,6 +66,7 @@ export default function StudentAssignmentScreen({ route }) {
             {draft.isEditing ? (
               <AttachmentEditor
                 uploads={draft.uploads}
+                isSubmitting={draft.isSubmitting}
                 recoveryTarget={{ screenName: route.name, params: { assignmentId } }}
               />
             ) : (

@@ -13,6 +13,8 @@ export default StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.stage,
   },
+  // Shows through a transparent PNG.
+  image: { backgroundColor: colors.white },
   nonInteractive: { pointerEvents: 'none' },
   zoomControls: {
     position: 'absolute',

@@ -1,0 +1,3 @@
+export function removeTemporaryFile(uri) {
+  URL.revokeObjectURL(uri);
+}
