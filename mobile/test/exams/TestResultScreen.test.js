@@ -29,3 +29,8 @@ test('says when late answers are waiting for the teacher', async () => {
   await renderResult({ lateStatus: 'pending' });
   expect(await screen.findByText(/if your teacher accepts them/)).toBeVisible();
 });
+
+test('a student in no group is told why there is no comparison', async () => {
+  await renderResult({ groups: [] });
+  expect(await screen.findByText(/once the teacher has assigned a peer group/)).toBeVisible();
+});

@@ -9,6 +9,7 @@ import KeyRow from '../../components/exams/KeyRow';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import GroupComparisonCard from '../../components/performance/GroupComparisonCard';
+import NoGroupCard from '../../components/performance/NoGroupCard';
 import ResultTiles from '../../components/performance/ResultTiles';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
@@ -48,6 +49,7 @@ function ResultDetails({ result }) {
       {result.isClosedByServer && (
         <Notice message="Time ran out, so your last saved answers were submitted for you." />
       )}
+      {result.groups.length === 0 && <NoGroupCard />}
       {result.groups.map((group) => (
         <GroupComparisonCard key={group.id} title={group.name} result={result} group={group}>
           <Button

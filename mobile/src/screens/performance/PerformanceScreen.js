@@ -8,6 +8,7 @@ import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import GroupComparisonCard from '../../components/performance/GroupComparisonCard';
+import NoGroupCard from '../../components/performance/NoGroupCard';
 import ResultTiles from '../../components/performance/ResultTiles';
 import ScoreTrendCard from '../../components/performance/ScoreTrendCard';
 import TopicAccuracies from '../../components/performance/TopicAccuracies';
@@ -51,6 +52,7 @@ function PerformanceOverview({ performance: { items: results, topics, student },
     <>
       <ResultTiles result={latestResult} scoreLabel="Last score" tone="cream" />
       <ScoreTrendCard results={results} studentLabel={studentLabel} />
+      {latestResult.groups.length === 0 && <NoGroupCard />}
       {latestResult.groups.map((group) => (
         <GroupComparisonCard
           key={group.id}
