@@ -17,7 +17,7 @@ import { FULL_RATE_BP, MAX_AMOUNT_MINOR } from './money.js';
 export const MAX_PLAN_INVOICE_COUNT = 36;
 export const MAX_REPORT_DAYS = 366;
 
-const AMOUNT_MESSAGE = 'Enter an amount in figures, such as 18500.';
+const AMOUNT_MESSAGE = 'This amount is unclear. Type plain figures, such as 18500.';
 const RATE_MESSAGE = 'Enter a percentage from 0 to 100.';
 const COUNT_MESSAGE = `Enter a number from 1 to ${MAX_PLAN_INVOICE_COUNT}.`;
 

@@ -38,7 +38,7 @@ test('refuses an ambiguous amount beside its field', async () => {
 
   await submitNewInvoice(user, '18,50');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Enter an amount in figures');
+  expect(await screen.findByRole('alert')).toHaveTextContent('This amount is unclear');
   expect(server.getRequests('POST /invoices')).toEqual([]);
 });
 

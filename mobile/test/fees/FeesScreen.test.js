@@ -24,6 +24,13 @@ test('lists each invoice with its status', async () => {
   }
 });
 
+test('totals several unpaid invoices', async () => {
+  await renderFees([dueInvoice, { ...dueInvoice, id: 'invoice-2' }]);
+
+  expect(await screen.findByText('₹18,200.00')).toBeVisible();
+  expect(screen.getByText('₹500.00')).toBeVisible();
+});
+
 test('says to pay at the office when there is no gateway', async () => {
   const routes = { 'GET /institute': { ...institute, hasOnlinePayments: false } };
   await renderFees([dueInvoice], { routes });

@@ -6,13 +6,14 @@ import { useOpenScreen } from '../../navigation/useOpenScreen';
 import styles from '../../styles/fees/invoiceStyles';
 import { layout } from '../../styles/layout';
 import AppText from '../AppText';
+import Card from '../Card';
 import EmptyState from '../EmptyState';
 import ListRow from '../ListRow';
 import Notice from '../Notice';
 import PagedList from '../PagedList';
 import { hasUsableData } from '../QueryState';
 import Section from '../Section';
-import StatTiles from '../StatTiles';
+import AmountRows from './AmountRows';
 import DueInvoiceCard from './DueInvoiceCard';
 import InvoiceBadge from './InvoiceBadge';
 
@@ -33,13 +34,22 @@ function InvoiceRow({ invoice }) {
   );
 }
 
-function FeesSummary({ page: { items, outstandingMinor, overdueMinor } }) {
-  const unpaidInvoices = items.filter(isUnpaid);
-  const [{ currency }] = items;
-  const stats = [
-    { label: 'Overdue', value: formatMoney(overdueMinor, currency) },
-    { label: 'Left to pay', value: formatMoney(outstandingMinor, currency) },
-  ];
+function TotalsCard({ page: { outstandingMinor, overdueMinor }, currency }) {
+  const rows = [
+    { label: 'Overdue', amountMinor: overdueMinor },
+    { label: 'Total left to pay', amountMinor: outstandingMinor },
+  ]
+    .filter(({ amountMinor }) => amountMinor > 0)
+    .map(({ label, amountMinor }) => ({ label, value: formatMoney(amountMinor, currency) }));
+  return (
+    <Card>
+      <AmountRows rows={rows} />
+    </Card>
+  );
+}
+
+function FeesSummary({ page }) {
+  const unpaidInvoices = page.items.filter(isUnpaid);
   return (
     <>
       {unpaidInvoices.length > 0 ? (
@@ -51,7 +61,9 @@ function FeesSummary({ page: { items, outstandingMinor, overdueMinor } }) {
           message="Nothing to pay right now."
         />
       )}
-      {unpaidInvoices.length > 1 && <StatTiles stats={stats} />}
+      {unpaidInvoices.length > 1 && (
+        <TotalsCard page={page} currency={unpaidInvoices[0].currency} />
+      )}
       <Section title="Invoices and receipts" />
     </>
   );

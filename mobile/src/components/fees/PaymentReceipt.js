@@ -1,6 +1,7 @@
 import { formatMoney } from '@frontbench/rules/money';
 import {
   formatReceiptNumber,
+  listPriceRows,
   listReceiptDetails,
   renderReceiptHtml,
 } from '@frontbench/rules/receipts';
@@ -18,8 +19,8 @@ import Icon from '../Icon';
 import Notice from '../Notice';
 import QueryState from '../QueryState';
 import { showErrorToast } from '../toasts';
+import AmountRows from './AmountRows';
 import DetailRows from './DetailRows';
-import PriceRows from './PriceRows';
 
 function ExportButton({ exportReceipt, ...buttonProps }) {
   const { mutate, isPending } = useMutation({
@@ -54,7 +55,7 @@ function ReceiptCard({ receipt }) {
         </AppText>
       </View>
       <View style={styles.divider} />
-      <PriceRows record={receipt} totalLabel="Total paid" />
+      <AmountRows rows={listPriceRows(receipt, 'Total paid')} />
       <View style={styles.divider} />
       <DetailRows details={listReceiptDetails(receipt)} />
       <View style={styles.divider} />

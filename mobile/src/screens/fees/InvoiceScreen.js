@@ -1,12 +1,13 @@
 import { isPayable, isUnpaid } from '@frontbench/rules/invoices';
+import { listPriceRows } from '@frontbench/rules/receipts';
 import { View } from 'react-native';
 import { useCancelPayment, useInvoice } from '../../api/fees';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import AmountRows from '../../components/fees/AmountRows';
 import DetailRows from '../../components/fees/DetailRows';
 import DueInvoiceCard from '../../components/fees/DueInvoiceCard';
 import PaymentReceipt from '../../components/fees/PaymentReceipt';
-import PriceRows from '../../components/fees/PriceRows';
 import LoadingState from '../../components/LoadingState';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -48,7 +49,7 @@ function InvoiceSummary({ invoice }) {
         />
       )}
       <Card>
-        <PriceRows record={invoice} totalLabel="Total" />
+        <AmountRows rows={listPriceRows(invoice, 'Total')} />
         <View style={styles.divider} />
         <DetailRows details={details} />
       </Card>

@@ -5,14 +5,14 @@ export default StyleSheet.create({
   rows: { gap: spacing.sm },
   detailRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg },
   // With large text, the amount moves to its own line instead of overflowing the card.
-  priceRow: {
+  amountRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: spacing.lg,
   },
-  priceLabel: { flexGrow: 1, flexBasis: '45%' },
-  detailValue: { flex: 1, textAlign: 'right' },
+  amountLabel: { flexGrow: 1, flexBasis: '45%' },
+  detailValue: { flex: 1, minWidth: 0, textAlign: 'right' },
   divider: { height: 1, backgroundColor: colors.border },
   receiptSummary: { alignItems: 'center', gap: 2 },
   receiptIcon: {

@@ -1,18 +1,16 @@
-import { listPriceRows } from '@frontbench/rules/receipts';
 import { View } from 'react-native';
 import styles from '../../styles/fees/invoiceStyles';
 import AppText from '../AppText';
 
-/** The fee, discount, tax and total of an invoice or a receipt. */
-export default function PriceRows({ record, totalLabel }) {
-  const rows = listPriceRows(record, totalLabel);
+/** `rows` is `[{ label, value }]`, ending in the total. */
+export default function AmountRows({ rows }) {
   return (
     <View style={styles.rows}>
       {rows.map(({ label, value }, index) => {
         const variant = index === rows.length - 1 ? 'strong' : 'body';
         return (
-          <View key={index} style={styles.priceRow} accessible>
-            <AppText variant={variant} style={styles.priceLabel}>
+          <View key={index} style={styles.amountRow} accessible>
+            <AppText variant={variant} style={styles.amountLabel}>
               {label}
             </AppText>
             <AppText variant={variant}>{value}</AppText>
