@@ -15,6 +15,7 @@ export default function ListRow({
   iconTone = 'success',
   leading,
   title,
+  titleLineCount = 2,
   subtitle,
   trailing,
   action,
@@ -35,7 +36,11 @@ export default function ListRow({
           </View>
         )}
         <View style={layout.fill}>
-          <AppText variant="strong" numberOfLines={2} color={isDisabled && colors.inkMuted}>
+          <AppText
+            variant="strong"
+            numberOfLines={titleLineCount}
+            color={isDisabled && colors.inkMuted}
+          >
             {title}
           </AppText>
           {Boolean(subtitle) && (

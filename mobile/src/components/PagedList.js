@@ -48,6 +48,7 @@ export default function PagedList({
       data={items}
       keyExtractor={getItemKey}
       renderItem={renderRow}
+      tabIndex={0}
       initialNumToRender={14}
       onEndReached={query.isError ? undefined : loadNextPage}
       refreshControl={useRefreshControl()}

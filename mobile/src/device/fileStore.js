@@ -7,8 +7,8 @@ export const STORE_DIRECTORY_NAME = 'frontbench';
 let downloadCount = 0;
 
 function createFileStore(getParentDirectory) {
-  function getFile(key) {
-    const directory = new Directory(getParentDirectory(), STORE_DIRECTORY_NAME);
+  function getFile(key, parentDirectory = getParentDirectory()) {
+    const directory = new Directory(parentDirectory, STORE_DIRECTORY_NAME);
     directory.create({ idempotent: true, intermediates: true });
     return new File(directory, key.replace(/[^\w.-]/g, '_'));
   }
@@ -21,7 +21,8 @@ function createFileStore(getParentDirectory) {
 
     /** `onProgress` receives 0 to 1. An interrupted download leaves nothing under `key`. */
     async download(key, url, { headers, signal, onProgress }) {
-      const partialFile = getFile(`${key}.${downloadCount++}.partial`);
+      // In the cache, so that the system reclaims it if the app is killed before it finishes.
+      const partialFile = getFile(`${key}.${downloadCount++}.partial`, Paths.cache);
       try {
         await File.downloadFileAsync(url, partialFile, {
           headers,

@@ -11,6 +11,8 @@ export function useOpenScreen() {
   const navigation = useNavigation();
   const { role } = useUser();
   return (name, params) => {
+    // The second tap of a double tap arrives after the calling screen has lost focus.
+    if (!navigation.isFocused()) return;
     const isTab = TAB_NAMES_BY_ROLE[role].includes(name);
     navigation.dispatch(
       isTab ? createOpenTabAction(name, params) : StackActions.push(name, params),

@@ -6,9 +6,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 const KEY_PREFIX = 'frontbench.store.';
 const loadedStores = [];
 
+const jsonStorage = createJSONStorage(() => AsyncStorage);
+// An unreadable value counts as empty: after a failed read, zustand never reports hydration.
+const storage = { ...jsonStorage, getItem: (key) => jsonStorage.getItem(key).catch(() => null) };
+
 /** A zustand store that is written to device storage on every change and cleared on sign-out. */
 export function createUserStore(name, createState, persistOptions) {
-  const storage = createJSONStorage(() => AsyncStorage);
   const useStore = create(
     persist(createState, { name: KEY_PREFIX + name, storage, ...persistOptions }),
   );

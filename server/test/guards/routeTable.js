@@ -235,6 +235,7 @@ export const ROUTE_TABLE = [
   ['PUT /invoices/:id/discount', ADMIN, ['invoice'], { body: { discountMinor: 100, label: 'Sibling' } }],
   ['POST /invoices/:id/split', ADMIN, ['invoice'], { body: { amountMinor: 100, balanceDueAt: TOMORROW } }],
   ['POST /invoices/:id/void', ADMIN, ['invoice'], { body: { reason } }],
+  ['POST /students/:id/invoices/void-after-removal', ADMIN, ['student']],
   ['GET /payments', ADMIN],
   ['POST /payments/:id/keep', ADMIN, ['payment'], { body: { reason }, status: 409 }],
   ['POST /payments/:id/refunds', ADMIN, ['payment'], { body: { method: 'cash', amountMinor: 100, reason } }],
