@@ -1,6 +1,6 @@
 import { formatCount } from '@frontbench/rules/text';
-import { View } from 'react-native';
-import styles from '../../styles/coursework/reviewStyles';
+import { useWindowDimensions, View } from 'react-native';
+import styles, { getMarksFieldStyle } from '../../styles/coursework/reviewStyles';
 import { layout } from '../../styles/layout';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -11,6 +11,7 @@ import Notice from '../Notice';
 /** The marks form: a column beside the pages when `isWide`, otherwise two compact rows. */
 export default function GradePanel({ form, submission, isWide, onReturn }) {
   const { previousComment, maxMarks, nextSubmissionId, remainingCount } = submission;
+  const { fontScale } = useWindowDimensions();
   return (
     <>
       {Boolean(previousComment) && (
@@ -26,7 +27,7 @@ export default function GradePanel({ form, submission, isWide, onReturn }) {
           allowsDecimals
           autoFocus={isWide}
           trailing={<AppText style={styles.maxMarks}>{`/ ${maxMarks}`}</AppText>}
-          style={styles.marksField}
+          style={getMarksFieldStyle(fontScale)}
           inputStyle={!isWide && styles.footerInput}
           onSubmitEditing={form.submit}
         />

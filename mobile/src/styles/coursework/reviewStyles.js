@@ -1,6 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../theme';
 
+/** Widens with the system's text size, so that marks such as 17.25 are not cut off. */
+export function getMarksFieldStyle(fontScale) {
+  return { width: 74 + 50 * fontScale };
+}
+
 export default StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   toolbar: {
@@ -22,7 +27,6 @@ export default StyleSheet.create({
   },
   panelContent: { padding: spacing.lg, gap: spacing.md },
   fieldRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  marksField: { width: 124 },
   maxMarks: { paddingRight: spacing.md, marginLeft: -spacing.sm, color: colors.inkMuted },
   footerInput: { minHeight: 66, maxHeight: 92 },
   tallComment: { minHeight: 180 },
