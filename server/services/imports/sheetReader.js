@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { difference, maxBy } from 'es-toolkit/array';
 import { fileTypeFromBuffer } from 'file-type';
 import { ValidationError } from '../../errors.js';
 import { parseCsv } from './csv.js';
@@ -110,8 +110,10 @@ function mapCellsToColumns({ cells }, header, columns) {
 /**
  * Reads a CSV or .xlsx `buffer`. `columns` maps each key to `{ labels, isRequired? }`.
  * Returns `rows` (`{ line, values }`, where every value is a trimmed string), `problems`
- * (`{ line, message }`, for unreadable rows), `headerLine` and the header's `unknownLabels`.
- * Rows and problems also have `sheet` when several worksheets have the header.
+ * (`{ line, message }`, for unreadable rows) and `headerLine`. What was not read is in
+ * `unknownLabels` (of the header), `objects` (`{ line }`, for pictures and equations) and
+ * `skippedSheetNames` (worksheets that have values but no header).
+ * Rows, problems and objects also have `sheet` when several worksheets have the header.
  */
 export async function readSheet(buffer, { columns, maxRows }) {
   const worksheets = (await isWorkbook(buffer))
@@ -130,10 +132,14 @@ export async function readSheet(buffer, { columns, maxRows }) {
 
   const rows = [];
   const problems = [];
-  for (const { name, records, header } of tables) {
+  const objects = [];
+  for (const { name, records, header, objectLines = [] } of tables) {
     assertUniqueColumns(header);
+    const toLocation = (line) => ({ line, ...(tables.length > 1 && { sheet: name }) });
+    // An object above the header is a logo or a title.
+    for (const line of objectLines) if (line >= header.line) objects.push(toLocation(line));
     for (const record of records.filter((candidate) => isDataRecord(candidate, header))) {
-      const location = { line: record.line, ...(tables.length > 1 && { sheet: name }) };
+      const location = toLocation(record.line);
       const message = findRecordProblem(record, header);
       if (message) problems.push({ ...location, message });
       else rows.push({ ...location, values: mapCellsToColumns(record, header, columns) });
@@ -145,5 +151,8 @@ export async function readSheet(buffer, { columns, maxRows }) {
 
   const { cells, keys, line } = tables[0].header;
   const unknownLabels = cells.filter((cell, index) => cell && !keys[index]).map(String);
-  return { rows, problems, headerLine: line, unknownLabels };
+  const skippedSheetNames = difference(candidates, tables)
+    .filter(({ records }) => records.some((record) => record.cells.some(Boolean)))
+    .map(({ name }) => name);
+  return { rows, problems, headerLine: line, unknownLabels, objects, skippedSheetNames };
 }

@@ -4,6 +4,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { ValidationError } from '../../errors.js';
 import { convertToDisplayedText, findPercentStyles, formatNumber } from './workbookFormatting.js';
+import { findObjectLines, removePictureCells } from './workbookObjects.js';
 
 const MAX_UNPACKED_BYTES = 30 * MEGABYTE;
 const MAX_GRID_CELLS = 2_000_000;
@@ -36,8 +37,7 @@ function countGridCells(sheetXml) {
   return rowCount * columnCount;
 }
 
-function prepareWorkbook(buffer) {
-  const xmlFiles = unpackXmlFiles(buffer);
+function prepareWorkbook(xmlFiles) {
   const cellCount = Object.values(xmlFiles).reduce((sum, xml) => sum + countGridCells(xml), 0);
   if (cellCount > MAX_GRID_CELLS) {
     throw new ValidationError(
@@ -46,7 +46,8 @@ function prepareWorkbook(buffer) {
     );
   }
   const percentStyles = findPercentStyles(xmlFiles['xl/styles.xml'] ?? '');
-  const rewriteFile = (xml) => strToU8(convertToDisplayedText(xml, percentStyles));
+  const rewriteFile = (xml) =>
+    strToU8(convertToDisplayedText(removePictureCells(xml), percentStyles));
   return Buffer.from(zipSync(mapValues(xmlFiles, rewriteFile), { level: 0 }));
 }
 
@@ -57,12 +58,15 @@ function convertCell(value) {
   return (value ?? '').replace(/\r\n?/g, '\n').trim();
 }
 
-/** Returns `[{ name, records: [{ line, cells }] }]`. A cell is a string or a Date. */
+/** Returns `[{ name, objectLines, records: [{ line, cells }] }]`. A cell is a string or a Date. */
 export async function parseWorkbook(buffer) {
   try {
-    const worksheets = await readExcelFile(prepareWorkbook(buffer));
-    return worksheets.map(({ sheet, data }) => ({
+    const xmlFiles = unpackXmlFiles(buffer);
+    const worksheets = await readExcelFile(prepareWorkbook(xmlFiles));
+    const objectLinesBySheet = findObjectLines(xmlFiles);
+    return worksheets.map(({ sheet, data }, sheetIndex) => ({
       name: sheet,
+      objectLines: objectLinesBySheet[sheetIndex],
       records: data.map((row, index) => ({ line: index + 1, cells: row.map(convertCell) })),
     }));
   } catch (error) {

@@ -1,4 +1,5 @@
 import { formatScript } from './scriptText.js';
+import { findTags, getAttribute } from './xmlTags.js';
 
 // read-excel-file discards formatting and reads error cells as empty. These functions rewrite a
 // workbook's XML beforehand, wherever that would change a value's meaning.
@@ -6,9 +7,6 @@ import { formatScript } from './scriptText.js';
 const BUILT_IN_PERCENT_FORMAT_IDS = ['9', '10'];
 // Excel shows 15 significant digits and stores binary rounding noise beyond them.
 const EXCEL_PRECISION = 15;
-
-const findTags = (xml, tagName) => xml.match(new RegExp(`<${tagName}\\b[^<>]*>`, 'g')) ?? [];
-const getAttribute = (tag, name) => tag.match(new RegExp(`\\s${name}="([^"]*)"`))?.[1];
 
 export function formatNumber(number) {
   return String(Number(number.toPrecision(EXCEL_PRECISION)));

@@ -1,7 +1,7 @@
 import { MAX_IMPORT_BYTES } from '@frontbench/rules/imports';
 import writeExcelFile from 'write-excel-file/node';
 import { createUser } from '../support/factories.js';
-import { createPdf } from '../support/files.js';
+import { createImage, createPdf } from '../support/files.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();
@@ -39,6 +39,41 @@ test('reads the same question from all four formats', async () => {
   const results = await Promise.all(files.map((content) => importFile(content)));
 
   expect(results).toMatchObject(files.map(() => ({ questions: [question], problems: [] })));
+});
+
+describe('unread parts of a workbook', () => {
+  const ROWS = [
+    ['Unit test'],
+    ['Question', 'A', 'B', 'Answer'],
+    ['Which circuit is shown?', 'Series', 'Parallel', 'A'],
+  ];
+
+  async function importWithPicture(row) {
+    const content = await createImage().toBuffer();
+    const size = { width: 40, height: 30, dpi: 96 };
+    const images = [{ content, contentType: 'image/jpeg', ...size, anchor: { row, column: 1 } }];
+    return importFile(await writeExcelFile(ROWS, { images }).toBuffer());
+  }
+
+  test('a picture gives a warning with its line, and its question is kept', async () => {
+    expect(await importWithPicture(3)).toMatchObject({
+      questions: [{ text: 'Which circuit is shown?' }],
+      problems: [{ ...matchProblem(3, 'picture'), isWarning: true }],
+    });
+  });
+
+  test('a logo above the header gives no warning', async () => {
+    expect((await importWithPicture(1)).problems).toEqual([]);
+  });
+
+  test('a worksheet without the header is named', async () => {
+    const workbook = await writeExcelFile([
+      { sheet: 'Physics', data: ROWS },
+      { sheet: 'Chemistry', data: ROWS.slice(2) },
+    ]).toBuffer();
+
+    expect((await importFile(workbook)).problems).toMatchObject([{ sheet: 'Chemistry' }]);
+  });
 });
 
 test('imports its own template without a problem', async () => {

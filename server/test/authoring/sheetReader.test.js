@@ -105,6 +105,26 @@ describe('.xlsx', () => {
     expect((await readContent(workbook)).problems[0].message).toContain('#REF!');
   });
 
+  test('locates an equation that is embedded as an OLE object', async () => {
+    const anchor = '<anchor><from><xdr:col>1</xdr:col><xdr:row>1</xdr:row></from></anchor>';
+    const objects = `</sheetData><oleObjects><oleObject><objectPr>${anchor}</objectPr></oleObject></oleObjects>`;
+    const workbook = await createEditedWorkbook(SHEET_PATH, '</sheetData>', objects);
+
+    expect((await readContent(workbook)).objects).toEqual([{ line: 2 }]);
+  });
+
+  test.each([
+    ['Excel', '<c r="B2" t="e" vm="1"><v>#VALUE!</v></c>'],
+    ['WPS Office', '<c r="B2" t="str"><f>_xlfn.DISPIMG("ID_1",1)</f><v>=DISPIMG("ID_1",1)</v></c>'],
+  ])('reads a picture that %s placed in a cell as an object', async (_application, cell) => {
+    const workbook = await createEditedWorkbook(SHEET_PATH, /<c r="B2".*?<\/c>/, cell);
+
+    expect(await readContent(workbook)).toMatchObject({
+      rows: [{ values: { name: 'Asha', city: '' } }],
+      objects: [{ line: 2 }],
+    });
+  });
+
   test('refuses a stray cell in the last row and column', async () => {
     const strayRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
     const workbook = await createEditedWorkbook(SHEET_PATH, '</sheetData>', strayRow);

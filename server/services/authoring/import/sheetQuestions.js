@@ -76,17 +76,30 @@ function convertRow(values) {
   return { question: { text, options, correctIndex, marks, negativeMarks, topic, explanation } };
 }
 
-export async function parseSheetQuestions(buffer) {
-  const { rows, problems, headerLine, unknownLabels } = await readSheet(buffer, {
-    columns: QUESTION_COLUMNS,
-    maxRows: MAX_QUESTIONS,
-  });
+function listUnreadContent({ headerLine, unknownLabels, objects, skippedSheetNames }) {
   return [
     ...unknownLabels.map((label) => ({
       line: headerLine,
       warning: `The column “${label}” is not one of the template’s, so it was left out.`,
     })),
-    ...problems.map(({ message, ...location }) => ({ ...location, problem: message })),
-    ...rows.map(({ values, ...location }) => ({ ...location, ...convertRow(values) })),
+    ...objects.slice(0, MAX_QUESTIONS).map((location) => ({
+      ...location,
+      warning:
+        'A picture, equation or text box on this row was not imported. Add it in the editor, as a picture or a $…$ formula.',
+    })),
+    ...skippedSheetNames.map((sheet) => ({
+      sheet,
+      line: 1,
+      warning: 'This worksheet was not read: it has no header with Question, A, B and Answer.',
+    })),
+  ];
+}
+
+export async function parseSheetQuestions(buffer) {
+  const sheet = await readSheet(buffer, { columns: QUESTION_COLUMNS, maxRows: MAX_QUESTIONS });
+  return [
+    ...listUnreadContent(sheet),
+    ...sheet.problems.map(({ message, ...location }) => ({ ...location, problem: message })),
+    ...sheet.rows.map(({ values, ...location }) => ({ ...location, ...convertRow(values) })),
   ];
 }
