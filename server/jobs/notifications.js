@@ -1,4 +1,4 @@
-import { sendNotificationEmails } from '../services/notifications/emails.js';
+import { emailNotification, sendNotificationEmails } from '../services/notifications/emails.js';
 import { fanOutToBatch, fanOutToRoles } from '../services/notifications/notify.js';
 
-export const tasks = { fanOutToBatch, fanOutToRoles, sendNotificationEmails };
+export const tasks = { fanOutToBatch, fanOutToRoles, sendNotificationEmails, emailNotification };
