@@ -54,6 +54,7 @@ test('a teacher writes and imports a test, and a student sees its formula', asyn
   await expect(getVisibleText(page, '2 questions · 5 marks')).toBeVisible();
   await expectNoSeriousAxeFindings(page);
   await getButton(page, 'Publish').click();
+  await getButton(page, 'Publish test').click();
   await expect(getButton(page, /Unit test 1/)).toBeVisible();
 
   const studentPage = await openApp(student, testListPath);

@@ -13,12 +13,22 @@ test('publishes a draft at the revision that it loaded', async () => {
   const server = await renderEditor(draftTest);
 
   await pressButton('Publish');
+  await pressButton('Publish test');
 
   expect(await screen.findByText('Test published')).toBeOnTheScreen();
   expect(server.getRequests('PUT /tests/:id')[0].body).toMatchObject({
     isDraft: false,
     revision: 3,
   });
+});
+
+test('publishes nothing unless the teacher confirms', async () => {
+  const server = await renderEditor(draftTest);
+
+  await pressButton('Publish');
+  await pressButton('Cancel');
+
+  expect(server.getRequests('PUT /tests/:id')).toEqual([]);
 });
 
 test('refuses to publish a test without questions', async () => {

@@ -8,7 +8,7 @@ import TextField from '../forms/TextField';
 export default function TestDetailsCard({ form, isLocked }) {
   return (
     <Card>
-      <TextField form={form} name="title" label="Title" placeholder="Weekly mock 8" />
+      <TextField form={form} name="title" label="Title" placeholder="For example, Weekly mock 8" />
       <View style={styles.fieldPair}>
         {!isLocked && (
           <View style={styles.dateField}>

@@ -1,9 +1,11 @@
 import { CLOSED_MESSAGE } from '@frontbench/rules/authoring';
 import { testSchema } from '@frontbench/rules/tests';
+import { formatCount } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit/object';
 import { useEffect } from 'react';
 import { useSaveTest } from '../../api/authoring';
+import { useDateFormat } from '../../hooks/useDateFormat';
 import { DETAIL_FIELDS, removeDraft, updateDetails } from '../../stores/testDraftStore';
 import { confirmAction } from '../confirmAction';
 import { useSchemaForm } from '../forms/useSchemaForm';
@@ -34,6 +36,7 @@ function describeFirstError({ questions, ...detailErrors }) {
 /** The form for a draft's details. `saveTest(isDraft)` sends them with the draft's questions. */
 export function useTestForm(draftKey, draft) {
   const navigation = useNavigation();
+  const { formatDayAndTimeInSentence } = useDateFormat();
   const publishedMessage = draft.isPublished ? 'Test saved' : 'Test published';
   const form = useSchemaForm({
     schema: draft.isPublished ? testSchema : unpublishedTestSchema,
@@ -56,10 +59,23 @@ export function useTestForm(draftKey, draft) {
   }, [watch, draftKey]);
   useEffect(() => clearErrors('questions'), [clearErrors, draft.questions]);
 
-  function saveTest(isDraft) {
+  // Publish sits where the question editor's Done button was, so a double tap can reach it.
+  function confirmPublishing() {
+    const questionCount = formatCount(draft.questions.length, 'question');
+    const openingTime = formatDayAndTimeInSentence(draft.details.opensAt);
+    return confirmAction({
+      title: 'Publish this test?',
+      message: `The batch will see it. It has ${questionCount} and opens ${openingTime}.`,
+      confirmLabel: 'Publish test',
+    });
+  }
+
+  async function saveTest(isDraft) {
     form.setValue('questions', draft.questions);
     form.setValue('isDraft', isDraft);
-    return form.submit();
+    const isFirstPublish = !isDraft && !draft.isPublished;
+    if (isFirstPublish && (await form.trigger()) && !(await confirmPublishing())) return;
+    await form.submit();
   }
 
   const errorMessage = form.submitError?.message ?? describeFirstError(form.formState.errors);
