@@ -17,6 +17,9 @@ export const announcementSchema = z.object({
 });
 
 /** Without `batchId`, the announcement is for everyone. */
-export const newAnnouncementSchema = announcementSchema.extend({ batchId: idField.nullish() });
+export const newAnnouncementSchema = announcementSchema.extend({
+  id: idField.optional(),
+  batchId: idField.nullish(),
+});
 
 export const announcementQuerySchema = pageQuerySchema.extend({ batchId: idField.optional() });

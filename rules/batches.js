@@ -9,8 +9,13 @@ export const courseSchema = z.object({
   description: createTextField(MAX_DESCRIPTION_LENGTH).default(''),
 });
 
+export const newCourseSchema = courseSchema.extend({ id: idField.optional() });
+
 export const batchChangesSchema = z.object({ name: nameField });
-export const newBatchSchema = batchChangesSchema.extend({ courseId: z.guid('Choose a course.') });
+export const newBatchSchema = batchChangesSchema.extend({
+  id: idField.optional(),
+  courseId: z.guid('Choose a course.'),
+});
 
 export const batchQuerySchema = searchQuerySchema.extend({
   courseId: idField.optional(),

@@ -1,5 +1,9 @@
 import { z } from 'zod';
+import { idField } from './fields.js';
 import { FAMILY_ROLES, MEMBER_ROLES, ROLES } from './roles.js';
+
+/** Without `targetId`, every notification is marked as read. */
+export const markReadSchema = z.object({ targetId: idField.optional() });
 
 export const notificationSettingSchema = z
   .object({ inApp: z.boolean(), email: z.boolean() })

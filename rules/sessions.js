@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MINUTE_MS } from './dates.js';
-import { dateField, dateTimeField, pageQuerySchema, titleField } from './fields.js';
+import { dateField, dateTimeField, idField, pageQuerySchema, titleField } from './fields.js';
 
 export const EARLY_START_MIN = 15;
 export const MAX_SESSION_MIN = 480;
@@ -19,6 +19,7 @@ const sessionFields = {
 
 export const newSessionSchema = z.object({
   ...sessionFields,
+  id: idField.optional(),
   isRecordingEnabled: z.boolean().default(true),
   repeat: z
     .object({

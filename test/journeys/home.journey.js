@@ -44,6 +44,22 @@ test("a teacher's announcement alerts a student, who opens it", async ({ server,
   await expect(getVisibleText(studentPage, 'Bring a <b>pencil</b>.')).toBeVisible();
 });
 
+test('opening an announcement from Home clears it from the bell', async ({ server, openApp }) => {
+  const { batch, teacher, student } = await createBatchWithMembers(server);
+  const announcement = { batchId: batch.id, title: 'Exam on Monday', body: 'Bring a pencil.' };
+  await teacher.api.post('/announcements').send(announcement);
+  await expect
+    .poll(async () => (await student.api.get('/notifications')).body.items)
+    .toHaveLength(1);
+  const page = await openApp(student);
+  await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
+
+  await getButton(page, /Exam on Monday/).click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Notifications')).toBeVisible();
+});
+
 test('offline, Home opens from the cache with network actions disabled', async ({
   server,
   openApp,

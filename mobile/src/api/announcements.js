@@ -1,5 +1,6 @@
 import { client } from './client';
 import { useApiMutation, useApiQuery, useFormMutation, usePagedQuery } from './hooks';
+import { useIdempotentPost } from './useIdempotentPost';
 
 export function useAnnouncements(batchId) {
   return usePagedQuery('/announcements', { params: { batchId } });
@@ -10,11 +11,12 @@ export function useAnnouncement(announcementId) {
 }
 
 export function useSaveAnnouncement({ batchId, announcementId }) {
+  const postOnce = useIdempotentPost();
   return useFormMutation(
     (input) =>
       announcementId
         ? client.put(`/announcements/${announcementId}`, input)
-        : client.post('/announcements', { ...input, batchId }),
+        : postOnce('/announcements', { ...input, batchId }),
     { successMessage: announcementId ? 'Announcement saved' : 'Announcement sent' },
   );
 }

@@ -5,6 +5,7 @@ import { addQuestionKey } from '../stores/testDraftStore';
 import { client } from './client';
 import { uploadFile } from './files';
 import { useApiMutation, useApiQuery, useFormMutation } from './hooks';
+import { useIdempotentPost } from './useIdempotentPost';
 
 const PREVIEW_DEBOUNCE_MS = 500;
 const PREVIEW_CACHE_MS = 5 * 60_000;
@@ -34,7 +35,8 @@ export function useSaveTest({ id, batchId, revision }, confirmOverwrite) {
 }
 
 export function useCopyTest(testId) {
-  return useApiMutation((input) => client.post(`/tests/${testId}/copy`, input), {
+  const postOnce = useIdempotentPost();
+  return useApiMutation((batchId) => postOnce(`/tests/${testId}/copy`, { batchId }), {
     successMessage: 'Copied as a draft',
   });
 }

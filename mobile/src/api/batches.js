@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { client } from './client';
 import { useApiMutation, useApiQuery, useFormMutation, usePagedQuery } from './hooks';
+import { useIdempotentPost } from './useIdempotentPost';
 
 export function useBatches(params) {
   return usePagedQuery('/batches', { params });
@@ -11,9 +12,9 @@ export function useBatch(batchId) {
 }
 
 export function useSaveBatch(batchId) {
+  const postOnce = useIdempotentPost();
   return useFormMutation(
-    (input) =>
-      batchId ? client.patch(`/batches/${batchId}`, input) : client.post('/batches', input),
+    (input) => (batchId ? client.patch(`/batches/${batchId}`, input) : postOnce('/batches', input)),
     { successMessage: 'Batch saved' },
   );
 }

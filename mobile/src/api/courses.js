@@ -1,5 +1,6 @@
 import { client } from './client';
 import { useApiQuery, useFormMutation, usePagedQuery } from './hooks';
+import { useIdempotentPost } from './useIdempotentPost';
 
 export function useCourses(params) {
   return usePagedQuery('/courses', { params });
@@ -10,9 +11,9 @@ export function useCourse(courseId) {
 }
 
 export function useSaveCourse(courseId) {
+  const postOnce = useIdempotentPost();
   return useFormMutation(
-    (input) =>
-      courseId ? client.put(`/courses/${courseId}`, input) : client.post('/courses', input),
+    (input) => (courseId ? client.put(`/courses/${courseId}`, input) : postOnce('/courses', input)),
     { successMessage: 'Course saved' },
   );
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { client } from './client';
 import { invalidatePath, useApiMutation, useApiQuery, usePagedQuery } from './hooks';
 
@@ -13,6 +14,14 @@ export function useMarkNotificationRead() {
   // Opening the target matters more than the read mark, so a failure here stays silent.
   return useApiMutation((id) => client.post(`/notifications/${id}/read`), {
     showsErrorToast: false,
+  });
+}
+
+/** Runs in the background, so it refreshes only the inbox and a failure stays silent. */
+export function useMarkTargetRead() {
+  return useMutation({
+    mutationFn: (targetId) => client.post('/notifications/read', { targetId }),
+    onSuccess: () => invalidatePath('/notifications'),
   });
 }
 

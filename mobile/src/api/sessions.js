@@ -1,5 +1,6 @@
 import { client } from './client';
 import { useApiMutation, useApiQuery, useFormMutation, usePagedQuery } from './hooks';
+import { useIdempotentPost } from './useIdempotentPost';
 
 export function useSessions(batchId, period) {
   return usePagedQuery(`/batches/${batchId}/sessions`, { params: { period } });
@@ -10,11 +11,12 @@ export function useSession(sessionId, options) {
 }
 
 export function useSaveSession({ batchId, sessionId }) {
+  const postOnce = useIdempotentPost();
   return useFormMutation(
     (input) =>
       sessionId
         ? client.patch(`/sessions/${sessionId}`, input)
-        : client.post(`/batches/${batchId}/sessions`, input),
+        : postOnce(`/batches/${batchId}/sessions`, input),
     { successMessage: 'Class saved' },
   );
 }

@@ -1,10 +1,18 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
+import { debounce } from 'es-toolkit/function';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { queryClient } from '../api/queryClient';
 import { showAlertToast } from '../components/toasts';
 import { isImmersiveScreen, resolveNotificationTarget } from '../navigation/registry';
 import { useUser } from '../stores/authStore';
+import { useMarkOpenedRecordRead } from './useMarkOpenedRecordRead';
 import { useOpenNotification } from './useOpenNotification';
+
+// One poll can deliver many notifications, and each invalidation would restart every request.
+const scheduleRefresh = debounce(
+  (refetchType) => queryClient.invalidateQueries({ refetchType }),
+  0,
+);
 
 function isTargetOnScreen(route, [screenName, params = {}] = []) {
   const hasSameParams = Object.entries(params).every(
@@ -18,11 +26,12 @@ export default function NotificationListener({ notifier }) {
   const user = useUser();
   const navigationContainer = useContext(NavigationContainerRefContext);
   const openNotification = useOpenNotification();
+  useMarkOpenedRecordRead(navigationContainer);
 
   const handleNotification = useEffectEvent((notification) => {
     const route = navigationContainer.getCurrentRoute();
     const isImmersive = isImmersiveScreen(route.name, user.role);
-    queryClient.invalidateQueries({ refetchType: isImmersive ? 'none' : 'active' });
+    scheduleRefresh(isImmersive ? 'none' : 'active');
 
     const destination = resolveNotificationTarget(notification.target, user);
     if (!notification.showsAlert || isImmersive || isTargetOnScreen(route, destination)) return;

@@ -19,6 +19,7 @@ test('creates a course and opens it', async () => {
 
   expect(await screen.findByText(course.description)).toBeVisible();
   expect(server.getRequests('POST /courses')[0].body).toEqual({
+    id: expect.any(String),
     title: 'Physics',
     description: '',
   });

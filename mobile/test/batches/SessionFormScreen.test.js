@@ -28,12 +28,25 @@ test('adds a weekly class on the chosen days', async () => {
   await pressButton('Add class');
 
   expect(server.getRequests('POST /batches/:id/sessions')[0].body).toEqual({
+    id: expect.any(String),
     title: 'Optics',
     startAt: '2027-01-08T12:30:00.000Z',
     durationMin: 60,
     isRecordingEnabled: true,
     repeat: { weekdays: [5, 1], untilDate: '2027-04-01' },
   });
+});
+
+test('the weekday follows a start date that changes after Repeat is on', async () => {
+  const { server } = await renderNewSessionForm();
+  await typeInto('Topic', 'Optics');
+  const picker = await openTimePicker();
+  await setSwitch('Repeat every week', true);
+
+  await act(async () => picker.onValueChange({}, new Date('2027-01-11T12:30:00Z')));
+  await pressButton('Add class');
+
+  expect(server.getRequests('POST /batches/:id/sessions')[0].body.repeat.weekdays).toEqual([1]);
 });
 
 test('refuses a length that is not a number', async () => {

@@ -50,6 +50,31 @@ test('orders sessions, assignments and tests by time', async () => {
   expect(titles.map(({ props }) => props.children)).toEqual(['Item A', 'Item B', 'Item C']);
 });
 
+test('shows five coming items until the rest are asked for', async () => {
+  const sessions = Array.from({ length: 7 }, (_, index) => ({
+    ...session,
+    id: `session-${index}`,
+  }));
+  await renderHome({ batches: [batch], sessions });
+  expect(await screen.findAllByText(session.title)).toHaveLength(5);
+
+  await pressButton('Show 2 more');
+
+  expect(screen.getAllByText(session.title)).toHaveLength(7);
+});
+
+test('lists only the first of the classes that are more than a week away', async () => {
+  const sessions = ['2027-01-20T12:00:00Z', '2027-01-27T12:00:00Z'].map((startAt) => ({
+    ...session,
+    id: startAt,
+    startAt,
+  }));
+
+  await renderHome({ batches: [batch], sessions });
+
+  expect(await screen.findAllByText(session.title)).toHaveLength(1);
+});
+
 test('shows the latest announcements', async () => {
   await renderHome({ announcements: [announcement] });
 

@@ -22,6 +22,12 @@ test('does not offer to start a later class', async () => {
   expect(screen.queryByText('Start class')).toBeNull();
 });
 
+test("names each class's batch", async () => {
+  await renderToday({ sessions: [session] });
+
+  expect(await screen.findByText(/Physics · Evening batch$/)).toBeVisible();
+});
+
 test('counts open doubts and work to grade', async () => {
   await renderToday({
     openDoubtCount: 3,

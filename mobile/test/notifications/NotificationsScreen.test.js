@@ -53,6 +53,14 @@ test('says so when the target is gone', async () => {
   expect(await screen.findByText('This announcement is no longer available.')).toBeVisible();
 });
 
+test('says so when the target belongs to a former role', async () => {
+  await renderInbox({ type: 'chat', id: 'thread-1' });
+
+  await pressButton(notification.title);
+
+  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+});
+
 test('marks all read', async () => {
   const { server } = await renderInbox();
 

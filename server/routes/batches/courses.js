@@ -1,4 +1,4 @@
-import { courseSchema } from '@frontbench/rules/batches';
+import { courseSchema, newCourseSchema } from '@frontbench/rules/batches';
 import { searchQuerySchema } from '@frontbench/rules/fields';
 import { Router } from 'express';
 import { getIdParam } from '../../middleware/params.js';
@@ -17,7 +17,7 @@ export function createCoursesRouter(context) {
   });
 
   router.post('/courses', async (request, response) => {
-    const input = courseSchema.parse(request.body);
+    const input = newCourseSchema.parse(request.body);
     response.status(201).json(await createCourse(context, request.user, input));
   });
 

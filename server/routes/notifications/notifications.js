@@ -1,11 +1,11 @@
 import { pageQuerySchema } from '@frontbench/rules/fields';
-import { notificationSettingSchema } from '@frontbench/rules/notifications';
+import { markReadSchema, notificationSettingSchema } from '@frontbench/rules/notifications';
 import { Router } from 'express';
 import { getIdParam } from '../../middleware/params.js';
 import {
   countUnreadNotifications,
   listNotifications,
-  markAllNotificationsRead,
+  markNotificationsRead,
   markNotificationRead,
 } from '../../services/notifications/inbox.js';
 import {
@@ -26,7 +26,7 @@ export function createNotificationsRouter(context) {
   });
 
   router.post('/notifications/read', async (request, response) => {
-    await markAllNotificationsRead(context, request.user);
+    await markNotificationsRead(context, request.user, markReadSchema.parse(request.body ?? {}));
     response.status(204).end();
   });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { JOIN_CODE_LENGTH } from '@frontbench/rules/batches';
 import { isStaff, STAFF_ROLES } from '@frontbench/rules/roles';
 import { containsText, findPage, sql, withTransaction } from '../../db/index.js';
@@ -48,16 +49,17 @@ async function generateUnusedJoinCode({ db }) {
   }
 }
 
-export async function createBatch(context, user, { courseId, name }) {
+/** If `id` is already stored, returns that batch and changes nothing. */
+export async function createBatch(context, user, { id = randomUUID(), courseId, name }) {
   assertRole(user, ...STAFF_ROLES);
   await getCourse(context, user, courseId);
   const joinCode = await generateUnusedJoinCode(context);
   return withTransaction(context, async (transaction) => {
-    const { id } = await transaction.db.findOne(sql`
-      insert into batches (course_id, name, join_code, created_at)
-      values (${courseId}, ${name}, ${joinCode}, ${context.clock.now()})
-      returning id`);
-    if (user.role === 'teacher') {
+    const isInserted = await transaction.db.hasRows(sql`
+      insert into batches (id, course_id, name, join_code, created_at)
+      values (${id}, ${courseId}, ${name}, ${joinCode}, ${context.clock.now()})
+      on conflict (id) do nothing`);
+    if (isInserted && user.role === 'teacher') {
       await transaction.db.execute(
         sql`insert into batch_teachers (batch_id, teacher_id) values (${id}, ${user.id})`,
       );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { STAFF_ROLES } from '@frontbench/rules/roles';
 import { containsText, findPage, sql, withTransaction } from '../../db/index.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
@@ -28,20 +29,23 @@ export async function getCourse({ db }, user, courseId) {
   return course;
 }
 
-export function createCourse(context, user, { title, description }) {
+/** If `id` is already stored, returns that course and changes nothing. */
+export function createCourse(context, user, { id = randomUUID(), title, description }) {
   assertRole(user, ...STAFF_ROLES);
   return withTransaction(context, async (transaction) => {
-    const { id } = await transaction.db.findOne(sql`
-      insert into courses (title, description, created_by, updated_at)
-      values (${title}, ${description}, ${user.id}, ${context.clock.now()})
-      returning id`);
-    await notifyRoles(transaction, ['student'], {
-      eventKey: `course:${id}`,
-      kind: 'courses',
-      title: `New course: ${title}`,
-      body: description,
-      target: { type: 'course', id },
-    });
+    const isInserted = await transaction.db.hasRows(sql`
+      insert into courses (id, title, description, created_by, updated_at)
+      values (${id}, ${title}, ${description}, ${user.id}, ${context.clock.now()})
+      on conflict (id) do nothing`);
+    if (isInserted) {
+      await notifyRoles(transaction, ['student'], {
+        eventKey: `course:${id}`,
+        kind: 'courses',
+        title: `New course: ${title}`,
+        body: description,
+        target: { type: 'course', id },
+      });
+    }
     return getCourse(transaction, user, id);
   });
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addMilliseconds, MINUTE_MS } from '@frontbench/rules/dates';
 import { sql, withTransaction } from '../../db/index.js';
 import { ConflictError } from '../../errors.js';
 import { assertBatchTeacher } from '../access/index.js';
@@ -7,21 +8,43 @@ import { expandWeeklySeries, shiftStartTime } from './recurrence.js';
 import { announceScheduleChange } from './sessionAlerts.js';
 import { getSession } from './sessions.js';
 
-/** Creates one session, or a weekly series if `repeat` is given. Returns the first session. */
+/** Teachers add and cancel past sessions to keep attendance, which is no news to students. */
+function haveAllEnded({ clock }, startTimes, { durationMin }) {
+  const latestEndedStart = addMilliseconds(clock.now(), -durationMin * MINUTE_MS);
+  return startTimes.every((startAt) => new Date(startAt) <= latestEndedStart);
+}
+
+function insertSessions({ db }, { batchId, seriesId, ...input }, ids, startTimes) {
+  return db.hasRows(sql`
+    insert into sessions
+      (batch_id, series_id, title, duration_min, is_recording_enabled, id, start_at)
+    select ${batchId}, ${seriesId}, ${input.title}, ${input.durationMin}, ${input.isRecordingEnabled}, *
+    from unnest(${ids}::uuid[], ${startTimes}::timestamptz[])
+    on conflict (id) do nothing`);
+}
+
+/**
+ * Creates one session, or a weekly series if `repeat` is given, and returns the first session.
+ * That session gets `input.id`. If the id is already stored, nothing is created.
+ */
 export async function scheduleSession(context, user, batchId, input) {
   await assertBatchTeacher(context, user, batchId);
-  const { title, startAt, durationMin, isRecordingEnabled, repeat } = input;
+  const { id = randomUUID(), startAt, repeat } = input;
   const { timeZone } = await getInstitute(context);
   const startTimes = repeat ? expandWeeklySeries(startAt, repeat, timeZone) : [startAt];
+  const [firstStartTime, ...laterStartTimes] = startTimes;
+  const fields = { ...input, batchId, seriesId: repeat ? randomUUID() : null };
 
   return withTransaction(context, async (transaction) => {
-    const [firstSessionId] = await transaction.db.findValues(sql`
-      insert into sessions (batch_id, series_id, title, duration_min, is_recording_enabled, start_at)
-      select ${batchId}, ${repeat ? randomUUID() : null}, ${title}, ${durationMin},
-        ${isRecordingEnabled}, unnest(${startTimes}::timestamptz[])
-      returning id`);
-    const session = await getSession(transaction, user, firstSessionId);
-    await announceScheduleChange(transaction, 'added', session, startTimes.length);
+    const isInserted = await insertSessions(transaction, fields, [id], [firstStartTime]);
+    const session = await getSession(transaction, user, id);
+    if (!isInserted) return session;
+
+    const laterIds = laterStartTimes.map(() => randomUUID());
+    await insertSessions(transaction, fields, laterIds, laterStartTimes);
+    if (!haveAllEnded(context, startTimes, session)) {
+      await announceScheduleChange(transaction, 'added', session, startTimes.length);
+    }
     return session;
   });
 }
@@ -76,7 +99,10 @@ export function cancelSession(context, user, sessionId, { scope }) {
     await transaction.db.execute(sql`
       update sessions set cancelled_at = ${context.clock.now()}, revision = revision + 1
       where id = any(${sessions.map(({ id }) => id)})`);
-    await announceScheduleChange(transaction, 'cancelled', session, sessions.length);
+    const startTimes = sessions.map(({ startAt }) => startAt);
+    if (!haveAllEnded(context, startTimes, session)) {
+      await announceScheduleChange(transaction, 'cancelled', session, sessions.length);
+    }
     return getSession(transaction, user, sessionId);
   });
 }

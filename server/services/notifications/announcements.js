@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isStaff, ROLES } from '@frontbench/rules/roles';
 import { findPage, sql, withTransaction } from '../../db/index.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
@@ -36,15 +37,20 @@ export async function getAnnouncement({ db }, user, announcementId) {
   return announcement;
 }
 
-export async function postAnnouncement(context, user, { batchId, title, body, kind }) {
+/** If `input.id` is already stored, returns that announcement and notifies nobody. */
+export async function postAnnouncement(context, user, input) {
+  const { id = randomUUID(), batchId, title, body, kind } = input;
   if (batchId) await assertBatchTeacher(context, user, batchId);
   else assertRole(user, 'admin');
 
   return withTransaction(context, async (transaction) => {
-    const { id } = await transaction.db.findOne(sql`
-      insert into announcements (batch_id, author_id, title, body, kind, created_at)
-      values (${batchId}, ${user.id}, ${title}, ${body}, ${kind}, ${context.clock.now()})
-      returning id`);
+    const isInserted = await transaction.db.hasRows(sql`
+      insert into announcements (id, batch_id, author_id, title, body, kind, created_at)
+      values (${id}, ${batchId}, ${user.id}, ${title}, ${body}, ${kind}, ${context.clock.now()})
+      on conflict (id) do nothing`);
+    const announcement = await getAnnouncement(transaction, user, id);
+    if (!isInserted) return announcement;
+
     const notification = {
       eventKey: `announcement:${id}`,
       kind: 'announcements',
@@ -55,7 +61,7 @@ export async function postAnnouncement(context, user, { batchId, title, body, ki
     if (batchId)
       await notifyBatchStudents(transaction, batchId, notification, { includeParents: true });
     else await notifyRoles(transaction, ROLES, notification);
-    return getAnnouncement(transaction, user, id);
+    return announcement;
   });
 }
 

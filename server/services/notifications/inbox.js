@@ -28,8 +28,9 @@ export async function markNotificationRead({ db, clock }, user, notificationId) 
   if (rowCount === 0) throw new NotFoundError();
 }
 
-export async function markAllNotificationsRead({ db, clock }, user) {
+export async function markNotificationsRead({ db, clock }, user, { targetId }) {
   await db.execute(sql`
     update notifications set read_at = ${clock.now()}
-    where user_id = ${user.id} and read_at is null`);
+    where user_id = ${user.id} and read_at is null
+      and (${targetId}::text is null or target->>'id' = ${targetId})`);
 }

@@ -40,6 +40,15 @@ describe('scheduling', () => {
     expect(body).toMatchObject({ status: 'scheduled', isRecordingEnabled: true, seriesId: null });
   });
 
+  test('adding and cancelling a session that has ended alerts nobody', async () => {
+    const pastSession = { title: 'Optics', startAt: '2020-03-16T18:00:00Z', durationMin: 60 };
+    const { body } = await postSession(pastSession);
+
+    await teacher.api.post(`/sessions/${body.id}/cancel`).expect(200);
+
+    expect(await getNotificationTitles(server, student)).toEqual([]);
+  });
+
   test('a student cannot add a session', async () => {
     expect((await postSession(WEEKLY_SESSION, student)).status).toBe(403);
   });

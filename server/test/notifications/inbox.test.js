@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { notifyUsers } from '../../services/notifications/notify.js';
 import { createUser } from '../support/factories.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -11,7 +12,7 @@ beforeEach(async () => {
 });
 
 function notifyStudent(eventKey, kind = 'classes') {
-  const target = { type: 'session', id: 'session-1' };
+  const target = { type: 'session', id: randomUUID() };
   return notifyUsers(server.context, [student.id], {
     eventKey,
     kind,
@@ -59,6 +60,16 @@ describe('inbox', () => {
     await student.api.post(`/notifications/${id}/read`).expect(204);
 
     expect(await getUnreadCount()).toBe(1);
+  });
+
+  test('marking a target read leaves the notifications about other records', async () => {
+    await notifyStudent('first');
+    await notifyStudent('second');
+    const [{ target }] = await getInbox();
+
+    await student.api.post('/notifications/read').send({ targetId: target.id }).expect(204);
+
+    expect(await getInbox()).toMatchObject([{ readAt: expect.any(String) }, { readAt: null }]);
   });
 
   test('mark all read clears the unread count', async () => {

@@ -1,4 +1,5 @@
 import { addDays, getIsoWeekday, WEEKDAY_LABELS } from '@frontbench/rules/dates';
+import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -10,13 +11,20 @@ import SwitchRow from '../forms/SwitchRow';
 
 const DEFAULT_SERIES_DAYS = 12 * 7 - 1;
 
-function WeekdaysField({ form }) {
+/** Follows `startWeekday` until the user chooses days. */
+function WeekdaysField({ form, startWeekday }) {
   const { field, fieldState } = useController({ control: form.control, name: 'repeat.weekdays' });
-  const weekdays = field.value ?? [];
+  const { value: weekdays = [], onChange } = field;
+  const [hasChosenDays, setHasChosenDays] = useState(false);
+
+  useEffect(() => {
+    if (!hasChosenDays) onChange([startWeekday]);
+  }, [hasChosenDays, startWeekday, onChange]);
 
   function toggleWeekday(weekday) {
+    setHasChosenDays(true);
     const otherWeekdays = weekdays.filter((other) => other !== weekday);
-    field.onChange(weekdays.includes(weekday) ? otherWeekdays : [...weekdays, weekday]);
+    onChange(weekdays.includes(weekday) ? otherWeekdays : [...weekdays, weekday]);
   }
 
   return (
@@ -39,9 +47,9 @@ function WeekdaysField({ form }) {
 export default function RepeatFields({ form }) {
   const { toLocalDate } = useDateFormat();
   const isRepeating = Boolean(useWatch({ control: form.control, name: 'repeat' }));
+  const firstDate = toLocalDate(useWatch({ control: form.control, name: 'startAt' }));
 
   function setIsRepeating(shouldRepeat) {
-    const firstDate = toLocalDate(form.getValues('startAt'));
     const repeat = {
       weekdays: [getIsoWeekday(firstDate)],
       untilDate: addDays(firstDate, DEFAULT_SERIES_DAYS),
@@ -54,7 +62,7 @@ export default function RepeatFields({ form }) {
       <SwitchRow label="Repeat every week" value={isRepeating} onChange={setIsRepeating} />
       {isRepeating && (
         <>
-          <WeekdaysField form={form} />
+          <WeekdaysField form={form} startWeekday={getIsoWeekday(firstDate)} />
           <DateTimeField form={form} name="repeat.untilDate" label="Until" mode="date" />
         </>
       )}

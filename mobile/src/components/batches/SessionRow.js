@@ -1,7 +1,9 @@
 import { joinDetails } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useUser } from '../../stores/authStore';
 import ListRow from '../ListRow';
+import { describeBatch } from './describeBatch';
 import SessionBadge from './SessionBadge';
 
 function describeLength({ durationMin, watchedSeconds, recordingSeconds }) {
@@ -11,6 +13,7 @@ function describeLength({ durationMin, watchedSeconds, recordingSeconds }) {
 
 export default function SessionRow({ session, showsCourse = false }) {
   const navigation = useNavigation();
+  const user = useUser();
   const { formatDayAndTime } = useDateFormat();
   const hasBadge = session.status !== 'scheduled' || Boolean(session.cancelledAt);
   return (
@@ -19,7 +22,7 @@ export default function SessionRow({ session, showsCourse = false }) {
       title={session.title}
       subtitle={joinDetails(
         formatDayAndTime(session.startAt),
-        showsCourse ? session.courseTitle : describeLength(session),
+        showsCourse ? describeBatch(session, user) : describeLength(session),
       )}
       trailing={hasBadge && <SessionBadge session={session} />}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}

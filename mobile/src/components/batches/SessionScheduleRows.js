@@ -5,18 +5,19 @@ import { confirmAction } from '../confirmAction';
 import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
 
-const CANCEL_LABELS = { one: 'Cancel this one', following: 'Cancel this and following' };
+const SINGLE_CANCEL_LABELS = { one: 'Cancel this class' };
+const SERIES_CANCEL_LABELS = { one: 'Cancel this one', following: 'Cancel this and following' };
 
 /** A teacher's actions on a session that has not started. */
 export default function SessionScheduleRows({ session }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const cancelSession = useCancelSession(session.id);
-  const scopes = session.seriesId ? ['one', 'following'] : ['one'];
+  const labelsByScope = session.seriesId ? SERIES_CANCEL_LABELS : SINGLE_CANCEL_LABELS;
 
   async function handleCancel(scope) {
     const isConfirmed = await confirmAction({
-      title: `${CANCEL_LABELS[scope]}?`,
+      title: `${labelsByScope[scope]}?`,
       message: 'Students will be told. A cancelled class cannot be started.',
       confirmLabel: 'Cancel class',
       cancelLabel: 'Keep it',
@@ -33,12 +34,12 @@ export default function SessionScheduleRows({ session }) {
         isDisabled={!isOnline}
         onPress={() => navigation.navigate('SessionForm', { sessionId: session.id })}
       />
-      {scopes.map((scope) => (
+      {Object.entries(labelsByScope).map(([scope, label]) => (
         <ListRow
           key={scope}
           icon="close-circle-outline"
           iconTone="danger"
-          title={CANCEL_LABELS[scope]}
+          title={label}
           hasChevron={false}
           isDisabled={!isOnline}
           onPress={() => handleCancel(scope)}

@@ -18,7 +18,13 @@ function Status({ icon, color, text }) {
   return (
     <>
       {icon && <Icon name={icon} color={color} />}
-      <AppText variant="caption" color={color} style={layout.fill}>
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={layout.fill}
+      >
         {text}
       </AppText>
     </>

@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit/function';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useCopyTest } from '../../api/authoring';
 import { useBatches } from '../../api/batches';
@@ -13,15 +11,13 @@ import SearchField from '../../components/SearchField';
 
 export default function TestCopyScreen({ navigation, route }) {
   const [search, setSearch] = useState('');
-  // One id per batch, so that a double tap or a retry makes one copy.
-  const [getCopyId] = useState(() => memoize(() => randomUUID()));
   const batches = useBatches({ search });
   const copy = useCopyTest(route.params.testId);
   const isOnline = useIsOnline();
 
   function copyToBatch(batchId) {
     const openCopy = (test) => navigation.replace('TestEditor', { testId: test.id });
-    copy.mutate({ id: getCopyId(batchId), batchId }, { onSuccess: openCopy });
+    copy.mutate(batchId, { onSuccess: openCopy });
   }
 
   return (

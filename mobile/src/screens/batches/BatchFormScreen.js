@@ -50,7 +50,12 @@ function BatchForm({ navigation, title, batch, courseId }) {
 
   return (
     <FormScreen title={title} form={form} submitLabel={batch ? 'Save' : 'Create batch'}>
-      <TextField form={form} name="name" label="Batch name" placeholder="Evening batch" />
+      <TextField
+        form={form}
+        name="name"
+        label="Batch name"
+        placeholder="For example, Evening batch"
+      />
       {!batch && (
         <CourseField
           form={form}

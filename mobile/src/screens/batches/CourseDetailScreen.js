@@ -14,6 +14,8 @@ import Section from '../../components/Section';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useUser } from '../../stores/authStore';
 
+const getJoinLabel = (course) => (course.hasOwnBatch ? 'Join another batch' : 'Join with a code');
+
 function CourseBatches({ courseId }) {
   const batches = useBatches({ courseId, limit: MAX_PAGE_SIZE });
   return (
@@ -62,7 +64,8 @@ export default function CourseDetailScreen({ navigation, route }) {
             {course.description !== '' && <AppText selectable>{course.description}</AppText>}
             <AppText variant="caption">Updated {formatDate(course.updatedAt)}</AppText>
             <Button
-              label={canCreateBatch ? 'New batch' : 'Join with a code'}
+              variant={course.hasOwnBatch ? 'secondary' : 'primary'}
+              label={canCreateBatch ? 'New batch' : getJoinLabel(course)}
               requiresNetwork
               onPress={() =>
                 navigation.navigate(canCreateBatch ? 'BatchForm' : 'JoinBatch', { courseId })

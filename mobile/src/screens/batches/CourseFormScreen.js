@@ -14,7 +14,7 @@ function CourseForm({ title, course, onSaved }) {
   });
   return (
     <FormScreen title={title} form={form} submitLabel={course ? 'Save' : 'Create course'}>
-      <TextField form={form} name="title" label="Course title" placeholder="Physics" />
+      <TextField form={form} name="title" label="Course title" placeholder="For example, Physics" />
       <TextField
         form={form}
         name="description"

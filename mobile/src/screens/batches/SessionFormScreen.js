@@ -36,7 +36,12 @@ function SessionForm({ title, batchId, session, onSaved }) {
   });
   return (
     <FormScreen title={title} form={form} submitLabel={session ? 'Save' : 'Add class'}>
-      <TextField form={form} name="title" label="Topic" placeholder="Rotational motion" />
+      <TextField
+        form={form}
+        name="title"
+        label="Topic"
+        placeholder="For example, Rotational motion"
+      />
       <DateTimeField form={form} name="startAt" label="Starts" />
       <NumberField form={form} name="durationMin" label="Length in minutes" />
       <SwitchField

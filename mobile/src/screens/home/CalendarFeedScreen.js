@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { confirmAction } from '../../components/confirmAction';
+import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { showErrorToast, showSuccessToast } from '../../components/toasts';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -58,36 +59,42 @@ export default function CalendarFeedScreen() {
       {({ createdAt }) => (
         <>
           {createFeed.data && <FeedLinkCard url={createFeed.data.url} />}
-          <Card>
-            <AppText>
-              Add your classes, tests and due dates to your phone’s own calendar. It then reminds
-              you even while this app is closed.
-            </AppText>
-            {createdAt ? (
-              <>
-                <AppText variant="caption">Your link was made on {formatDate(createdAt)}.</AppText>
-                <Button
-                  variant="secondary"
-                  label="Make a new link"
-                  requiresNetwork
-                  onPress={() => endCurrentLink('Replace link', createFeed)}
-                />
-                <Button
-                  variant="dangerText"
-                  label="Turn the link off"
-                  requiresNetwork
-                  onPress={() => endCurrentLink('Turn off', revokeFeed)}
-                />
-              </>
-            ) : (
+          {createdAt ? (
+            <Card>
+              <AppText variant="heading">Your calendar link is on</AppText>
+              <AppText>
+                It was made on {formatDate(createdAt)}. If you have lost it, make a new one.
+              </AppText>
               <Button
-                label="Make my calendar link"
+                variant="secondary"
+                label="Make a new link"
                 requiresNetwork
-                isLoading={createFeed.isPending}
-                onPress={() => createFeed.mutate()}
+                onPress={() => endCurrentLink('Replace link', createFeed)}
               />
-            )}
-          </Card>
+              <Button
+                variant="dangerText"
+                label="Turn the link off"
+                requiresNetwork
+                onPress={() => endCurrentLink('Turn off', revokeFeed)}
+              />
+            </Card>
+          ) : (
+            !createFeed.data && (
+              <EmptyState
+                icon="alarm-outline"
+                title="Never miss a class"
+                message="Add classes, tests and due dates to your phone’s own calendar. It then reminds you even while this app is closed."
+                action={
+                  <Button
+                    label="Make my calendar link"
+                    requiresNetwork
+                    isLoading={createFeed.isPending}
+                    onPress={() => createFeed.mutate()}
+                  />
+                }
+              />
+            )
+          )}
         </>
       )}
     </Screen>

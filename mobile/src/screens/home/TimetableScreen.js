@@ -4,6 +4,7 @@ import { joinDetails } from '@frontbench/rules/text';
 import { TIMETABLE_LABELS } from '@frontbench/rules/timetable';
 import { useTimetableDay } from '../../api/home';
 import AppText from '../../components/AppText';
+import { describeBatch } from '../../components/batches/describeBatch';
 import SessionBadge from '../../components/batches/SessionBadge';
 import MonthCalendar from '../../components/home/MonthCalendar';
 import IconButton from '../../components/IconButton';
@@ -34,7 +35,7 @@ function EntryRow({ entry }) {
       title={entry.title}
       subtitle={joinDetails(
         `${TIMETABLE_LABELS[entry.type]} at ${formatTime(entry.startAt)}`,
-        entry.courseTitle,
+        describeBatch(entry, user),
       )}
       trailing={hasBadge && <SessionBadge session={entry} />}
       onPress={user.role === 'parent' ? undefined : openEntry}

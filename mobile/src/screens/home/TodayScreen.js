@@ -71,7 +71,7 @@ export default function TodayScreen() {
                 openDoubtCount={openDoubtCount}
                 assignmentsToGrade={assignmentsToGrade}
               />
-              <ComingUpSection sessions={sessions} />
+              <ComingUpSection sessions={sessions.filter((session) => !isStartable(session))} />
             </>
           )}
           <AnnouncementsSection announcements={announcements} />
