@@ -14,7 +14,7 @@ function getGreeting(now, timeZone) {
 }
 
 /** The greeting and week strip of Home and Today. `children` is a function of GET /home. */
-export default function HomeFrame({ children }) {
+export default function HomeFrame({ footer, children }) {
   const navigation = useNavigation();
   const [givenName] = useUser().name.split(' ');
   const home = useHome();
@@ -25,6 +25,7 @@ export default function HomeFrame({ children }) {
       overline={formatLongDate(now)}
       title={`${getGreeting(now, timeZone)}, ${givenName}`}
       query={home}
+      footer={footer}
       headerContent={
         <WeekStrip
           today={toLocalDate(now)}

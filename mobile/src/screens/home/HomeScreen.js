@@ -1,6 +1,7 @@
 import BatchRow from '../../components/batches/BatchRow';
 import JoinBatchCard from '../../components/batches/JoinBatchCard';
 import Button from '../../components/Button';
+import ResumeAttemptBar from '../../components/exams/ResumeAttemptBar';
 import DueInvoiceCard from '../../components/fees/DueInvoiceCard';
 import AnnouncementsSection from '../../components/home/AnnouncementsSection';
 import ClassCard from '../../components/home/ClassCard';
@@ -8,10 +9,12 @@ import ComingUpSection from '../../components/home/ComingUpSection';
 import HomeFrame from '../../components/home/HomeFrame';
 import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
+import { useUnsubmittedTestId } from '../../stores/attemptStore';
 
 export default function HomeScreen({ navigation }) {
+  const testId = useUnsubmittedTestId();
   return (
-    <HomeFrame>
+    <HomeFrame footer={testId && <ResumeAttemptBar testId={testId} />}>
       {({ batches, liveSessions, sessions, assignments, tests, announcements, invoices }) => (
         <>
           {liveSessions.map((session) => (
