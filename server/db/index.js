@@ -8,8 +8,13 @@ export function isUniqueViolation(error, constraintName) {
   return error.code === '23505' && error.constraint === constraintName;
 }
 
+/** A LIKE pattern that matches any string containing `text` literally. */
+export function buildContainsPattern(text) {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
 /** A condition that is true when `column` contains `text` literally, ignoring case. */
 export function containsText(column, text) {
   if (!text) return sql`true`;
-  return sql`${column} ilike ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
+  return sql`${column} ilike ${buildContainsPattern(text)}`;
 }

@@ -2,11 +2,7 @@ export async function up(knex) {
   await knex.raw(`
     create extension if not exists pg_trgm;
 
-    create index users_sort_index on users (lower(name), id);
-    create index users_role_sort_index on users (role, lower(name), id);
     create index users_suspended_index on users (lower(name), id) where suspended_at is not null;
-    create index users_search_index on users using gin (
-      (name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')) gin_trgm_ops);
 
     create index audit_entries_time_index on audit_entries (created_at, id);
     create index audit_entries_category_time_index on audit_entries (category, created_at, id);
@@ -37,6 +33,6 @@ export async function down(knex) {
     alter table institute drop column concerns_refreshed_at;
     drop table student_concerns;
     drop index doubts_created_index, audit_entries_category_time_index, audit_entries_time_index,
-      users_search_index, users_suspended_index, users_role_sort_index, users_sort_index;
+      users_suspended_index;
   `);
 }

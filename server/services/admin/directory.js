@@ -1,10 +1,8 @@
 import { STAFF_ROLES } from '@frontbench/rules/roles';
-import { containsText, empty, findPage, sql } from '../../db/index.js';
+import { buildContainsPattern, empty, findPage, sql } from '../../db/index.js';
 import { getUser, USER_COLUMNS } from '../accounts/users.js';
 import { canBeInvited } from './invitations.js';
 
-// Must equal the expression of users_search_index.
-const SEARCH_TEXT = sql`(users.name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, ''))`;
 const PHONE_FRAGMENT_PATTERN = /^[+(]*\d[\d\s()-]{3,}$/;
 // One or two letters form a trigram only at the start of a word.
 const SHORT_SEARCH_PATTERN = /^[\p{L}\p{M}]{1,2}$/u;
@@ -15,12 +13,11 @@ const STATUS_FILTERS = {
 
 /** A condition on `users`. A phone number matches whatever its spacing or leading zeros. */
 export function matchesPersonSearch(search) {
-  if (SHORT_SEARCH_PATTERN.test(search)) {
-    return sql`${SEARCH_TEXT} ilike any(${[`${search}%`, `% ${search}%`]})`;
-  }
+  if (!search) return sql`true`;
   const digits =
     PHONE_FRAGMENT_PATTERN.test(search) && search.replace(/\D/g, '').replace(/^0+/, '');
-  return containsText(SEARCH_TEXT, digits || search);
+  const fragment = SHORT_SEARCH_PATTERN.test(search) ? ` ${search}` : digits || search;
+  return sql`users.search_text like lower(${buildContainsPattern(fragment)})`;
 }
 
 function buildRoleFilter(role) {
@@ -29,12 +26,14 @@ function buildRoleFilter(role) {
 }
 
 export async function listPeople({ db }, { search, role, status, ...page }) {
-  // OFFSET 0 makes PostgreSQL search by trigram and then sort, not test every user in name order.
-  const plannerFence = search ? sql`offset 0` : empty;
+  // The subquery reads only the columns of users_directory_index.
   const query = sql`
-    select ${USER_COLUMNS}, lower(name) as sort_name from users
-    where ${matchesPersonSearch(search)} ${buildRoleFilter(role)} ${STATUS_FILTERS[status] ?? empty}
-    ${plannerFence}`;
+    select ${USER_COLUMNS}, sort_name
+    from (
+      select id, lower(name) as sort_name from users
+      where ${matchesPersonSearch(search)} ${buildRoleFilter(role)} ${STATUS_FILTERS[status] ?? empty}
+    ) as matches
+    join users using (id)`;
   const { items, nextCursor } = await findPage(db, query, {
     ...page,
     orderBy: ['sort_name', 'id'],

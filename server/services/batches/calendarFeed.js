@@ -56,7 +56,7 @@ export async function renderCalendarFeed(context, token) {
   const start = addMilliseconds(context.clock.now(), -PAST_DAYS * DAY_MS);
   const end = addMilliseconds(context.clock.now(), FUTURE_DAYS * DAY_MS);
   const entries = await context.db.findAll(sql`
-    ${selectTimetableEntries(user, start, end)} and cancelled_at is null
+    ${selectTimetableEntries(user, start, end)} where cancelled_at is null
     order by start_at limit ${MAX_EVENTS}`);
   const { name } = await getInstitute(context);
   return createCalendar({

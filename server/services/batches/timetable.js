@@ -5,15 +5,21 @@ import { selectFollowedBatchIds } from '../access/index.js';
 import { selectParticipantCount } from '../classroom/connections.js';
 import { isUpcomingAt, selectSessions } from './sessions.js';
 
-export function selectActiveBatchIds(user) {
-  return sql`select id from batches where archived_at is null and id in (${selectFollowedBatchIds(user)})`;
+/** A condition on `batch_id`: `user` follows the batch, and it is not archived. */
+export function isActiveBatchOf(user) {
+  // An admin follows every batch, so the planner should search by time instead of by batch.
+  if (user.role === 'admin') {
+    return sql`batch_id not in (select id from batches where archived_at is not null)`;
+  }
+  return sql`batch_id = any(array(
+    select id from batches where archived_at is null and id in (${selectFollowedBatchIds(user)})))`;
 }
 
 export function listLiveSessions({ db, clock }, user, limit) {
   return db.findAll(sql`
     select *, (${selectParticipantCount(sql`session.id`, clock.now())}) as participant_count
     from (${selectSessions(user.id)}) as session
-    where status = 'live' and batch_id in (${selectActiveBatchIds(user)})
+    where status = 'live' and ${isActiveBatchOf(user)}
     order by start_at limit ${limit}`);
 }
 
@@ -26,6 +32,6 @@ export function listUpcomingSessions({ db, clock }, user, { limit, until = 'infi
     ${selectSessions(user.id)}
     where status = 'scheduled' and cancelled_at is null and ${isUpcomingAt(now)}
       and start_at between ${earliestStart} and ${until}
-      and batch_id in (${selectActiveBatchIds(user)})
+      and ${isActiveBatchOf(user)}
     order by start_at limit ${limit}`);
 }

@@ -1,28 +1,28 @@
 import { addDays, fromLocalDateTime } from '@frontbench/rules/dates';
 import { findPage, sql } from '../../db/index.js';
 import { getInstitute } from '../institute.js';
-import { selectActiveBatchIds } from './timetable.js';
+import { isActiveBatchOf } from './timetable.js';
 
 /** Selects the sessions, test openings and due dates of `user` from `start` to before `end`. */
 export function selectTimetableEntries(user, start, end) {
+  const isListed = (timeColumn) =>
+    sql`${timeColumn} >= ${start} and ${timeColumn} < ${end} and ${isActiveBatchOf(user)}`;
+  // The joins are left joins so that the planner can omit them when it tests for existence.
   return sql`
     select entries.*, courses.title as course_title, batches.name as batch_name
-    from batches
-    join courses on courses.id = course_id
-    cross join lateral (
-      select 'session' as type, id, title, start_at, status, cancelled_at, revision,
+    from (
+      select 'session' as type, id, batch_id, title, start_at, status, cancelled_at, revision,
         start_at + duration_min * interval '1 minute' as end_at
-      from sessions where batch_id = batches.id and start_at >= ${start} and start_at < ${end}
+      from sessions where ${isListed(sql`start_at`)}
       union all
-      select 'test', id, title, opens_at, null, null, revision, closes_at
-      from tests
-      where batch_id = batches.id and published_at is not null
-        and closes_at >= ${start} and opens_at >= ${start} and opens_at < ${end}
+      select 'test', id, batch_id, title, opens_at, null, null, revision, closes_at
+      from tests where ${isListed(sql`opens_at`)} and published_at is not null
       union all
-      select 'assignment', id, title, due_at, null, null, 0, due_at
-      from assignments where batch_id = batches.id and due_at >= ${start} and due_at < ${end}
+      select 'assignment', id, batch_id, title, due_at, null, null, 0, due_at
+      from assignments where ${isListed(sql`due_at`)}
     ) as entries
-    where batches.id in (${selectActiveBatchIds(user)})`;
+    left join batches on batches.id = batch_id
+    left join courses on courses.id = course_id`;
 }
 
 export async function listTimetableDay(context, user, { date, ...page }) {

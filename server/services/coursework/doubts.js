@@ -1,34 +1,39 @@
 import { IMAGE_TYPES } from '@frontbench/rules/files';
-import { findPage, sql, withTransaction } from '../../db/index.js';
+import { empty, findPage, sql, withTransaction } from '../../db/index.js';
 import { NotFoundError } from '../../errors.js';
 import { isWorkVisibleTo } from '../access/coursework.js';
 import { assertBatchStudent } from '../access/index.js';
 import { attachFiles } from '../files/attachments.js';
 import { notifyBatchTeachers } from '../notifications/notify.js';
 
-function selectDoubts(user) {
+function selectDoubts(user, condition) {
+  // OFFSET 0 makes PostgreSQL sort a teacher's own doubts instead of filtering everyone's in order.
+  const plannerFence = user.role === 'teacher' ? sql`offset 0` : empty;
   return sql`
     select id, student_id, batch_id, image_url, note, status, created_at, status_changed_at,
       (select name from users where id = student_id) as student_name,
       (select name from batches where id = batch_id) as batch_name,
       (select title from batches join courses on courses.id = course_id where batches.id = batch_id)
         as course_title
-    from doubts where ${isWorkVisibleTo(user)}`;
+    from (
+      select * from doubts where ${isWorkVisibleTo(user)} and ${condition} ${plannerFence}
+    ) as doubts`;
 }
 
 /** Open doubts come longest wait first; any other list comes most recent first. */
 export function listDoubts({ db }, user, { status, batchId, ...page }) {
-  const query = sql`
-    ${selectDoubts(user)}
-      and (${status}::text is null or status = ${status})
-      and (${batchId}::uuid is null or batch_id = ${batchId})`;
+  const query = selectDoubts(
+    user,
+    sql`(${status}::text is null or status = ${status})
+      and (${batchId}::uuid is null or batch_id = ${batchId})`,
+  );
   const orderBy = ['status_changed_at', 'id'];
   return findPage(db, query, { ...page, orderBy, descending: status !== 'open' });
 }
 
 /** Includes every reply, which MAX_REPLY_COUNT bounds. */
 export async function getDoubt({ db }, user, doubtId) {
-  const doubt = await db.findOne(sql`${selectDoubts(user)} and id = ${doubtId}`);
+  const doubt = await db.findOne(selectDoubts(user, sql`id = ${doubtId}`));
   if (!doubt) throw new NotFoundError('This doubt is no longer available.');
   const replies = await db.findAll(sql`
     select doubt_replies.id, author_id, name as author_name, text, image_url,

@@ -43,14 +43,19 @@ export function listRecentAssignments({ db }, studentId, limit) {
 }
 
 export function listAssignmentsToGrade({ db }, user, limit) {
+  // The subquery is sorted so that the costlier lateral join stops at `limit` rows.
   return db.findAll(sql`
     select assignments.id, assignments.title, courses.title as course_title,
       batches.name as batch_name, (select count(*) from ${UNGRADED_SUBMISSIONS}) as ungraded_count
-    from assignments
+    from (
+      select * from assignments
+      where batch_id in (${selectVisibleBatchIds(user)})
+        and id in (select assignment_id from submissions where status = 'submitted')
+      order by due_at, id
+    ) as assignments
     join batches on batches.id = batch_id and archived_at is null
     join courses on courses.id = course_id
     cross join lateral (select from ${UNGRADED_SUBMISSIONS} limit 1) as first_ungraded
-    where batch_id in (${selectVisibleBatchIds(user)})
     order by due_at, assignments.id limit ${limit}`);
 }
 

@@ -61,7 +61,11 @@ function selectInvoicesByStatus(status, now) {
   const unpaidQuery = selectInvoicesWithNames(sql`unpaid_invoices`);
   if (status === 'unpaid') return sql`${unpaidQuery} where true`;
   if (status === 'overdue') return sql`${unpaidQuery} where due_at < ${now}`;
-  if (status === 'after_removal') return sql`${unpaidQuery} where ${IS_DUE_AFTER_REMOVAL}`;
+  if (status === 'after_removal') {
+    // The second condition lets the planner start from the few removed students.
+    return sql`${unpaidQuery} where ${IS_DUE_AFTER_REMOVAL}
+      and student_id = any(array(select student_id from enrollments where removed_at is not null))`;
+  }
   return sql`${selectInvoicesWithNames()} where (${status === 'all'} or status = ${status})`;
 }
 

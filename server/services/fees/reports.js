@@ -50,24 +50,21 @@ function summarizeCollections(rows) {
 /** Payments and refunds between two local dates, inclusive: in total, per day and per method. */
 export async function getCollectionsReport(context, { from, to }) {
   const { timeZone } = await getInstitute(context);
-  const dayCount = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
-  const dayStarts = range(dayCount + 1).map((dayIndex) =>
-    fromLocalDateTime(`${addDays(from, dayIndex)}T00:00`, timeZone),
-  );
+  const getDayStart = (date) => fromLocalDateTime(`${date}T00:00`, timeZone);
   const rows = await context.db.findAll(sql`
-    select width_bucket(paid_at, ${dayStarts}::timestamptz[]) - 1 as day_index, method,
-      count(*) as payment_count, sum(amount_minor) as collected_minor, 0 as refunded_minor
-    from payments where paid_at >= ${dayStarts[0]} and paid_at < ${dayStarts.at(-1)} group by 1, 2
+    select paid_on as date, method, payment_count, amount_minor as collected_minor, 0 as refunded_minor
+    from daily_collections where paid_on between ${from} and ${to} and payment_count > 0
     union all
-    select width_bucket(refunded_at, ${dayStarts}::timestamptz[]) - 1, method, 0, 0, sum(amount_minor)
-    from refunds where refunded_at >= ${dayStarts[0]} and refunded_at < ${dayStarts.at(-1)}
+    select (refunded_at at time zone ${timeZone})::date, method, 0, 0, sum(amount_minor)
+    from refunds
+    where refunded_at >= ${getDayStart(from)} and refunded_at < ${getDayStart(addDays(to, 1))}
     group by 1, 2`);
 
-  const rowsByDay = groupBy(rows, (row) => row.dayIndex);
-  const days = range(dayCount).map((dayIndex) => ({
-    date: addDays(from, dayIndex),
-    ...summarizeCollections(rowsByDay[dayIndex] ?? []),
-  }));
+  const rowsByDate = groupBy(rows, (row) => row.date);
+  const dayCount = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+  const days = range(dayCount)
+    .map((dayIndex) => addDays(from, dayIndex))
+    .map((date) => ({ date, ...summarizeCollections(rowsByDate[date] ?? []) }));
   const methods = Object.entries(groupBy(rows, (row) => row.method)).map(
     ([method, methodRows]) => ({ method, ...summarizeCollections(methodRows) }),
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isStaff, ROLES } from '@frontbench/rules/roles';
-import { findPage, sql, withTransaction } from '../../db/index.js';
+import { empty, findPage, sql, withTransaction } from '../../db/index.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
 import {
   assertBatchMember,
@@ -25,7 +25,11 @@ function selectAnnouncements(user) {
 
 export async function listAnnouncements(context, user, { batchId, ...page }) {
   if (batchId) await assertBatchMember(context, user, batchId);
-  const query = sql`${selectAnnouncements(user)} and (${batchId}::uuid is null or batch_id = ${batchId})`;
+  // OFFSET 0 makes PostgreSQL sort the user's own announcements instead of filtering all in order.
+  const plannerFence = user.role === 'admin' ? empty : sql`offset 0`;
+  const query = sql`
+    ${selectAnnouncements(user)} and (${batchId}::uuid is null or batch_id = ${batchId})
+    ${plannerFence}`;
   return findPage(context.db, query, { ...page, orderBy: ['created_at', 'id'], descending: true });
 }
 

@@ -89,6 +89,15 @@ describe('after erasure', () => {
     expect(await server.db.hasRows(query)).toBe(false);
   });
 
+  test('a deleted payment leaves the daily collections', async () => {
+    await purgeAfterDays(732);
+
+    const { reportedMinor, paidMinor } = await server.db.findOne(sql`
+      select (select sum(amount_minor) from daily_collections) as reported_minor,
+        (select coalesce(sum(amount_minor), 0) from payments) as paid_minor`);
+    expect(reportedMinor).toBe(paidMinor);
+  });
+
   test('an unpaid invoice goes at once', async () => {
     await purgeAfterDays(0);
 

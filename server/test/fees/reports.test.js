@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { sql } from '../../db/index.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import {
   createFeeParties,
@@ -59,6 +60,14 @@ test("collections are counted by the institute's days", async () => {
     { date: '2030-03-09', netMinor: 885_000 },
     { date: '2030-03-10', netMinor: 40_050 },
   ]);
+});
+
+test('a change of time zone moves past collections to its days', async () => {
+  await server.db.execute(sql`update institute set time_zone = 'Europe/London'`);
+  const { days } = await getBody(admin, '/fees/collections', RANGE);
+  await server.db.execute(sql`update institute set time_zone = 'Asia/Kolkata'`);
+
+  expect(days.map((day) => day.netMinor)).toEqual([925_050, 0]);
 });
 
 test('collections are counted by method', async () => {
