@@ -24,6 +24,7 @@ function InvoiceRow({ invoice }) {
       icon={invoice.paymentId ? 'receipt-outline' : 'document-text-outline'}
       iconTone={isUnpaid(invoice) ? 'warning' : 'success'}
       title={invoice.description}
+      titleLineCount={5}
       onPress={() => openScreen('Invoice', { invoiceId: invoice.id })}
     >
       <View style={[layout.spreadRow, styles.rowFooter]}>
