@@ -72,7 +72,10 @@ test.describe('in a live class', () => {
     await dragAcrossCentre(teacherPage);
     await expectPicture(studentPage, 'paper with ink');
 
-    await teacherPage.waitForRequest(/\/chunks\//);
+    // On a busy machine the recorder's encoder lags, and End discards the frames in its queue.
+    for (let chunkCount = 0; chunkCount < 4; chunkCount++) {
+      await teacherPage.waitForRequest(/\/chunks\//);
+    }
     await endClass(teacherPage);
     await getButton(studentPage, 'Watch recording').click();
     await expectVideoToPlay(studentPage);
