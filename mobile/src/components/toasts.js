@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import styles from '../styles/components/overlayStyles';
@@ -41,11 +42,18 @@ function showToast({ onPress, ...options }) {
   });
 }
 
+function playHapticFeedback(feedbackType) {
+  // Browsers refuse vibration outside a user gesture.
+  if (Platform.OS !== 'web') notificationAsync(feedbackType);
+}
+
 export function showSuccessToast(message) {
+  playHapticFeedback(NotificationFeedbackType.Success);
   showToast({ type: 'success', text1: message, visibilityTime: 2500 });
 }
 
 export function showErrorToast(message) {
+  playHapticFeedback(NotificationFeedbackType.Error);
   showToast({ type: 'error', text1: message, visibilityTime: 6000 });
 }
 

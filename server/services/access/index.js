@@ -38,10 +38,6 @@ export function isBatchMember({ db }, user, batchId) {
   );
 }
 
-export async function isBatchTeacher(context, user, batchId) {
-  return isStaff(user) && isBatchMember(context, user, batchId);
-}
-
 /** Passes for the batch's current students, its teachers and admins. */
 export async function assertBatchMember(context, user, batchId) {
   if (!(await isBatchMember(context, user, batchId))) throw new NotFoundError();
