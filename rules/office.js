@@ -22,6 +22,11 @@ export const AUDIT_CATEGORY_LABELS = {
   erasures: 'Erasures',
 };
 
+/** A phone number signs in only where the server has an SMS gateway. */
+export function hasSignInAddress({ phone, email }, { hasPhoneSignIn }) {
+  return Boolean(email || (phone && hasPhoneSignIn));
+}
+
 /** A blank or missing value becomes null; any other must satisfy `field`. */
 function createOptionalField(field) {
   const convertBlankToNull = (value) => (String(value ?? '').trim() === '' ? null : value);

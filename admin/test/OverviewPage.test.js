@@ -32,6 +32,17 @@ test('the checklist links to each step that is not done', async () => {
   expect(screen.queryByRole('link', { name: 'Open settings' })).toBeNull();
 });
 
+test('a page opened after a checklist step links to the next step', async () => {
+  const { user } = renderOverview({ hasDetails: true });
+
+  await user.click(await screen.findByRole('link', { name: 'Import a roster' }));
+
+  expect(await screen.findByRole('link', { name: 'Continue setup' })).toHaveAttribute(
+    'href',
+    '/people?role=teacher',
+  );
+});
+
 test('figures replace the checklist once it is complete', async () => {
   renderOverview();
 
@@ -65,4 +76,10 @@ test('links to payments that need a decision', async () => {
   renderSite('/', { 'GET /payments': toPage([{ id: 1 }]) });
 
   expect(await screen.findByRole('link', { name: 'Review payments' })).toBeVisible();
+});
+
+test('links to waiting deletion requests', async () => {
+  renderSite('/', { 'GET /deletion-requests': toPage([student]) });
+
+  expect(await screen.findByRole('link', { name: 'See requests' })).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react';
 import { clickButton, expectRequest } from './support/actions';
 import { batch, student } from './support/records';
-import { createId, failWith, renderSite, toPage } from './support/renderSite';
+import { createId, failWith, institute, renderSite, toPage } from './support/renderSite';
 
 const mark = {
   id: createId(10),
@@ -31,6 +31,12 @@ test.each(['Evening batch', '84 / 100', '92%: present at 23 of 25 classes'])(
     expect(await screen.findByText(text)).toBeVisible();
   },
 );
+
+test('without SMS, says that a phone number is not enough to sign in', async () => {
+  renderStudent({ 'GET /institute': { ...institute, hasPhoneSignIn: false } });
+
+  expect(await screen.findByText(/need an e-mail address to sign in/)).toBeVisible();
+});
 
 test('saves a corrected phone number', async () => {
   const { user, server } = renderStudent({ 'PUT /users/:id': student });

@@ -18,6 +18,7 @@ const report = {
   hasChanges: true,
   unknownBatchNames: ['Night'],
   unknownLabels: [],
+  skippedSheetNames: [],
 };
 
 async function renderWithFile(previewRoute = report) {
@@ -65,6 +66,12 @@ test('offers to create an unknown batch under its name', async () => {
   await clickButton(user, 'Create this batch');
 
   expect(screen.getByLabelText('Batch name')).toHaveValue('Night');
+});
+
+test('names the worksheets that are not read', async () => {
+  await renderWithFile({ ...report, skippedSheetNames: ['Class 12'] });
+
+  expect(await screen.findByText(/ignored: Class 12/)).toBeVisible();
 });
 
 test('shows why a file cannot be read', async () => {

@@ -52,3 +52,11 @@ test('asks before leaving with unsaved changes', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
+
+test("shows the app's address", async () => {
+  renderSettings();
+
+  expect(
+    await screen.findByRole('link', { name: 'https://learn.test.example/app/' }),
+  ).toBeVisible();
+});

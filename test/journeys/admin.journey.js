@@ -96,7 +96,7 @@ test('from an empty database to an imported student who sees their batch', async
   });
 
   await test.step('invite a teacher', async () => {
-    await openChecklistStep(page, 'Add a teacher');
+    await getLink(page, 'Continue setup').click();
     await getButton(page, 'Add or invite').click();
     await getField(page, 'Name').fill('Meera Iyer');
     await getField(page, 'E-mail').fill('meera@test.example');

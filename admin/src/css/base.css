@@ -79,6 +79,10 @@ svg {
   outline-offset: 2px;
 }
 
+.wrap-anywhere {
+  overflow-wrap: anywhere;
+}
+
 .multiline {
   white-space: pre-line;
 }

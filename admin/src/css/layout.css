@@ -112,12 +112,20 @@
   border-top: 1px solid var(--boardLight);
 }
 
+.page,
+.setup-progress {
+  max-width: 80rem;
+  margin: 0 auto;
+}
+
+.setup-progress {
+  padding: 20px 32px 0;
+}
+
 .page {
   display: flex;
   flex-direction: column;
   gap: 20px;
-  max-width: 80rem;
-  margin: 0 auto;
   padding: 28px 32px 72px;
 }
 
@@ -174,6 +182,10 @@
 
   .side-bar-menu[data-open='false'] {
     display: none;
+  }
+
+  .setup-progress {
+    padding: 16px 16px 0;
   }
 
   .page {

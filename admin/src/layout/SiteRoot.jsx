@@ -1,16 +1,19 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { useInstituteQuery } from '../api/institute';
 import { useSessionStore } from '../api/sessionStore';
 import { QueryState } from '../components/QueryState';
 import '../css/layout.css';
+import { NextSetupStep } from '../pages/overview/NextSetupStep';
 import { SignInPage } from '../pages/signIn/SignInPage';
 import { SideBar } from './SideBar';
 
 function SignedInLayout() {
-  const { pathname } = useLocation();
+  const { pathname, state } = useLocation();
   const mainRef = useRef(null);
   const previousPathnameRef = useRef(pathname);
+  const [hasStartedSetup, setHasStartedSetup] = useState(false);
+  if (state?.startsSetup && !hasStartedSetup) setHasStartedSetup(true);
 
   // After a navigation, keyboard and screen reader users continue from the new page's content.
   useEffect(() => {
@@ -25,6 +28,7 @@ function SignedInLayout() {
       </a>
       <SideBar />
       <main id="content" key={pathname} ref={mainRef} tabIndex={-1}>
+        {hasStartedSetup && <NextSetupStep />}
         <Outlet />
       </main>
       <ScrollRestoration />

@@ -34,6 +34,7 @@ export function renderSite(path, serverRoutes = {}, { isSignedIn = true } = {}) 
     'GET /me': admin,
     ...serverRoutes,
   });
+  client.defaults.baseURL = 'https://learn.test.example';
   client.defaults.adapter = server.adapter;
   queryClient.clear();
   useSessionStore.setState({ token: isSignedIn ? 'test-token' : null });

@@ -8,6 +8,7 @@ import {
 import { Router } from 'express';
 import { requireRole } from '../../middleware/authenticate.js';
 import { getIdParam } from '../../middleware/params.js';
+import { assertBatchTeacher } from '../../services/access/index.js';
 import { archiveBatch, restoreBatch } from '../../services/admin/archive.js';
 import {
   addStudents,
@@ -44,7 +45,9 @@ export function createBatchManagementRouter(context) {
 
   router.get('/batches/:id/teachers', requireAdmin, async (request, response) => {
     const page = pageQuerySchema.parse(request.query);
-    response.json(await listTeachers(context, getIdParam(request), page));
+    const batchId = getIdParam(request);
+    await assertBatchTeacher(context, request.user, batchId);
+    response.json(await listTeachers(context, batchId, page));
   });
 
   router.post('/batches/:id/teachers', requireAdmin, async (request, response) => {
@@ -68,7 +71,9 @@ export function createBatchManagementRouter(context) {
   });
 
   router.get('/batches/:id/trends', requireAdmin, async (request, response) => {
-    response.json(await getBatchTrends(context, getIdParam(request)));
+    const batchId = getIdParam(request);
+    await assertBatchTeacher(context, request.user, batchId);
+    response.json(await getBatchTrends(context, batchId));
   });
 
   return router;

@@ -2,7 +2,7 @@ import { CONTACT_LABELS } from '@frontbench/rules/office';
 import { isStaff, ROLE_LABELS } from '@frontbench/rules/roles';
 import { isUniqueViolation, sql, withTransaction } from '../../db/index.js';
 import { ValidationError } from '../../errors.js';
-import { assertNotLastAdmin, getUser, normalizePhone } from '../accounts/users.js';
+import { assertNotLastAdmin, getUser, normalizePhone, USER_COLUMNS } from '../accounts/users.js';
 import { recordAuditEntry } from '../audit.js';
 import { removeStudent } from '../batches/enrollments.js';
 import { removeLink } from '../parents/links.js';
@@ -57,10 +57,13 @@ export function updatePerson(context, admin, userId, { name, ...details }) {
   return withTransaction(context, async (transaction) => {
     const previous = await lockUser(transaction, userId);
     const { phone, email } = await parseContactDetails(transaction, previous.role, details);
-    await transaction.db.execute(
-      sql`update users set name = ${name}, phone = ${phone}, email = ${email} where id = ${userId}`,
-    );
-    const user = { ...previous, name, phone, email };
+    // The owner of a mistyped address may have used it to set the password.
+    const clearsPassword =
+      Boolean(previous.email) && email !== previous.email && userId !== admin.id;
+    const user = await transaction.db.findOne(sql`
+      update users set name = ${name}, phone = ${phone}, email = ${email},
+        password_hash = case when ${clearsPassword} then null else password_hash end
+      where id = ${userId} returning ${USER_COLUMNS}`);
 
     for (const [fieldName, label] of Object.entries(CONTACT_LABELS)) {
       if (user[fieldName] === previous[fieldName]) continue;

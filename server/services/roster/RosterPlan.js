@@ -1,15 +1,31 @@
 import { randomUUID } from 'node:crypto';
-import { CONTACT_LABELS } from '@frontbench/rules/office';
+import { CONTACT_LABELS, hasSignInAddress } from '@frontbench/rules/office';
 import { areNamesCompatible, getBatchLabel, normalizeName, resolveBatch } from './matching.js';
 import { RowRefusal } from './rosterRows.js';
 
 const getChildKey = (parentId, childName) => `${parentId} ${normalizeName(childName)}`;
+const hasContact = ({ phone, email }) => Boolean(phone || email);
 
-function assertUsableAccount(person, role, detailLabel) {
-  if (person.role !== role) {
-    throw new RowRefusal(`The ${detailLabel} belongs to ${person.name}, who is not a ${role}.`);
-  }
-  if (person.suspendedAt) throw new RowRefusal(`The account of ${person.name} is suspended.`);
+/** A number or address signs in to one account, so one in both columns is taken as the parent's. */
+function splitEntry({ name, phone, email, parentName, parentPhone, parentEmail }) {
+  return {
+    studentDetails: {
+      name,
+      phone: phone === parentPhone ? null : phone,
+      email: email === parentEmail ? null : email,
+    },
+    parentDetails: { name: parentName, phone: parentPhone, email: parentEmail },
+  };
+}
+
+function getDetailLabel(role, key) {
+  return role === 'parent' ? `parent ${CONTACT_LABELS[key]}` : CONTACT_LABELS[key];
+}
+
+/** Names the detail of the `role`'s `details` by which `person` was matched. */
+function describeMatch(person, role, details) {
+  const key = details.phone && details.phone === person.phone ? 'phone' : 'email';
+  return `The ${getDetailLabel(role, key)} belongs to ${person.name}`;
 }
 
 /**
@@ -18,37 +34,43 @@ function assertUsableAccount(person, role, detailLabel) {
  */
 export class RosterPlan {
   newPeople = new Set();
-  updatedStudents = new Set();
+  updatedPeople = new Set();
   links = [];
   enrollments = [];
 
   #batchIndex;
+  #institute;
   #peopleByContact = new Map();
   #childrenByKey = new Map();
 
-  constructor(knownPeople, batchIndex) {
+  constructor(knownPeople, batchIndex, institute) {
     this.#batchIndex = batchIndex;
+    this.#institute = institute;
     for (const person of knownPeople) this.#indexPerson(person);
   }
 
   /** Returns the entry's `outcome`, `changes` and `notes`. A RowRefusal leaves the plan unchanged. */
-  addEntry(typedEntry) {
-    // A number signs in to one account, so a number in both columns is taken as the parent's.
-    const sharesPhone = typedEntry.phone === typedEntry.parentPhone;
-    const entry = sharesPhone ? { ...typedEntry, phone: null } : typedEntry;
-    if (!entry.phone && !entry.email && !entry.parentPhone) {
-      throw new RowRefusal('Give a phone number, an e-mail address or a parent phone.');
+  addEntry(entry) {
+    const { studentDetails, parentDetails } = splitEntry(entry);
+    if (!hasContact(studentDetails) && !hasContact(parentDetails)) {
+      throw new RowRefusal(
+        'Give a phone number or an e-mail address, the student’s or a parent’s.',
+      );
     }
     const batch = entry.batchName && resolveBatch(this.#batchIndex, entry.batchName);
-    const knownParent = entry.parentPhone && this.#findParent(entry);
-    const knownStudent = this.#findStudent(entry, knownParent);
+    const knownParent = hasContact(parentDetails) && this.#findParent(parentDetails);
+    const knownStudent = this.#findStudent(studentDetails, knownParent);
 
     const result = { outcome: knownStudent ? 'matched' : 'created', changes: [], notes: [] };
-    const student = knownStudent ?? this.#createPerson('student', entry);
-    this.#planDetails(student, entry, result);
+    const student = knownStudent ?? this.#createPerson('student', studentDetails);
+    if (normalizeName(student.name) !== normalizeName(studentDetails.name)) {
+      result.notes.push(`Keeps the name ${student.name}.`);
+    }
+    this.#planContacts(student, studentDetails, result);
     if (batch) this.#planEnrollment(student, batch, result);
-    if (entry.parentPhone) this.#planLink(student, knownParent, entry, result);
-    else if (entry.parentName) result.notes.push('No parent is linked without a parent phone.');
+    if (hasContact(parentDetails)) this.#planParent(student, knownParent, parentDetails, result);
+    else if (parentDetails.name)
+      result.notes.push('No parent is linked without a parent phone or e-mail.');
     if (!batch && student.batchIds.length === 0) result.notes.push('Not in any batch.');
     this.#indexPerson(student);
     return result;
@@ -72,54 +94,60 @@ export class RosterPlan {
     return person;
   }
 
-  #findParent({ parentName, parentPhone }) {
-    const parent = this.#peopleByContact.get(parentPhone);
-    if (parent) assertUsableAccount(parent, 'parent', 'parent phone');
-    else if (!parentName)
+  /** The one account that `details` and `otherMatches` point to, or undefined. */
+  #findAccount(role, details, otherMatches = []) {
+    const matches = [details.phone, details.email].map((contact) =>
+      this.#peopleByContact.get(contact),
+    );
+    const [person, otherPerson] = new Set([...matches, ...otherMatches].filter(Boolean));
+    if (otherPerson) {
+      throw new RowRefusal(
+        `These details match two accounts: ${person.name} and ${otherPerson.name}.`,
+      );
+    }
+    if (person && person.role !== role) {
+      throw new RowRefusal(`${describeMatch(person, role, details)}, who is not a ${role}.`);
+    }
+    if (person?.suspendedAt) throw new RowRefusal(`The account of ${person.name} is suspended.`);
+    return person;
+  }
+
+  #findParent(details) {
+    const parent = this.#findAccount('parent', details);
+    if (!parent && !details.name) {
       throw new RowRefusal('Give the parent name that goes with this parent phone.');
+    }
     return parent;
   }
 
-  #findStudent({ name, phone, email }, parent) {
-    const candidates = [
-      this.#peopleByContact.get(phone),
-      this.#peopleByContact.get(email),
-      ...(this.#childrenByKey.get(parent && getChildKey(parent.id, name)) ?? []),
-    ];
-    const [student, otherPerson] = new Set(candidates.filter(Boolean));
-    if (!student) return null;
-    if (otherPerson) {
+  #findStudent(details, parent) {
+    const namesakes = parent ? this.#childrenByKey.get(getChildKey(parent.id, details.name)) : [];
+    const student = this.#findAccount('student', details, namesakes);
+    if (student && !areNamesCompatible(student.name, details.name)) {
       throw new RowRefusal(
-        `These details match two accounts: ${student.name} and ${otherPerson.name}.`,
-      );
-    }
-    const detailLabel = CONTACT_LABELS[phone && student.phone === phone ? 'phone' : 'email'];
-    assertUsableAccount(student, 'student', detailLabel);
-    if (!areNamesCompatible(student.name, name)) {
-      throw new RowRefusal(
-        `The ${detailLabel} belongs to ${student.name}. Correct the name, or for a sibling leave it out and give a parent phone.`,
+        `${describeMatch(student, 'student', details)}. Correct the name, or for a sibling leave it out and give a parent phone.`,
       );
     }
     return student;
   }
 
-  /** A missing detail is filled in. An existing one is never overwritten. */
-  #planDetails(student, entry, { changes, notes }) {
-    if (normalizeName(student.name) !== normalizeName(entry.name)) {
-      notes.push(`Keeps the name ${student.name}.`);
-    }
-    for (const [key, label] of Object.entries(CONTACT_LABELS)) {
-      if (!entry[key] || entry[key] === student[key]) continue;
-      if (student[key]) {
-        notes.push(`Keeps the ${label} ${student[key]}.`);
+  /** A missing phone number or e-mail address is filled in. An existing one is never overwritten. */
+  #planContacts(person, details, { changes, notes }) {
+    for (const key of Object.keys(CONTACT_LABELS)) {
+      if (!details[key] || details[key] === person[key]) continue;
+      const label = getDetailLabel(person.role, key);
+      if (person[key]) {
+        notes.push(`Keeps the ${label} ${person[key]}.`);
         continue;
       }
-      student[key] = entry[key];
-      if (!this.newPeople.has(student)) this.updatedStudents.add(student);
+      person[key] = details[key];
+      this.#peopleByContact.set(details[key], person);
+      if (!this.newPeople.has(person)) this.updatedPeople.add(person);
       changes.push(`New ${label}`);
     }
-    if (!student.phone && !student.email) {
-      notes.push('Has no phone or e-mail of their own, so only the parent can sign in.');
+    if (!hasSignInAddress(person, this.#institute)) {
+      const missingDetail = this.#institute.hasPhoneSignIn ? 'a phone or e-mail' : 'an e-mail';
+      notes.push(`${person.name} cannot sign in without ${missingDetail} of their own.`);
     }
   }
 
@@ -135,18 +163,20 @@ export class RosterPlan {
     changes.push(`Joins ${getBatchLabel(batch)}`);
   }
 
-  #planLink(student, knownParent, { parentName, parentPhone }, { changes, notes }) {
-    const parent =
-      knownParent ??
-      this.#createPerson('parent', { name: parentName, phone: parentPhone, email: null });
-    if (student.parentIds.includes(parent.id)) return;
-    student.parentIds.push(parent.id);
-    this.links.push({ parentId: parent.id, studentId: student.id });
-    changes.push(knownParent ? `Linked to ${parent.name}` : `New parent ${parent.name}`);
-    if (parentName && !areNamesCompatible(parent.name, parentName)) {
-      notes.push(
-        `The parent phone belongs to ${parent.name}, not ${parentName}. Check the number.`,
-      );
+  #planParent(student, knownParent, details, result) {
+    const parent = knownParent ?? this.#createPerson('parent', details);
+    if (!student.parentIds.includes(parent.id)) {
+      student.parentIds.push(parent.id);
+      this.links.push({ parentId: parent.id, studentId: student.id });
+      result.changes.push(knownParent ? `Linked to ${parent.name}` : `New parent ${parent.name}`);
     }
+    // A mistyped number must not add this row's address to another family's account.
+    if (details.name && !areNamesCompatible(parent.name, details.name)) {
+      result.notes.push(
+        `${describeMatch(parent, 'parent', details)}, not ${details.name}. Check it.`,
+      );
+      return;
+    }
+    this.#planContacts(parent, details, result);
   }
 }

@@ -4,7 +4,7 @@ import { isUniqueViolation, sql, withTransaction } from '../../db/index.js';
 import { ConflictError } from '../../errors.js';
 import { enrollAndNotifyStudents } from '../admin/batchMembers.js';
 import { recordAuditEntry } from '../audit.js';
-import { getInstitute } from '../institute.js';
+import { getPublicInstitute } from '../institute.js';
 import { loadBatchIndex, loadKnownPeople, normalizeName } from './matching.js';
 import { RosterPlan } from './RosterPlan.js';
 import { catchRowRefusal, readRoster } from './rosterRows.js';
@@ -21,11 +21,11 @@ function countResults(plan, rows) {
 }
 
 async function planRoster(context, buffer) {
-  const { phoneCountry } = await getInstitute(context);
-  const roster = await readRoster(buffer, phoneCountry);
+  const institute = await getPublicInstitute(context);
+  const roster = await readRoster(buffer, institute.phoneCountry);
   const entries = roster.rows.map(({ entry }) => entry).filter(Boolean);
   const batchIndex = await loadBatchIndex(context);
-  const plan = new RosterPlan(await loadKnownPeople(context, entries), batchIndex);
+  const plan = new RosterPlan(await loadKnownPeople(context, entries), batchIndex, institute);
 
   // Offices often name the parent on only one sibling's row.
   const parentNamesByPhone = new Map(
@@ -50,6 +50,7 @@ async function planRoster(context, buffer) {
     hasChanges: rows.some(({ outcome, changes }) => outcome === 'created' || changes.length > 0),
     unknownBatchNames: batchNames.filter((name) => !batchIndex.has(normalizeName(name))),
     unknownLabels: roster.unknownLabels,
+    skippedSheetNames: roster.skippedSheetNames,
   };
   return { plan, report };
 }
@@ -63,7 +64,7 @@ async function applyPlan(transaction, plan) {
   await db.execute(sql`
     update users
     set phone = coalesce(users.phone, updates.phone), email = coalesce(users.email, updates.email)
-    from json_populate_recordset(null::users, ${JSON.stringify([...plan.updatedStudents])}) as updates
+    from json_populate_recordset(null::users, ${JSON.stringify([...plan.updatedPeople])}) as updates
     where users.id = updates.id`);
   await db.execute(sql`
     insert into parent_links (parent_id, student_id, status, created_at)

@@ -56,7 +56,7 @@ export function resolveBatch(batchIndex, batchName) {
  */
 export function loadKnownPeople({ db }, entries) {
   const phones = entries.flatMap(({ phone, parentPhone }) => [phone, parentPhone]).filter(Boolean);
-  const emails = entries.map(({ email }) => email).filter(Boolean);
+  const emails = entries.flatMap(({ email, parentEmail }) => [email, parentEmail]).filter(Boolean);
   return db.findAll(sql`
     with matches as (select id from users where phone = any(${phones}) or email = any(${emails}))
     select id, role, name, phone, email, suspended_at,

@@ -10,7 +10,8 @@ const PHONE_WORDS = ['phone', 'mobile', 'contact'].flatMap((word) => [
   `${word} no`,
   `${word} number`,
 ]);
-const PARENT_WORDS = ['parent', "parent's", 'guardian', "guardian's"];
+const EMAIL_WORDS = ['email', 'email address', 'email id'];
+const PARENT_WORDS = ['parent', 'guardian', 'father'].flatMap((word) => [word, `${word}'s`]);
 const STUDENT_WORDS = ['', 'student', "student's"];
 
 function combineWords(prefixes, suffixes) {
@@ -24,12 +25,11 @@ export const ROSTER_COLUMNS = {
     isRequired: true,
   },
   phone: { labels: ['Phone', ...combineWords(STUDENT_WORDS, PHONE_WORDS), 'मोबाइल'] },
-  email: {
-    labels: ['E-mail', ...combineWords(STUDENT_WORDS, ['email', 'email address', 'email id'])],
-  },
+  email: { labels: ['E-mail', ...combineWords(STUDENT_WORDS, EMAIL_WORDS)] },
   batch: { labels: ['Batch', 'Batch name', 'बैच'] },
   parentName: { labels: ['Parent name', ...combineWords(PARENT_WORDS, ['', 'name'])] },
   parentPhone: { labels: ['Parent phone', ...combineWords(PARENT_WORDS, PHONE_WORDS)] },
+  parentEmail: { labels: ['Parent e-mail', ...combineWords(PARENT_WORDS, EMAIL_WORDS)] },
 };
 
 const PLACEHOLDER_PATTERN = /^([-–—]+|n\/?a|nil|none|null)$/i;
@@ -82,6 +82,9 @@ function parsePhoneCell(values, key, country) {
 }
 
 function parseEntry(values, country) {
+  if (values.parentEmail && !values.parentName) {
+    throw new RowRefusal('Give the parent name that goes with this parent e-mail.');
+  }
   return {
     name: parseTextCell(values, 'name', nameField),
     phone: values.phone ? parsePhoneCell(values, 'phone', country) : null,
@@ -89,6 +92,7 @@ function parseEntry(values, country) {
     batchName: values.batch || null,
     parentName: values.parentName ? parseTextCell(values, 'parentName', nameField) : null,
     parentPhone: values.parentPhone ? parsePhoneCell(values, 'parentPhone', country) : null,
+    parentEmail: values.parentEmail ? parseTextCell(values, 'parentEmail', emailField) : null,
   };
 }
 
@@ -117,5 +121,5 @@ export async function readRoster(buffer, country) {
   const rows = [...unreadableRows, ...parsedRows];
   if (rows.length === 0)
     throw new ValidationError('This file has no students below its header.', 'file');
-  return { rows, unknownLabels: sheet.unknownLabels };
+  return { rows, unknownLabels: sheet.unknownLabels, skippedSheetNames: sheet.skippedSheetNames };
 }

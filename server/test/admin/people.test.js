@@ -1,4 +1,5 @@
 import { sql } from '../../db/index.js';
+import { createUserWithPassword, logIn } from '../accounts/support.js';
 import { createBatchWithMembers, createLinkedParent, createUser } from '../support/factories.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
@@ -101,6 +102,23 @@ describe('editing', () => {
     await updateDetails(parent, { phone: '98765 43211' }).expect(200);
 
     await parent.api.get('/me').expect(401);
+  });
+
+  test('replacing an e-mail address clears the password', async () => {
+    const user = await createUserWithPassword(server, 'teacher');
+    const email = 'corrected@test.example';
+
+    await updateDetails(user, { email }).expect(200);
+
+    await logIn(server, email).expect(401);
+  });
+
+  test('an admin who replaces their own e-mail address keeps the password', async () => {
+    admin = await createUserWithPassword(server, 'admin');
+
+    const { body } = await updateDetails(admin, { email: 'corrected@test.example' });
+
+    expect(body.hasPassword).toBe(true);
   });
 
   test('correcting a name keeps the tokens', async () => {

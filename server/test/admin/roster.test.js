@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import fc from 'fast-check';
 import writeXlsxFile from 'write-excel-file/node';
 import { sql } from '../../db/index.js';
@@ -5,7 +6,7 @@ import { createUser, insertRow } from '../support/factories.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();
-const HEADER = 'Name,Phone,E-mail,Batch,Parent name,Parent phone';
+const HEADER = 'Name,Phone,E-mail,Batch,Parent name,Parent phone,Parent e-mail';
 const ASHA = 'Asha Verma,9876543210,asha@test.example,Evening,Sunita Verma,9876500001';
 const ROHAN = 'Rohan Verma,9876543211,,Evening,Sunita Verma,9876500001';
 let admin, batch;
@@ -23,6 +24,8 @@ beforeEach(async () => {
   admin = await createUser(server, 'admin');
   batch = await createBatch('Physics', 'Evening');
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const sendFile = (step, content) =>
   admin.api.post(`/roster/${step}`).attach('file', Buffer.from(content), 'roster.csv');
@@ -75,13 +78,15 @@ describe('importing', () => {
   test('a second import of any roster changes nothing', async () => {
     await createBatch('Chemistry', 'Morning');
     const phone = fc.constantFrom('', '9876500001', '9876500002', '9876500003', '9876500004');
+    const email = fc.constantFrom('', '', 'first@test.example', 'second@test.example');
     const cells = fc.tuple(
       fc.constantFrom('Asha', 'Asha Verma', 'Rohan Verma'),
       phone,
-      fc.constantFrom('', 'first@test.example', 'second@test.example'),
+      email,
       fc.constantFrom('', 'Evening', 'Morning'),
-      fc.constantFrom('', 'Sunita'),
+      fc.constantFrom('', 'Sunita', 'Imran'),
       phone,
+      email,
     );
 
     await fc.assert(
@@ -97,7 +102,15 @@ describe('importing', () => {
     );
   });
 
-  test('the template has the six columns', async () => {
+  test('without an SMS gateway, a person who has only a phone number gets a note', async () => {
+    jest.replaceProperty(server.context, 'sms', null);
+
+    const { rows } = await importLines(ASHA);
+
+    expect(rows[0].notes).toEqual(['Sunita Verma cannot sign in without an e-mail of their own.']);
+  });
+
+  test('the template has every column', async () => {
     expect((await admin.api.get('/roster/template.csv')).text.trim()).toBe(HEADER);
   });
 });
@@ -133,6 +146,29 @@ describe('matching', () => {
     expect((await listStoredPeople())[0]).toMatchObject({ name: 'Asha', phone: '+919876543210' });
   });
 
+  test('siblings share a parent who has only an e-mail address', async () => {
+    const { counts } = await importLines(
+      'Asha,,,,Sunita,,sunita@test.example',
+      'Rohan,,SUNITA@test.example,,Sunita,,sunita@test.example',
+    );
+
+    expect(counts).toMatchObject({ created: 2, newParents: 1 });
+  });
+
+  test('a matched parent gains a missing e-mail address', async () => {
+    await importLines(ASHA);
+
+    await importLines(`${ASHA},sunita@test.example`);
+
+    expect((await listStoredPeople()).at(-1).email).toBe('sunita@test.example');
+  });
+
+  test('a parent matched under another name gains no e-mail address', async () => {
+    await importLines(ASHA, 'Kabir,9876543212,,,Imran,9876500001,imran@test.example');
+
+    expect((await listStoredPeople()).at(-1)).toMatchObject({ name: 'Sunita Verma', email: null });
+  });
+
   test('a removed student is not readmitted', async () => {
     await importLines(ASHA);
     await server.db.execute(sql`update enrollments set removed_at = now()`);
@@ -158,7 +194,12 @@ describe('refusing', () => {
     ['Kabir,9876500001,,Evening,,', 'who is not a student'],
     ['Kabir,9876543212,,Evening,Imran,9876543210', 'who is not a parent'],
     ['Kabir,9876543212,,Evening,,9876500002', 'Give the parent name'],
-    ['Khan, Kabir,9876543212,,Evening,Imran,9876500002', 'beyond the last column'],
+    ['Kabir,9876543212,,Evening,,,imran@test.example', 'Give the parent name'],
+    ['Kabir,9876543212,,Evening,Imran,,asha@test.example', 'who is not a parent'],
+    [
+      'Khan, Kabir,9876543212,,Evening,Imran,9876500002,imran@test.example',
+      'beyond the last column',
+    ],
   ])('%s', async (line, expectedReason) => {
     const { rows } = await importLines(ASHA, line);
 
@@ -210,6 +251,15 @@ describe('files as offices save them', () => {
     await sendFile('import', content).expect(200);
 
     expect(await listStoredPeople()).toMatchObject(EXPECTED_PEOPLE);
+  });
+
+  test("CSV with a father's columns", async () => {
+    const { body } = await sendFile(
+      'import',
+      "Name,Father's Name,Father Mobile No\nAsha,Anil,9876500001",
+    );
+
+    expect(body.counts.newParents).toBe(1);
   });
 
   test('a workbook with a number cell', async () => {

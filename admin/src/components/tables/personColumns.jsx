@@ -9,4 +9,7 @@ export const phoneColumn = {
   header: 'Phone',
   render: ({ phone }) => <PhoneNumber phone={phone} />,
 };
-export const emailColumn = { header: 'E-mail', render: ({ email }) => email };
+export const emailColumn = {
+  header: 'E-mail',
+  render: ({ email }) => email && <span className="wrap-anywhere">{email}</span>,
+};

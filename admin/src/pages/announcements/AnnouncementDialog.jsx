@@ -1,18 +1,22 @@
 import { ANNOUNCEMENT_KIND_LABELS, announcementSchema } from '@frontbench/rules/announcements';
+import { useState } from 'react';
+import { v4 as generateId } from 'uuid';
 import { editAnnouncement, postAnnouncement } from '../../api/announcements';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 
-const CREATE_PROPS = {
-  title: 'Announce to everyone',
-  description:
-    'Every student, parent and teacher is notified in the app, and by e-mail if they have it on.',
-  defaultValues: { title: '', body: '', kind: 'general' },
-  save: postAnnouncement,
-  submitLabel: 'Send to everyone',
-  successMessage: 'Announcement sent',
-};
+function buildCreateProps(id) {
+  return {
+    title: 'Announce to everyone',
+    description:
+      'Every student, parent and teacher is notified in the app, and by e-mail if they have it on.',
+    defaultValues: { title: '', body: '', kind: 'general' },
+    save: (values) => postAnnouncement({ ...values, id }),
+    submitLabel: 'Send to everyone',
+    successMessage: 'Announcement sent',
+  };
+}
 
 function buildEditProps(announcement) {
   return {
@@ -25,7 +29,8 @@ function buildEditProps(announcement) {
 }
 
 export function AnnouncementDialog({ announcement, onClose }) {
-  const dialogProps = announcement ? buildEditProps(announcement) : CREATE_PROPS;
+  const [newId] = useState(generateId);
+  const dialogProps = announcement ? buildEditProps(announcement) : buildCreateProps(newId);
   return (
     <FormDialog {...dialogProps} schema={announcementSchema} onClose={onClose}>
       <TextField name="title" label="Title" />

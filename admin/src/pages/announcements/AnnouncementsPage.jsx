@@ -85,7 +85,7 @@ export function AnnouncementsPage() {
             icon={IoAdd}
             renderDialog={(onClose) => <AnnouncementDialog onClose={onClose} />}
           >
-            Announce
+            New announcement
           </DialogButton>
         </>
       }

@@ -2,6 +2,7 @@ import { formatDayAndTime } from '@frontbench/rules/dates';
 import { newSessionSchema } from '@frontbench/rules/sessions';
 import { IoAdd, IoVideocamOutline } from 'react-icons/io5';
 import { scheduleSession } from '../../api/batches';
+import { AppLink } from '../../components/AppLink';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { DialogButton } from '../../components/dialogs/DialogButton';
@@ -20,7 +21,10 @@ function SessionTime({ session }) {
 }
 
 const columns = [
-  { header: 'Topic', render: ({ title }) => title },
+  {
+    header: 'Topic',
+    render: ({ id, title }) => <AppLink path={`sessions/${id}`}>{title}</AppLink>,
+  },
   { header: 'When', render: (session) => <SessionTime session={session} /> },
 ];
 
@@ -28,7 +32,13 @@ function NewSessionDialog({ batch, onClose }) {
   return (
     <FormDialog
       title="Schedule a class"
-      description="Weekly classes are set up, changed and cancelled in the app."
+      description={
+        <>
+          To repeat, change or cancel a class,{' '}
+          <AppLink path={`batches/${batch.id}`}>open this batch in the app</AppLink>. Your password
+          works there too.
+        </>
+      }
       schema={newSessionSchema}
       defaultValues={{ title: '', startAt: '', durationMin: 60 }}
       save={(values) => scheduleSession(batch.id, values)}

@@ -5,11 +5,13 @@ import { DialogButton } from '../../components/dialogs/DialogButton';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { BatchPicker } from '../../components/forms/BatchPicker';
 
+const INSTALMENTS_NOTE = 'Later instalments stay due until you void them on their page.';
+
 function MoveDialog({ batch, student, onClose }) {
   return (
     <FormDialog
       title={`Move ${student.name}`}
-      description={`Marks, attendance and invoices from ${batch.name} stay on their page. The new batch’s fee plan applies as well.`}
+      description={`Marks, attendance and invoices from ${batch.name} are kept. The new batch’s fee plan applies as well. ${INSTALMENTS_NOTE}`}
       schema={batchSelectionSchema}
       defaultValues={{ batchId: '' }}
       save={(destination) => moveStudent(batch.id, student.id, destination)}
@@ -26,8 +28,7 @@ export function EnrollmentActions({ batch, student }) {
   const description = `${student.name} from ${batch.name}`;
   const removal = {
     title: `Remove ${description}?`,
-    message:
-      'They lose access at once and cannot rejoin with the code. Their marks, attendance and invoices stay on their page.',
+    message: `They lose access at once and cannot rejoin with the code. Their marks, attendance and invoices are kept. ${INSTALMENTS_NOTE}`,
     confirmLabel: 'Remove student',
     action: () => removeStudent(batch.id, student.id),
     successMessage: 'Student removed',

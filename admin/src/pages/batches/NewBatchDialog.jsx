@@ -1,6 +1,8 @@
 import { newBatchSchema } from '@frontbench/rules/batches';
+import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { IoAdd } from 'react-icons/io5';
+import { v4 as generateId } from 'uuid';
 import { createBatch } from '../../api/batches';
 import { DialogButton } from '../../components/dialogs/DialogButton';
 import { FormDialog } from '../../components/dialogs/FormDialog';
@@ -34,12 +36,13 @@ function CoursePicker() {
 }
 
 export function NewBatchDialog({ name = '', onClose, onSaved }) {
+  const [id] = useState(generateId);
   return (
     <FormDialog
       title="New batch"
       schema={newBatchSchema}
       defaultValues={{ name, courseId: '' }}
-      save={createBatch}
+      save={(values) => createBatch({ ...values, id })}
       submitLabel="Create batch"
       successMessage="Batch created"
       onSaved={onSaved}

@@ -8,7 +8,7 @@ import { StatTiles } from '../../components/StatTiles';
 import '../../css/overview.css';
 import { ConcernsCard } from './ConcernsCard';
 import { LiveClassesCard } from './LiveClassesCard';
-import { PaymentReviewNotice } from './PaymentReviewNotice';
+import { PendingWorkNotices } from './PendingWorkNotices';
 import { SetupChecklist } from './SetupChecklist';
 import { TrendsCard } from './TrendsCard';
 
@@ -51,7 +51,7 @@ export function OverviewPage() {
   const query = useApiQuery('/office/overview', { refetchInterval: MINUTE_MS });
   return (
     <Page title="Overview" subtitle={formatLongDate(new Date(), timeZone)}>
-      <PaymentReviewNotice />
+      <PendingWorkNotices />
       <QueryState query={query}>
         {(overview) => (
           <>

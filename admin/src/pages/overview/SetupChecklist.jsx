@@ -2,55 +2,15 @@ import { IoCheckmark } from 'react-icons/io5';
 import { Badge } from '../../components/Badge';
 import { LinkButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-
-function buildSteps(setup) {
-  const batchPath = setup.firstBatchId ? `/batches/${setup.firstBatchId}` : '/batches';
-  return [
-    {
-      title: 'Describe your institute',
-      detail: 'Its name, logo, address, tax number, time zone, currency and phone country.',
-      isDone: setup.hasDetails,
-      link: { to: '/settings', label: 'Open settings' },
-    },
-    {
-      title: 'Invite a teacher',
-      detail: 'They get an e-mail and choose their own password.',
-      isDone: setup.hasTeacher,
-      link: { to: '/people?role=teacher', label: 'Add a teacher' },
-    },
-    {
-      title: 'Create a batch and give it a teacher',
-      detail: 'A batch is a group of students who take a course together.',
-      isDone: setup.hasAssignedTeacher || setup.hasSession,
-      link: { to: batchPath, label: setup.firstBatchId ? 'Assign a teacher' : 'Create a batch' },
-    },
-    {
-      title: 'Add students',
-      detail: 'Import your roster, or let students join with the batch’s code.',
-      isDone: setup.hasStudents,
-      link: { to: '/roster-import', label: 'Import a roster' },
-    },
-    {
-      title: 'Schedule the first class',
-      detail: 'It appears in the app for the batch’s teachers and students.',
-      isDone: setup.hasSession,
-      link: { to: batchPath, label: 'Schedule a class' },
-    },
-  ];
-}
+import { buildSetupSteps, formatSetupProgress } from './setupSteps';
 
 export function SetupChecklist({ setup }) {
-  const steps = buildSteps(setup);
+  const steps = buildSetupSteps(setup);
   const nextStep = steps.find((step) => !step.isDone);
   if (!nextStep) return null;
 
-  const doneCount = steps.filter((step) => step.isDone).length;
   return (
-    <Card
-      tone="cream"
-      title="Get ready for your first class"
-      subtitle={`${doneCount} of ${steps.length} done`}
-    >
+    <Card tone="cream" title="Get ready for your first class" subtitle={formatSetupProgress(steps)}>
       <ol className="checklist">
         {steps.map((step, index) => (
           <li key={step.title} data-done={step.isDone}>
@@ -64,7 +24,11 @@ export function SetupChecklist({ setup }) {
             {step.isDone ? (
               <Badge tone="success">Done</Badge>
             ) : (
-              <LinkButton to={step.link.to} variant={step === nextStep ? 'primary' : 'secondary'}>
+              <LinkButton
+                to={step.link.to}
+                state={{ startsSetup: true }}
+                variant={step === nextStep ? 'primary' : 'secondary'}
+              >
                 {step.link.label}
               </LinkButton>
             )}

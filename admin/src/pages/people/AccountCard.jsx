@@ -1,5 +1,7 @@
 import { getErasureTime } from '@frontbench/rules/accounts';
+import { hasSignInAddress } from '@frontbench/rules/office';
 import { useApiMutation } from '../../api/hooks';
+import { useInstitute } from '../../api/institute';
 import { resendInvitation } from '../../api/people';
 import { Button, LinkButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,6 +12,7 @@ import { PhoneNumber } from '../../components/PhoneNumber';
 import { AccountStatus } from './AccountStatus';
 
 export function AccountCard({ person }) {
+  const institute = useInstitute();
   const invitation = useApiMutation(() => resendInvitation(person.id), {
     successMessage: 'Invitation sent',
   });
@@ -37,8 +40,12 @@ export function AccountCard({ person }) {
       }
     >
       <DetailList details={details} />
-      {!person.phone && !person.email && (
-        <Notice>Without a phone number or an e-mail address, this student cannot sign in.</Notice>
+      {!hasSignInAddress(person, institute) && (
+        <Notice>
+          {institute.hasPhoneSignIn
+            ? 'They need a phone number or an e-mail address to sign in.'
+            : 'They need an e-mail address to sign in, because SMS is not set up.'}
+        </Notice>
       )}
       {person.deletionRequestedAt && (
         <Notice>

@@ -68,7 +68,7 @@ export function PeoplePage() {
           empty={{
             icon: IoPeopleOutline,
             title: 'Nobody here',
-            message: 'Change the filters, or add someone with “Add or invite”.',
+            message: 'Add someone with “Add or invite”, or change the filters.',
           }}
         />
       </Card>

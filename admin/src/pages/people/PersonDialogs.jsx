@@ -48,7 +48,7 @@ export function EditPersonDialog({ person, onClose }) {
   return (
     <FormDialog
       title="Edit details"
-      description="Changing a phone number or e-mail address signs them out on their devices."
+      description="Changing a phone number or e-mail address signs them out on their devices. With a new address, they also set a new password."
       schema={personDetailsSchema}
       defaultValues={{ name: person.name, phone: person.phone ?? '', email: person.email ?? '' }}
       save={(values) => updatePerson(person.id, values)}

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { toast } from 'sonner';
 import { useApiMutation } from '../../api/hooks';
 import { importRoster } from '../../api/roster';
-import { LinkButton } from '../../components/Button';
 import { DownloadButton } from '../../components/DownloadButton';
 import { FileButton } from '../../components/FileButton';
-import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import '../../css/roster.css';
+import { ImportedNotice } from './ImportedNotice';
 import { ROSTER_FILE_TYPES, RosterDropZone } from './RosterDropZone';
 import { RosterGuide } from './RosterGuide';
 import { RosterPreview } from './RosterPreview';
@@ -55,16 +54,7 @@ export function RosterImportPage() {
       {file && !rosterImport.isSuccess && <RosterPreview file={file} rosterImport={rosterImport} />}
       {rosterImport.isSuccess && (
         <>
-          <Notice
-            tone="success"
-            action={
-              <LinkButton variant="text" to="/people?role=student">
-                See the students
-              </LinkButton>
-            }
-          >
-            The roster is imported. Students and parents sign in with the details in it.
-          </Notice>
+          <ImportedNotice />
           <RosterReport report={rosterImport.data} />
         </>
       )}

@@ -55,6 +55,12 @@ export function RosterPreview({ file, rosterImport }) {
           {report.unknownLabels.length > 0 && (
             <Notice>These columns are ignored: {report.unknownLabels.join(', ')}.</Notice>
           )}
+          {report.skippedSheetNames.length > 0 && (
+            <Notice>
+              These sheets have no Name column and are ignored:{' '}
+              {report.skippedSheetNames.join(', ')}.
+            </Notice>
+          )}
           <RosterReport report={report} />
         </>
       )}

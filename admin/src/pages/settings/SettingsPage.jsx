@@ -7,6 +7,7 @@ import { FileButton } from '../../components/FileButton';
 import { InstituteLogo } from '../../components/InstituteLogo';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
+import { AppCard } from './AppCard';
 import { InstituteForm } from './InstituteForm';
 
 const LOGO_REMOVAL = {
@@ -53,6 +54,7 @@ export function SettingsPage() {
           {(options) => <InstituteForm {...options} />}
         </QueryState>
       </Card>
+      <AppCard />
     </Page>
   );
 }

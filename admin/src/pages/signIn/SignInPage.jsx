@@ -2,6 +2,7 @@ import { loginSchema } from '@frontbench/rules/accounts';
 import { useState } from 'react';
 import { signIn } from '../../api/auth';
 import { useInstitute } from '../../api/institute';
+import { AppLink } from '../../components/AppLink';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Form } from '../../components/forms/Form';
@@ -25,7 +26,14 @@ export function SignInPage() {
       {isResettingPassword ? (
         <PasswordResetCard onBack={() => setIsResettingPassword(false)} />
       ) : (
-        <Card title="Sign in">
+        <Card
+          title="Sign in"
+          subtitle={
+            <>
+              Not from the office? <AppLink>Open the app</AppLink>
+            </>
+          }
+        >
           <Form
             schema={loginSchema}
             defaultValues={{ email: '', password: '' }}
