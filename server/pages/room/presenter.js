@@ -1,15 +1,13 @@
 import { createRecorder } from '../recorder/index.js';
 import { setBoardDocument } from './board/index.js';
+import { readValue, writeValue } from './classStorage.js';
 import { openConnection } from './connection.js';
 import { describeDeviceProblem, openDevice } from './devices.js';
 import { addRenditionSenders, sendTracks } from './renditions.js';
-import { roomParameters } from './roomParameters.js';
 import { publishRoomState, reportProblem, roomState, updateRoomState } from './roomState.js';
 import { setPictureTrack } from './stage.js';
 import { captureVideoSource } from './videoSources.js';
 import { getStudentTracks, listenToStudentTracks } from './viewer.js';
-
-const SOURCE_STORAGE_KEY = `frontbench.source.${roomParameters.sessionId}`;
 
 const recorder = createRecorder();
 /** The intent of the latest startPresenting() call, or null while there is no connection. */
@@ -65,7 +63,7 @@ async function switchSource(source) {
   const previousTracks = videoTracks;
   videoTracks = [track, track.clone()];
   track.addEventListener('ended', () => enqueueOperation(restoreSource));
-  if (source !== 'screen') sessionStorage.setItem(SOURCE_STORAGE_KEY, source);
+  if (source !== 'screen') writeValue('source', source);
   distributeTracks();
   for (const previousTrack of previousTracks) previousTrack.stop();
   setPictureTrack('local', track);
@@ -75,7 +73,7 @@ async function switchSource(source) {
 
 /** A teacher who had left the camera for the board is not put back on camera by a reload. */
 function restoreSource() {
-  return switchSource(sessionStorage.getItem(SOURCE_STORAGE_KEY) ?? 'camera');
+  return switchSource(readValue('source', 'camera'));
 }
 
 /** Devices open only after the server has accepted this page as the presenter. */
