@@ -8,7 +8,7 @@ import { createInbox } from './inbox.js';
 import { startPaymentGateway } from './paymentGateway/index.js';
 
 /** Builds the real app with stand-in gateways. `overrides` replaces any of its dependencies. */
-export async function createAppWithStandIns(settings, overrides = {}) {
+export async function createAppWithStandIns(settings, overrides = {}, extraRouters = []) {
   const logger = overrides.logger ?? createLogger(settings);
   const db = await connectDatabase(settings, logger);
   await migrateDatabase(settings, db);
@@ -26,7 +26,7 @@ export async function createAppWithStandIns(settings, overrides = {}) {
     payments: paymentGateway.payments,
     ...overrides,
   };
-  const app = await createApp(dependencies, [inbox.router]);
+  const app = await createApp(dependencies, [inbox.router, ...extraRouters]);
 
   async function close() {
     await app.close();

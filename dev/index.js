@@ -10,7 +10,7 @@ await runMain(async () => {
   const appOrigin = `http://${hostname}:${appPort}`;
   const adminOrigin = `http://${hostname}:${adminPort}`;
 
-  const server = await startDevServer({ ALLOWED_ORIGINS: `${appOrigin},${adminOrigin}` });
+  const server = await startDevServer({ '/app': appOrigin, '/admin': adminOrigin });
   const serverUrl = server.settings.PUBLIC_URL;
   console.log(`App           ${appOrigin}/app/`);
   if (isLan) console.log(`Expo Go       exp://${hostname}:${appPort}`);

@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import { Router } from 'express';
 import { StartupError } from '../server/errors.js';
 import { startJobRunner } from '../server/jobs/runner.js';
 import { parseSettings } from '../server/settings.js';
@@ -19,19 +20,27 @@ export function getNetworkOptions() {
   return { isLan: true, bindAddress: '0.0.0.0', hostname: lanInterface.address };
 }
 
-export async function startDevServer(defaultSettings = {}) {
+/** Sends links such as PUBLIC_URL/app/ to the development server of that site. */
+function createSiteRedirects(siteOrigins) {
+  return Object.entries(siteOrigins).map(([sitePath, origin]) =>
+    Router().use(sitePath, (request, response) => response.redirect(origin + request.originalUrl)),
+  );
+}
+
+/** `siteOrigins` maps a site's path to the origin that serves it in place of its build. */
+export async function startDevServer(siteOrigins = {}) {
   const { bindAddress, hostname } = getNetworkOptions();
   const settings = parseSettings({
     HOST: bindAddress,
     PUBLIC_URL: `http://${hostname}:${process.env.PORT || 4000}`,
     FILES_DIR: '.data/dev-files',
     LOG_LEVEL: 'warn',
-    ...defaultSettings,
+    ALLOWED_ORIGINS: Object.values(siteOrigins).join(','),
     ...process.env,
     DATABASE_URL: getDatabaseUrl(),
   });
   await createDatabaseIfMissing(settings.DATABASE_URL);
-  const server = await createAppWithStandIns(settings);
+  const server = await createAppWithStandIns(settings, {}, createSiteRedirects(siteOrigins));
   await loadDemoInstitute(server.context);
   await restoreGatewayPayments(server);
   await server.listen();
