@@ -27,6 +27,8 @@ function trackChunks(page) {
 const waitForUpload = (page, eventName) =>
   page.waitForEvent(eventName, (request) => request.url().includes('/chunks/'));
 
+const answerAsProxyWithoutServer = (route) => route.fulfill({ status: 404, body: 'Not found' });
+
 test('a recording survives a reload, a lost connection and a killed server', async ({
   server,
   openApp,
@@ -41,6 +43,7 @@ test('a recording survives a reload, a lost connection and a killed server', asy
   page.once('dialog', (dialog) => dialog.accept());
   await page.reload();
   await page.unrouteAll();
+  await page.route('**/chunks/**', answerAsProxyWithoutServer, { times: 1 });
   await getButton(page, 'Board').click();
   await waitForUpload(page, 'response');
 

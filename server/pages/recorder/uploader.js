@@ -4,6 +4,12 @@ const RETRY_DELAY_MS = 1500;
 const UPLOAD_TIMEOUT_MS = 60_000;
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
 
+function isRetryable({ status, headers }) {
+  // Some proxies answer 404 while the server is down. The server's own errors are JSON.
+  if (status === 404) return !headers.get('Content-Type')?.includes('json');
+  return status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status);
+}
+
 /** Resolves to false if the upload should be retried. A chunk that the server refuses is not. */
 async function sendChunk({ path, ticket, capturedAt, blob }) {
   try {
@@ -14,7 +20,7 @@ async function sendChunk({ path, ticket, capturedAt, blob }) {
       body: blob,
       signal: AbortSignal.timeout(UPLOAD_TIMEOUT_MS),
     });
-    return response.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(response.status);
+    return !isRetryable(response);
   } catch {
     return false;
   }

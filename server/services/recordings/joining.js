@@ -4,12 +4,9 @@ import { chunk as splitIntoGroups, groupBy } from 'es-toolkit/array';
 import { sql, withTransaction } from '../../db/index.js';
 import { lockSession } from '../classroom/heldSessions.js';
 import { getChunkKey, scheduleRecordingJoin } from './chunks.js';
-import { runRemuxer, withTemporaryDirectory } from './remuxer.js';
-import {
-  discardRecordingFiles,
-  publishRecording,
-  storeRecordingFiles,
-} from './storedRecordings.js';
+import { runRemuxer } from './remuxer.js';
+import { publishRecording, storeRecordingFiles } from './storedRecordings.js';
+import { withTemporaryDirectory } from './temporaryDirectory.js';
 
 const CONCURRENT_READS = 16;
 
@@ -27,7 +24,7 @@ async function writeSegmentFile({ storage }, chunks, filePath) {
 }
 
 /** Returns the stored recording, or null if `chunks` hold nothing playable. */
-function buildRecording(context, chunks) {
+function buildRecording(context, sessionId, chunks) {
   return withTemporaryDirectory(async (directory) => {
     const segmentPaths = [];
     for (const segmentChunks of Object.values(groupBy(chunks, (chunk) => chunk.segmentId))) {
@@ -36,7 +33,7 @@ function buildRecording(context, chunks) {
     }
     const files = await runRemuxer('joinSegments', segmentPaths, directory);
     return files && storeRecordingFiles(context, files);
-  });
+  }, sessionId);
 }
 
 function listChunksInOrder({ db }, sessionId) {
@@ -65,12 +62,11 @@ export function joinRecording(context, { sessionId }) {
     const chunks = await listChunksInOrder(transaction, sessionId);
     if (chunks.every((chunk) => chunk.isJoined)) return;
 
-    const recording = await buildRecording(context, chunks);
+    const recording = await buildRecording(context, sessionId, chunks);
     const { isCaptureClosed } = await lockSession(transaction, sessionId);
     await markChunksJoined(transaction, sessionId, chunks);
     if (!recording) context.logger.warn({ sessionId }, 'recording chunks hold no playable media');
-    else if (isCaptureClosed) await discardRecordingFiles(transaction, [recording.id]);
-    else await publishRecording(transaction, sessionId, recording);
+    else if (!isCaptureClosed) await publishRecording(transaction, sessionId, recording);
   });
 }
 

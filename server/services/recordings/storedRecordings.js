@@ -1,20 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
+import { addMilliseconds, DAY_MS } from '@frontbench/rules/dates';
 import { MEGABYTE } from '@frontbench/rules/files';
 import { sql } from '../../db/index.js';
 import { announceSessionStatus } from '../classroom/alerts.js';
 import { scheduleObjectRemoval } from '../files/cleanup.js';
+import { enqueueJob } from '../jobQueue.js';
 
 /** `trackName` is video or audio. */
 export const getRecordingKey = (recordingId, trackName) => `recordings/${recordingId}-${trackName}`;
 
-/** Copies the remuxer's output to storage, under a new id. */
-export async function storeRecordingFiles({ storage }, { videoPath, audioPath, ...details }) {
+/** Copies the remuxer's output to storage, under a new id. It is removed unless it is attached. */
+export async function storeRecordingFiles(context, { videoPath, audioPath, ...details }) {
   const id = randomUUID();
+  // Queued before the first write, so that it also runs if this process is killed.
+  const runAt = addMilliseconds(context.clock.now(), DAY_MS);
+  await enqueueJob(context, 'discardUnattachedRecording', { recordingId: id }, { runAt });
+
   async function storeFile(filePath, trackName) {
     const readable = createReadStream(filePath, { highWaterMark: MEGABYTE });
-    await storage.write(getRecordingKey(id, trackName), readable);
+    await context.storage.write(getRecordingKey(id, trackName), readable);
     return (await stat(filePath)).size;
   }
   return {
@@ -25,9 +31,16 @@ export async function storeRecordingFiles({ storage }, { videoPath, audioPath, .
   };
 }
 
-export function discardRecordingFiles(context, recordingIds) {
+function discardRecordingFiles(context, recordingIds) {
   const getKeys = (id) => [getRecordingKey(id, 'video'), getRecordingKey(id, 'audio')];
   return scheduleObjectRemoval(context, recordingIds.flatMap(getKeys));
+}
+
+export async function discardUnattachedRecording(context, { recordingId }) {
+  const isAttached = await context.db.hasRows(
+    sql`select from recordings where id = ${recordingId}`,
+  );
+  if (!isAttached) await discardRecordingFiles(context, [recordingId]);
 }
 
 export async function deleteStoredRecording(transaction, sessionId) {

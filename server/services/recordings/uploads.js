@@ -6,13 +6,13 @@ import { getSession } from '../batches/sessions.js';
 import { getTaughtSession } from '../classroom/admission.js';
 import { assertCanMarkAsHeld, markSessionHeld } from '../classroom/heldSessions.js';
 import { deleteChunks } from './chunks.js';
-import { runRemuxer, withTemporaryDirectory } from './remuxer.js';
+import { runRemuxer } from './remuxer.js';
 import {
   deleteStoredRecording,
-  discardRecordingFiles,
   publishRecording,
   storeRecordingFiles,
 } from './storedRecordings.js';
+import { withTemporaryDirectory } from './temporaryDirectory.js';
 
 /** Drops the live capture, and the positions that refer to the previous recording. */
 async function discardCapture(transaction, sessionId) {
@@ -38,16 +38,11 @@ export async function uploadVideo(context, user, sessionId, upload) {
     throw new ValidationError(message, 'file');
   });
 
-  try {
-    await withTransaction(context, async (transaction) => {
-      await markSessionHeld(transaction, sessionId);
-      await discardCapture(transaction, sessionId);
-      await publishRecording(transaction, sessionId, recording);
-    });
-  } catch (error) {
-    await discardRecordingFiles(context, [recording.id]);
-    throw error;
-  }
+  await withTransaction(context, async (transaction) => {
+    await markSessionHeld(transaction, sessionId);
+    await discardCapture(transaction, sessionId);
+    await publishRecording(transaction, sessionId, recording);
+  });
   return getSession(context, user, sessionId);
 }
 

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdtemp, readdir, utimes } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@frontbench/rules/dates';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { sql } from '../../db/index.js';
+import { storeRecordingFiles } from '../../services/recordings/storedRecordings.js';
 import { createBatchWithMembers } from '../support/factories.js';
 import { getNotificationTitles } from '../support/notifications.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -39,6 +44,10 @@ async function getSessionAfterJobs() {
 async function endClass() {
   await teacher.api.post(`/sessions/${session.id}/end`).expect(200);
   return getSessionAfterJobs();
+}
+
+async function listStoredPaths() {
+  return (await readdir(server.context.settings.FILES_DIR, { recursive: true })).join();
 }
 
 async function openTrack(urlName) {
@@ -115,6 +124,51 @@ test('a join that was lost with its node is resumed', async () => {
   expect((await getSessionAfterJobs()).status).toBe('recorded');
 });
 
+describe('after a node is killed during a join', () => {
+  const createDirectory = (taskId) =>
+    mkdtemp(path.join(tmpdir(), `frontbench-recording-${taskId}-`));
+
+  test("the retry removes the first attempt's temporary directory", async () => {
+    const directory = await createDirectory(session.id);
+    await sendChunks();
+
+    await endClass();
+
+    expect(existsSync(directory)).toBe(false);
+  });
+
+  test("another class's join removes the temporary directory once it is a day old", async () => {
+    const directory = await createDirectory(randomUUID());
+    const modifiedAt = new Date(Date.now() - 2 * DAY_MS);
+    await utimes(directory, modifiedAt, modifiedAt);
+    await sendChunks();
+
+    await endClass();
+
+    expect(existsSync(directory)).toBe(false);
+  });
+
+  test('stored files that no recording refers to are removed', async () => {
+    const videoPath = fileURLToPath(import.meta.url);
+    const { id } = await storeRecordingFiles(server.context, { videoPath });
+    server.clock.advance(DAY_MS);
+
+    await getSessionAfterJobs();
+
+    expect(await listStoredPaths()).not.toContain(id);
+  });
+});
+
+test('a recording outlives the removal of unattached files', async () => {
+  await sendChunks();
+  await endClass();
+  server.clock.advance(DAY_MS);
+
+  const { recordingUrl } = await getSessionAfterJobs();
+
+  await student.api.get(recordingUrl).expect(200);
+});
+
 test('a late chunk cannot restore a deleted recording', async () => {
   await sendChunks();
   await endClass();
@@ -131,8 +185,7 @@ test('chunks are removed from storage once none can follow', async () => {
   await server.runTask('deleteExpiredChunks');
   await server.runJobs();
 
-  const storedPaths = await readdir(server.context.settings.FILES_DIR, { recursive: true });
-  expect(storedPaths.join()).not.toContain(session.id);
+  expect(await listStoredPaths()).not.toContain(session.id);
 });
 
 test('a class with recording off gives the teacher no recorder', async () => {
