@@ -34,8 +34,8 @@ test('a new register starts with everyone present and sends the absences', async
   expect(body).toEqual({ marks: [{ studentId: 'Kabir', isPresent: false }] });
 });
 
-test('shows how long each student was in a live class', async () => {
-  await renderRegister({ isPresent: false, connectedSeconds: 720 });
+test("shows each student's whole minutes in a live class", async () => {
+  await renderRegister({ isPresent: false, connectedSeconds: 779 });
 
   expect(await screen.findAllByText('12 min in class')).toHaveLength(2);
 });

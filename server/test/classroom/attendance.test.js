@@ -111,6 +111,18 @@ describe('from a live class that started an hour ago', () => {
     );
   });
 
+  test('a parent is told again when a correction is reversed', async () => {
+    await endClass();
+    await server.runJobs();
+    await markStudent(true);
+    await server.runJobs();
+
+    await markStudent(false);
+
+    const titles = await getNotificationTitles(server, parent);
+    expect(titles.filter((title) => title === 'Asha Verma missed a class')).toHaveLength(2);
+  });
+
   test('the register cannot be saved while the class is live', async () => {
     await markStudent(true).expect(409);
   });

@@ -13,6 +13,12 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 
+function describeNewRegister(session) {
+  return session?.status === 'scheduled'
+    ? 'Tap those who were absent. Saving marks this class as held, so it cannot be started live.'
+    : 'Tap those who were absent, then save.';
+}
+
 export default function RegisterScreen({ route }) {
   const { sessionId } = route.params;
   const [search, setSearch] = useState('');
@@ -82,9 +88,7 @@ export default function RegisterScreen({ route }) {
         renderItem={renderEntry}
         header={
           <>
-            {isNew && (
-              <Notice message="Tap those who were absent. Saving marks this class as held." />
-            )}
+            {isNew && <Notice message={describeNewRegister(session)} />}
             <SearchField label="Search students" onSearch={setSearch} />
           </>
         }
