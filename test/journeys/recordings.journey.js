@@ -40,7 +40,7 @@ test('acceptance check 3: a recording left at 5:00 resumes at 5:00', async ({
   await getButton(page, 'Pause').click();
   await expectNoSeriousAxeFindings(page);
   await getSlider(page).press('Home');
-  for (let count = 0; count < 30; count++) await getButton(page, 'Forward 10 seconds').click();
+  for (let count = 0; count < 30; count++) await page.keyboard.press('ArrowRight');
   await expect(getVisibleText(page, '5:00')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, '5:00 of 10:00 watched')).toBeVisible();

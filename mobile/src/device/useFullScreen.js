@@ -19,7 +19,7 @@ export function useFullScreen() {
     return () => {
       subscription.remove();
       setStatusBarHidden(false);
-      unlockAsync();
+      unlockAsync().catch(() => {});
     };
   }, [isFullScreen]);
 

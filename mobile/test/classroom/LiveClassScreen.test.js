@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toPage } from '../support/memoryServer';
 import { session, student, teacher, TEST_NOW } from '../support/records';
 import { pressButton, renderApp, typeInto } from '../support/renderApp';
@@ -149,6 +149,15 @@ describe('a teacher', () => {
     expect(await screen.findByRole('button', { name: 'Start class' })).toBeDisabled();
   });
 
+  test('can retry a camera check that did not load', async () => {
+    await renderClass(teacher, { status: 'scheduled' });
+    fireEvent(await screen.findByTestId('web-view'), 'error');
+
+    await pressButton('Try again');
+
+    expect(screen.getByLabelText('Camera and microphone check')).toBeVisible();
+  });
+
   test('starts the recorder with the class', async () => {
     await renderClass(teacher, { status: 'scheduled', startAt: TEST_NOW });
 
@@ -169,6 +178,16 @@ describe('a teacher', () => {
       eventName: 'hand:allow',
       payload: { sessionId, studentId: student.id },
     });
+  });
+
+  test('sees in full screen that a hand is raised', async () => {
+    const { socket } = await enterClass(teacher);
+    await pressButton('Full screen');
+    await socket.emitFromServer('hand:queue', { sessionId, hands: [hand] });
+
+    await pressButton('1 raised hand');
+
+    expect(screen.getByRole('button', { name: 'Allow' })).toBeVisible();
   });
 
   test("opens one of the batch's PDFs on the board", async () => {

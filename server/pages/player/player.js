@@ -17,11 +17,11 @@ function postStatus() {
 }
 
 const commands = {
-  load({ url, seconds, rate }) {
+  load({ url, seconds, rate, isPlaying }) {
     video.src = url;
     requestedSeconds = seconds;
     commands.setRate({ rate });
-    commands.play();
+    if (isPlaying) commands.play();
   },
   // The autoplay policy can refuse. The video then stays paused until it is tapped.
   play: () => video.play().catch(postStatus),

@@ -2,4 +2,11 @@
 import { postToHost } from '../hostBridge.js';
 import { createUploader } from './uploader.js';
 
-const uploader = createUploader(() => postToHost({ pendingCount: uploader.getPendingCount() }));
+const uploader = createUploader(reportPendingCount);
+
+function reportPendingCount() {
+  postToHost({ pendingCount: uploader.getPendingCount() });
+}
+
+// The host reloads a page that has posted no message.
+reportPendingCount();

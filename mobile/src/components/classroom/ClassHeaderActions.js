@@ -73,6 +73,7 @@ function EndClassButton({ session, liveClass }) {
       variant="danger"
       isCompact
       label="End class"
+      maxFontSizeMultiplier={1.2}
       requiresNetwork
       isLoading={endSession.isPending}
       onPress={confirmEnd}
@@ -92,7 +93,9 @@ export default function ClassHeaderActions({ session, liveClass }) {
         style={styles.participantCount}
       >
         <Icon name="people" size={18} color={colors.goldOnDark} />
-        <AppText color={colors.goldOnDark}>{participantCount}</AppText>
+        <AppText color={colors.goldOnDark} maxFontSizeMultiplier={1.2}>
+          {participantCount}
+        </AppText>
       </View>
       {isStudent ? <DataSaverButton /> : <EndClassButton session={session} liveClass={liveClass} />}
     </>

@@ -1,5 +1,4 @@
 import { isStaff } from '@frontbench/rules/roles';
-import { useKeepAwake } from 'expo-keep-awake';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useFullScreen } from '../../device/useFullScreen';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -11,6 +10,7 @@ import ClassChat from './ClassChat';
 import ClassHeaderActions from './ClassHeaderActions';
 import ClassStage from './ClassStage';
 import HandQueue from './HandQueue';
+import KeepAwake from './KeepAwake';
 import PollCard from './PollCard';
 import TeacherControls from './TeacherControls';
 
@@ -18,7 +18,6 @@ const SIDE_BY_SIDE_MIN_WIDTH = 600;
 
 /** Every layout has the same element tree, because remounting the stage would drop the video. */
 export default function ClassLayout({ session, liveClass, room }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const isTeacher = isStaff(useUser());
   const { width, height } = useWindowDimensions();
   const [isFullScreen, setIsFullScreen] = useFullScreen();
@@ -35,6 +34,7 @@ export default function ClassLayout({ session, liveClass, room }) {
       isHeaderHidden={isFullScreen}
       headerActions={<ClassHeaderActions session={session} liveClass={liveClass} />}
     >
+      <KeepAwake />
       <View style={isSideBySide ? styles.sideBySide : styles.stacked}>
         <View style={fillsHeight && styles.stacked}>
           <ClassStage
@@ -58,8 +58,8 @@ export default function ClassLayout({ session, liveClass, room }) {
         >
           {hasActivity && !isKeyboardVisible && (
             <ScrollView style={styles.activity} contentContainerStyle={styles.activityContent}>
-              {liveClass.hands.length > 0 && <HandQueue liveClass={liveClass} />}
               {liveClass.poll && <PollCard liveClass={liveClass} isTeacher={isTeacher} />}
+              {liveClass.hands.length > 0 && <HandQueue liveClass={liveClass} />}
             </ScrollView>
           )}
           <ClassChat liveClass={liveClass} />

@@ -1,3 +1,4 @@
+import { formatCount } from '@frontbench/rules/text';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import styles, { VIDEO_ASPECT_RATIO } from '../../styles/classroom/stageStyles';
 import { layout } from '../../styles/layout';
@@ -10,6 +11,12 @@ import MediaFrame from './MediaFrame';
 
 const BOARD_TOOLBAR_HEIGHT = 52;
 const COLLAPSED_HEIGHT = 120;
+
+/** What needs attention in the panel that full screen hides, or null. */
+function describeHiddenActivity({ hands, poll }) {
+  if (hands.length > 0) return formatCount(hands.length, 'raised hand');
+  return poll?.status === 'open' ? 'See the poll' : null;
+}
 
 export default function ClassStage({
   session,
@@ -24,6 +31,7 @@ export default function ClassStage({
   const isDrawing = room.isPresenting && room.source === 'board';
   const naturalHeight = width / VIDEO_ASPECT_RATIO + (isDrawing ? BOARD_TOOLBAR_HEIGHT : 0);
   const height = isCollapsed ? COLLAPSED_HEIGHT : naturalHeight;
+  const activityLabel = describeHiddenActivity(liveClass);
   const isRecording = room.isPresenting
     ? room.recorder.isRecording
     : session.isRecordingEnabled && Boolean(room.isTeacherLive);
@@ -38,7 +46,12 @@ export default function ClassStage({
           onMessage={room.handleMessage}
         />
       ) : (
-        <ActivityIndicator aria-label="Joining" color={colors.gold} style={layout.fill} />
+        <ActivityIndicator
+          aria-label="Joining"
+          size="large"
+          color={colors.gold}
+          style={styles.spinner}
+        />
       )}
       {isRecording && !isFullScreen && (
         <View style={styles.badgeOverlay}>
@@ -46,11 +59,11 @@ export default function ClassStage({
         </View>
       )}
       <View style={styles.actionsOverlay}>
-        {isFullScreen && liveClass.poll?.status === 'open' && (
+        {isFullScreen && activityLabel !== null && (
           <Button
             variant="gold"
             isCompact
-            label="See the poll"
+            label={activityLabel}
             onPress={() => onFullScreenChange(false)}
           />
         )}

@@ -10,6 +10,7 @@ export default function HandButton({ liveClass }) {
       isCompact
       icon={ownHand ? 'hand-right' : 'hand-right-outline'}
       label={ownHand ? 'Lower hand' : 'Raise hand'}
+      maxFontSizeMultiplier={1.2}
       isDisabled={!isJoined}
       onPress={() => sendCommand(ownHand ? 'hand:lower' : 'hand:raise')}
     />

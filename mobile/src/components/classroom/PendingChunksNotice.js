@@ -19,7 +19,7 @@ export default function PendingChunksNotice() {
         />
       )}
       {isOnline && (
-        <View style={styles.invisibleFrame}>
+        <View aria-hidden style={styles.invisibleFrame}>
           <MediaFrame
             url={resolveServerUrl('/pages/recorder/upload.html')}
             title="Recording upload"

@@ -1,12 +1,16 @@
+import { canStartSession } from '@frontbench/rules/sessions';
 import { useNavigation } from '@react-navigation/native';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useNow } from '../../hooks/useNow';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
+import KeepAwake from './KeepAwake';
 
 /** What the live class screen says of a session that is not live. */
 export default function SessionStatusMessage({ session }) {
   const navigation = useNavigation();
   const { formatDayAndTime } = useDateFormat();
+  const now = useNow();
   const params = { sessionId: session.id };
 
   if (session.cancelledAt) {
@@ -15,11 +19,15 @@ export default function SessionStatusMessage({ session }) {
   }
   if (session.status === 'scheduled') {
     return (
-      <EmptyState
-        icon="time-outline"
-        title="This class has not started yet"
-        message={`${formatDayAndTime(session.startAt)}. Stay here and you will join as soon as the teacher starts.`}
-      />
+      <>
+        {/* A phone that has locked its screen would not join when the class starts. */}
+        {canStartSession(session, now) && <KeepAwake />}
+        <EmptyState
+          icon="time-outline"
+          title="This class has not started yet"
+          message={`${formatDayAndTime(session.startAt)}. Stay here and you will join as soon as the teacher starts.`}
+        />
+      </>
     );
   }
   if (session.status === 'recorded') {

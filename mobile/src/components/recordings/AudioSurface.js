@@ -8,43 +8,75 @@ const BACKGROUND_AUDIO_MODE = {
   // Lock screen controls require exclusive audio focus.
   interruptionMode: 'doNotMix',
 };
+const LOCK_SCREEN_OPTIONS = { showSeekBackward: true, showSeekForward: true };
 
-export default function AudioSurface({ ref, url, session, seconds, rate, onStatus, onError }) {
+// Both tolerances default to infinity on iOS.
+const seekExactly = (player, seconds) => player.seekTo(seconds, 0, 0);
+
+export default function AudioSurface({ ref, url, session, status, rate, onStatus, onError }) {
   const player = useAudioPlayer(url);
-  // loading, seeking or started. Until it has started, the player's position is not the user's.
+  // loading, seeking, started or stopped. Only a started player's position is the user's.
   const phaseRef = useRef('loading');
 
-  useImperativeHandle(ref, () => player, [player]);
+  useImperativeHandle(ref, () => ({
+    play: () => phaseRef.current === 'started' && player.play(),
+    pause: () => player.pause(),
+    seekTo: (seconds) => seekExactly(player, seconds),
+  }));
 
-  async function startPlayback() {
-    phaseRef.current = 'seeking';
-    await setAudioModeAsync(BACKGROUND_AUDIO_MODE);
-    await player.seekTo(seconds);
+  const startPlayback = useEffectEvent(() => {
     phaseRef.current = 'started';
-    player.setActiveForLockScreen(true, { title: session.title, artist: session.courseTitle });
-    player.play();
-  }
+    const metadata = { title: session.title, artist: session.courseTitle };
+    player.setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
+    if (status.isPlaying) player.play();
+  });
 
-  const handleStatus = useEffectEvent((status) => {
-    if (status.error) onError();
-    else if (phaseRef.current === 'loading' && status.isLoaded) startPlayback().catch(onError);
-    else if (phaseRef.current === 'started') {
-      const { currentTime, playing, isBuffering } = status;
-      onStatus({ seconds: currentTime, isPlaying: playing, isBuffering });
+  const reportError = useEffectEvent(() => {
+    if (phaseRef.current !== 'stopped') onError();
+    phaseRef.current = 'stopped';
+  });
+
+  const preparePlayback = useEffectEvent(async () => {
+    phaseRef.current = 'seeking';
+    await Promise.all([
+      setAudioModeAsync(BACKGROUND_AUDIO_MODE),
+      seekExactly(player, status.seconds),
+    ]);
+    // Leaving during the seek releases the player, and a released player throws on every call.
+    if (phaseRef.current === 'seeking') startPlayback();
+  });
+
+  const handleUpdate = useEffectEvent(({ error, isLoaded, currentTime, playing, isBuffering }) => {
+    if (error) reportError();
+    else if (phaseRef.current === 'loading' && isLoaded) {
+      preparePlayback().catch(() => reportError());
+    } else if (phaseRef.current === 'started') {
+      // On iOS and the web, `playing` is also false while the player waits for data.
+      onStatus({ seconds: currentTime, isPlaying: playing || !player.paused, isBuffering });
     }
   });
 
   useEffect(() => {
-    const subscription = player.addListener('playbackStatusUpdate', (status) =>
-      handleStatus(status),
+    phaseRef.current = 'loading';
+    const subscription = player.addListener('playbackStatusUpdate', (update) =>
+      handleUpdate(update),
     );
-    if (player.isLoaded) handleStatus(player.currentStatus);
-    return () => subscription.remove();
+    if (player.isLoaded) handleUpdate(player.currentStatus);
+    return () => {
+      phaseRef.current = 'stopped';
+      subscription.remove();
+    };
   }, [player]);
 
   useEffect(() => {
     player.setPlaybackRate(rate, 'high');
   }, [player, rate]);
 
-  return <StageMessage icon="headset-outline" message="Sound only. You can lock your screen." />;
+  const isWaiting = status.isPlaying && status.isBuffering;
+  return (
+    <StageMessage
+      icon="headset-outline"
+      message={isWaiting ? 'Loading the sound…' : 'Sound only. You can lock your screen.'}
+    />
+  );
 }

@@ -1,12 +1,13 @@
 import { joinDetails } from '@frontbench/rules/text';
-import { ActivityIndicator, ScrollView, useWindowDimensions, View } from 'react-native';
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useIsOnline } from '../../api/hooks';
 import { useFullScreen } from '../../device/useFullScreen';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import styles from '../../styles/classroom/playerStyles';
 import { VIDEO_ASPECT_RATIO } from '../../styles/classroom/stageStyles';
 import { layout } from '../../styles/layout';
-import { colors } from '../../styles/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
@@ -21,7 +22,12 @@ import VideoSurface from './VideoSurface';
 
 function PlayerStage({ session, linksQuery, playback, isListening }) {
   const isOnline = useIsOnline();
-  if (!isOnline) {
+  const isInBackground = useSyncExternalStore(
+    focusManager.subscribe,
+    () => !focusManager.isFocused(),
+  );
+  // A phone cannot restart sound from the background, so the buffer has to bridge a short drop.
+  if (!isOnline && !(isListening && isInBackground)) {
     return (
       <StageMessage
         icon="cloud-offline-outline"
@@ -41,22 +47,12 @@ function PlayerStage({ session, linksQuery, playback, isListening }) {
   const Surface = isListening ? AudioSurface : VideoSurface;
   const { audioUrl, videoUrl } = linksQuery.data;
   return (
-    <>
-      <Surface
-        key={linksQuery.dataUpdatedAt}
-        {...playback.surfaceProps}
-        session={session}
-        url={isListening ? audioUrl : videoUrl}
-      />
-      {playback.isBuffering && !isListening && (
-        <ActivityIndicator
-          aria-label="Loading"
-          size="large"
-          color={colors.gold}
-          style={styles.spinner}
-        />
-      )}
-    </>
+    <Surface
+      key={linksQuery.dataUpdatedAt}
+      {...playback.surfaceProps}
+      session={session}
+      url={isListening ? audioUrl : videoUrl}
+    />
   );
 }
 

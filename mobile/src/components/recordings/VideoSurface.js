@@ -1,10 +1,13 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useImperativeHandle, useRef } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { resolveServerUrl } from '../../api/client';
+import styles from '../../styles/classroom/stageStyles';
+import { colors } from '../../styles/theme';
+import KeepAwake from '../classroom/KeepAwake';
 import MediaFrame from '../classroom/MediaFrame';
 
-export default function VideoSurface({ ref, url, seconds, rate, onStatus, onError }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+export default function VideoSurface({ ref, url, status, rate, onStatus, onError }) {
+  const { seconds, isPlaying, isBuffering } = status;
   const frameRef = useRef(null);
   const postMessage = (message) => frameRef.current?.postMessage(message);
 
@@ -19,17 +22,28 @@ export default function VideoSurface({ ref, url, seconds, rate, onStatus, onErro
   }, [rate]);
 
   const messageHandlers = {
-    ready: () => postMessage({ type: 'load', url, seconds, rate }),
+    ready: () => postMessage({ type: 'load', url, seconds, rate, isPlaying }),
     status: onStatus,
     error: onError,
   };
 
   return (
-    <MediaFrame
-      ref={frameRef}
-      url={resolveServerUrl('/pages/player/')}
-      title="Class recording"
-      onMessage={({ type, ...details }) => messageHandlers[type]?.(details)}
-    />
+    <>
+      <MediaFrame
+        ref={frameRef}
+        url={resolveServerUrl('/pages/player/')}
+        title="Class recording"
+        onMessage={({ type, ...details }) => messageHandlers[type]?.(details)}
+      />
+      {isPlaying && <KeepAwake />}
+      {isPlaying && isBuffering && (
+        <ActivityIndicator
+          aria-label="Loading"
+          size="large"
+          color={colors.gold}
+          style={styles.spinner}
+        />
+      )}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { uploadRecording } from '../../api/classroom';
 import { useApiMutation, useIsOnline } from '../../api/hooks';
 import { pickDocuments } from '../../device/documentPicker';
+import { removeTemporaryFile } from '../../device/temporaryFiles';
 import uploadStyles from '../../styles/files/uploadStyles';
 import { colors } from '../../styles/theme';
 import AppText from '../AppText';
@@ -42,7 +43,12 @@ export default function VideoUploadRow({ session }) {
 
   async function chooseVideo() {
     const [file] = await pickDocuments({ types: VIDEO_TYPES });
-    if (file && (!isReplacement || (await confirmReplacement(file)))) upload.mutate(file);
+    if (!file) return;
+    const isConfirmed = !isReplacement || (await confirmReplacement(file));
+    // The row shows upload.error.
+    if (isConfirmed) await upload.mutateAsync(file).catch(() => {});
+    // On a phone, the picker made a copy of the whole video.
+    removeTemporaryFile(file.uri);
   }
 
   if (upload.isPending) {

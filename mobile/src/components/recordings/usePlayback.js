@@ -7,8 +7,8 @@ import { usePositionSaver } from './usePositionSaver';
 const LINK_RENEWAL_COOLDOWN_MS = 30_000;
 
 /**
- * The state shared by the video and the audio surface. A surface takes `surfaceProps`, starts at
- * `seconds`, reports `{ seconds, isPlaying, isBuffering }` and exposes play, pause and seekTo.
+ * The state shared by the video and the audio surface. A surface takes `surfaceProps`, starts from
+ * `status`, reports a new one through `onStatus`, and exposes play, pause and seekTo.
  */
 export function usePlayback(sessionId, linksQuery, savedSeconds) {
   const { durationSeconds } = linksQuery.data;
@@ -18,7 +18,7 @@ export function usePlayback(sessionId, linksQuery, savedSeconds) {
   const [hasFailed, setHasFailed] = useState(false);
   const [status, setStatus] = useState({
     seconds: getResumeSeconds(savedSeconds, durationSeconds),
-    isPlaying: false,
+    isPlaying: true,
     isBuffering: true,
   });
   usePositionSaver(sessionId, status);
@@ -41,6 +41,8 @@ export function usePlayback(sessionId, linksQuery, savedSeconds) {
   }
 
   function togglePlaying() {
+    // A surface that is still loading reads this when it starts.
+    setStatus((current) => ({ ...current, isPlaying: !status.isPlaying }));
     if (status.isPlaying) {
       surfaceRef.current?.pause();
       return;
@@ -60,7 +62,7 @@ export function usePlayback(sessionId, linksQuery, savedSeconds) {
     cycleRate: () => setRate(PLAYBACK_RATES.find((option) => option > rate) ?? PLAYBACK_RATES[0]),
     surfaceProps: {
       ref: surfaceRef,
-      seconds: status.seconds,
+      status,
       rate,
       onStatus: setStatus,
       onError: handleError,

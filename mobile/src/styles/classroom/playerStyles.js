@@ -5,7 +5,6 @@ const THUMB_SIZE = 16;
 
 export default StyleSheet.create({
   player: { backgroundColor: colors.stage },
-  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   message: {
     flex: 1,
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 export default StyleSheet.create({
   stacked: { flex: 1 },
   sideBySide: { flex: 1, flexDirection: 'row' },
-  sidePanel: { width: '30%', minWidth: 330, maxWidth: 420 },
+  sidePanel: { width: '30%', minWidth: 348, maxWidth: 420 },
   hidden: { display: 'none' },
   participantCount: {
     flexDirection: 'row',

@@ -6,6 +6,7 @@ export const VIDEO_ASPECT_RATIO = 16 / 9;
 export default StyleSheet.create({
   surface: { backgroundColor: colors.stage },
   pageSurface: { backgroundColor: colors.page },
+  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   badgeOverlay: { position: 'absolute', top: spacing.md, left: spacing.md, pointerEvents: 'none' },
   actionsOverlay: {
     position: 'absolute',
@@ -16,5 +17,12 @@ export default StyleSheet.create({
   },
   overlayButton: { backgroundColor: colors.backdrop },
   // A web view with no size does not load on Android.
-  invisibleFrame: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+  invisibleFrame: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    opacity: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });
