@@ -167,6 +167,20 @@ test('an answer left on an offline device does not replace a later one', async (
   await expect(getOption(firstPage, 'Newton')).toBeChecked();
 });
 
+test('offline, Home leads back to a running attempt', async ({ server, openApp }) => {
+  const { student, exam } = await createBatchWithTest(server);
+  const page = await openApp(student, `tests/${exam.id}`);
+  await getButton(page, 'Start test').click();
+  await chooseAndWaitForSave(page, 'Newton');
+  await page.context().setOffline(true);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Leave').click();
+
+  await getButton(page, 'Resume').click();
+
+  await expect(getOption(page, 'Newton')).toBeChecked();
+});
+
 test('Close now ends a running attempt, and the teacher exports its rank', async ({
   server,
   openApp,
