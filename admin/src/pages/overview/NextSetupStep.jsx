@@ -22,7 +22,7 @@ export function NextSetupStep() {
   return (
     <div className="setup-progress">
       <Notice tone="success" action={action}>
-        {formatSetupProgress(steps)}. Next: <strong>{nextStep.title}</strong>
+        Setup: {formatSetupProgress(steps)}. Next: <strong>{nextStep.title}</strong>
       </Notice>
     </div>
   );
