@@ -62,7 +62,9 @@ function convertCell(value) {
 export async function parseWorkbook(buffer) {
   try {
     const xmlFiles = unpackXmlFiles(buffer);
-    const worksheets = await readExcelFile(prepareWorkbook(xmlFiles));
+    const sheets = await readExcelFile(prepareWorkbook(xmlFiles));
+    // A chart sheet has no data.
+    const worksheets = sheets.filter(({ data }) => data);
     const objectLinesBySheet = findObjectLines(xmlFiles);
     return worksheets.map(({ sheet, data }, sheetIndex) => ({
       name: sheet,

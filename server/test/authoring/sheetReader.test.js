@@ -79,6 +79,13 @@ describe('.xlsx', () => {
     expect(rows.map(({ sheet }) => sheet)).toEqual(['Morning', 'Evening']);
   });
 
+  test('skips a sheet that is not a worksheet, such as a chart', async () => {
+    const sheets = '<sheets><sheet name="Chart1" sheetId="9" r:id="rId9"/>';
+    const workbook = await createEditedWorkbook('xl/workbook.xml', '<sheets>', sheets);
+
+    expect(await readValues(workbook)).toMatchObject([{ name: 'Asha' }]);
+  });
+
   test('reads a percentage as it is shown', async () => {
     const workbook = await createWorkbook([{ value: 0.07, format: '0%' }, 0.07]);
 
