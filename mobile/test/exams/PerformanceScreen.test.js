@@ -46,6 +46,12 @@ test('a parent has no link to answers', async () => {
   expect(screen.queryByRole('button', { name: /Vectors|Weekly mock/ })).toBeNull();
 });
 
+test('a result from a former batch has no link', async () => {
+  await renderPerformance(student, [{ ...result, isFromFormerBatch: true }]);
+  await screen.findByText('Rank 6 · Percentile 96.6');
+  expect(screen.queryByRole('button', { name: /Weekly mock/ })).toBeNull();
+});
+
 test('explains an empty history', async () => {
   await renderPerformance(student, []);
   expect(await screen.findByText('No results yet')).toBeVisible();

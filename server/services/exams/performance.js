@@ -9,16 +9,18 @@ import { isTestVisibleTo } from './tests.js';
 const SUMMARY_RESULT_COUNT = 8;
 const MAX_TOPICS = 100;
 
-/** A condition on `attempts` and `tests`: the student's submitted attempts in their batches. */
+/** A condition on `attempts`: the student's submitted attempts, also in batches they have left. */
 function isResultOf(studentId) {
-  return sql`attempts.student_id = ${studentId} and submitted_at is not null
-    and ${isTestVisibleTo({ id: studentId, role: 'student' })}`;
+  return sql`attempts.student_id = ${studentId} and submitted_at is not null`;
 }
+
+const isTestVisibleToStudent = (studentId) => isTestVisibleTo({ id: studentId, role: 'student' });
 
 function listResults({ db }, studentId, condition, page) {
   const query = sql`
     select test_id, tests.title, courses.title as course_title, submitted_at, score, max_score,
-      rank, ranked_count, percentile, ${selectGroupComparisons(studentId)} as groups
+      rank, ranked_count, percentile, ${selectGroupComparisons(studentId)} as groups,
+      not (${isTestVisibleToStudent(studentId)}) as is_from_former_batch
     from attempts join tests on tests.id = test_id
     join batches on batches.id = tests.batch_id join courses on courses.id = course_id
     where ${condition}`;
@@ -73,17 +75,20 @@ export async function getPerformance(context, user, studentId, page) {
   if (page.cursor) return results;
 
   const student = await context.db.findOne(sql`select id, name from users where id = ${studentId}`);
-  return { ...results, student, topics: await listTopicAccuracies(context, condition) };
+  // A topic leads to its questions, which a student cannot open after leaving the batch.
+  const topicCondition = sql`${condition} and ${isTestVisibleToStudent(studentId)}`;
+  return { ...results, student, topics: await listTopicAccuracies(context, topicCondition) };
 }
 
 /** The student's tests, latest first, each with the questions on `topic` that they got wrong. */
 export async function listMistakes(context, user, { topic, ...page }) {
   assertRole(user, 'student');
+  const condition = sql`${isResultOf(user.id)} and ${isTestVisibleTo(user)}`;
   const query = sql`
     select id, version, title, submitted_at,
       json_agg(json_build_object('position', position, 'answer', answer) order by position)
         as mistakes
-    from (${selectMarkedAnswers(context, isResultOf(user.id))}) as marked
+    from (${selectMarkedAnswers(context, condition)}) as marked
     where topic = ${topic} and answer <> correct_index
     group by id, version, title, submitted_at`;
   const pageOptions = { ...page, orderBy: ['submitted_at', 'id'], descending: true };

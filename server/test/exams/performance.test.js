@@ -10,14 +10,14 @@ import {
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();
-let batch, student;
+let batch, student, teacher;
 
 const getPerformance = (user) => user.api.get(`/students/${student.id}/performance`);
 
 // The student scored 7 in a test whose key is out.
 beforeEach(async () => {
   const fixture = await createBatchWithTest(server);
-  ({ batch, student } = fixture);
+  ({ batch, student, teacher } = fixture);
   await takeTest(student, fixture.exam, ANSWERS_SCORING[7]);
   server.clock.advance(3 * HOUR_MS);
   await server.runJobs();
@@ -41,6 +41,20 @@ test('lists topics weakest first', async () => {
 test('a topic leads to the questions that were answered wrongly', async () => {
   const { body } = await student.api.get('/me/mistakes?topic=Optics').expect(200);
   expect(body.items).toMatchObject([{ questions: [{ position: 2, answer: 0, correctIndex: 2 }] }]);
+});
+
+describe('after leaving the batch', () => {
+  beforeEach(() => teacher.api.delete(`/batches/${batch.id}/students/${student.id}`).expect(204));
+
+  test('the student keeps their results', async () => {
+    expect((await getPerformance(student)).body.items).toMatchObject([
+      { score: 7, rank: 1, isFromFormerBatch: true },
+    ]);
+  });
+
+  test('the student cannot read its questions', async () => {
+    expect((await student.api.get('/me/mistakes?topic=Optics')).body.items).toEqual([]);
+  });
 });
 
 test('a teacher sees no results from batches that they do not teach', async () => {

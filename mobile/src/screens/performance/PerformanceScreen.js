@@ -25,8 +25,9 @@ const TEST_SCREENS = { student: 'TestResult', teacher: 'TestDetail', admin: 'Tes
 function ResultRow({ result }) {
   const openScreen = useOpenScreen();
   const { formatDay } = useDateFormat();
-  const screenName = TEST_SCREENS[useUser().role];
-  const { testId, rank, percentile } = result;
+  const { role } = useUser();
+  const { testId, rank, percentile, isFromFormerBatch } = result;
+  const screenName = isFromFormerBatch ? undefined : TEST_SCREENS[role];
   return (
     <ListRow
       icon="ribbon-outline"
