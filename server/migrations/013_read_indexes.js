@@ -11,6 +11,10 @@ export async function up(knex) {
     create index invoices_student_unpaid_index on invoices (student_id, batch_id, due_at)
       where status in ('due', 'processing', 'failed');
 
+    -- A search of payments by student reads only these two.
+    create index invoices_student_search_index on invoices (student_id) include (id);
+    create index payments_search_index on payments (invoice_id) include (receipt_number);
+
     -- Stored in lower case, because ILIKE would convert each matching row on every search.
     alter table users add column search_text text generated always as (
       lower(' ' || name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, ''))) stored;
@@ -27,6 +31,7 @@ export async function up(knex) {
 export async function down(knex) {
   await knex.raw(`
     alter table users drop column search_text;
+    drop index payments_search_index, invoices_student_search_index;
     drop index invoices_student_unpaid_index, fee_plans_created_index, enrollments_current_index,
       assignments_due_index, tests_opening_index, sessions_start_index;
   `);

@@ -62,9 +62,10 @@ export async function removeStudent(context, user, batchId, studentId) {
 
 export async function listBatchStudents(context, user, batchId, { search, ...page }) {
   await assertBatchTeacher(context, user, batchId);
+  // OFFSET 0 keeps this a look-up per student. For a large batch, a join would read every user.
   const query = sql`
     select id, name, photo_url, joined_at
-    from batch_students join users on users.id = student_id
+    from batch_students, lateral (select * from users where id = student_id offset 0) as users
     where batch_id = ${batchId} and ${containsText(sql`name`, search)}`;
   return findPage(context.db, query, { ...page, orderBy: ['name', 'id'] });
 }

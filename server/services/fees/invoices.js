@@ -10,7 +10,7 @@ import { insertInvoices } from './invoiceRecords.js';
 import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
 import { listInvoicePayments } from './payments.js';
 import { ACTIVE_SESSION_STATUSES } from './sessionRecords.js';
-import { matchesStudentSearch } from './studentSearch.js';
+import { buildStudentFilter } from './studentSearch.js';
 import { INVOICE_COLUMNS, IS_DUE_AFTER_REMOVAL } from './summaries.js';
 
 /** `relation` is the invoices table or a view of it. */
@@ -70,11 +70,11 @@ function selectInvoicesByStatus(status, now) {
 }
 
 /** The office's list: the oldest first among unpaid invoices, otherwise the latest first. */
-export function listInvoices({ db, clock }, { status, batchId, search, ...page }) {
+export async function listInvoices({ db, clock }, { status, batchId, search, ...page }) {
   const query = sql`
     ${selectInvoicesByStatus(status, clock.now())}
       and (${batchId}::uuid is null or batch_id = ${batchId})
-      and ${matchesStudentSearch(search)}`;
+      and ${await buildStudentFilter({ db }, search)}`;
   const descending = !['unpaid', 'overdue', 'after_removal'].includes(status);
   return findPage(db, query, { ...page, orderBy: ['due_at', 'id'], descending });
 }

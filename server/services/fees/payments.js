@@ -2,7 +2,7 @@ import { findPage, sql, withTransaction } from '../../db/index.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { assertCanViewInvoice } from '../access/fees.js';
 import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
-import { matchesStudentSearch } from './studentSearch.js';
+import { buildStudentFilter } from './studentSearch.js';
 
 // `refundable_minor` also excludes pending refunds. `review_reason` is set while a decision is open.
 const PAYMENTS_QUERY = sql`
@@ -37,18 +37,26 @@ export function listInvoicePayments({ db }, invoiceId) {
 }
 
 /** Matches a receipt number or a whole reference if `search` has a digit, otherwise a name. */
-function buildSearchFilter(search) {
-  if (!/\d/.test(search)) return matchesStudentSearch(search);
+async function buildSearchFilter(context, search) {
+  if (!/\d/.test(search)) return buildStudentFilter(context, search);
   const receiptNumber = /^\d{1,12}$/.test(search) ? Number(search) : null;
   return sql`(receipt_number = ${receiptNumber} or reference = ${search})`;
 }
 
-export function listPayments({ db }, { search, needsDecision, ...page }) {
+/** Pages the receipt numbers first, so that a search loads the details of one page only. */
+export async function listPayments(context, { search, needsDecision, ...page }) {
   const reviewFilter = needsDecision
-    ? sql`reviews.payment_id is not null and reviews.decision is null`
+    ? sql`payments.id in (select payment_id from payment_reviews where decision is null)`
     : sql`true`;
-  const query = sql`${PAYMENTS_QUERY} where ${buildSearchFilter(search)} and ${reviewFilter}`;
-  return findPage(db, query, { ...page, orderBy: ['receipt_number'], descending: true });
+  const numberQuery = sql`
+    select receipt_number from payments left join invoices on invoices.id = invoice_id
+    where ${await buildSearchFilter(context, search)} and ${reviewFilter}`;
+  const pageOptions = { ...page, orderBy: ['receipt_number'], descending: true };
+  const { items: matches, nextCursor } = await findPage(context.db, numberQuery, pageOptions);
+  const items = await context.db.findAll(sql`
+    ${PAYMENTS_QUERY} where receipt_number = any(${matches.map((match) => match.receiptNumber)})
+    order by receipt_number desc`);
+  return { items, nextCursor };
 }
 
 /** Puts the payment before an admin, replacing any earlier review. */

@@ -115,6 +115,20 @@ test('the overview agrees with the reports', async () => {
   });
 });
 
+test("payments are found by their student's name, the latest first", async () => {
+  const { items } = await getBody(admin, '/payments', { search: 'asha' });
+
+  expect(items.map((payment) => payment.receiptNumber)).toEqual([2, 1]);
+});
+
+test('a search that matches hundreds of people still finds payments', async () => {
+  await server.db.execute(
+    sql`insert into users (role, name) select 'student', 'Ravi Verma' from generate_series(1, 500)`,
+  );
+
+  expect((await getBody(admin, '/payments', { search: 'verma' })).items).toHaveLength(2);
+});
+
 test('a payment is found by its receipt number', async () => {
   const { items } = await getBody(admin, '/payments', { search: '000002' });
 
