@@ -69,7 +69,7 @@ test('acceptance check 2: a raised hand is heard after Allow, and the class is r
 
 test('a class chats and answers a poll with live results', async ({ server, openApp }) => {
   const { teacher, student, path } = await createLiveClass(server, { isRecordingEnabled: false });
-  const teacherPage = await openApp(teacher, path, { viewport: LAPTOP_VIEWPORT });
+  const teacherPage = await openApp(teacher, path);
   const studentPage = await openApp(student, path);
 
   await getField(studentPage, 'Message the class').fill('Can we have a quiz?');

@@ -1,12 +1,11 @@
 import { createLiveClass } from '../../server/test/media/liveClass.js';
 import { sql } from '../../server/db/index.js';
 import { startKillableNode } from '../../server/test/classroom/killableNode.js';
-import { LAPTOP_VIEWPORT } from '../support/chromium.js';
 import { endClass, getPlayerVideo, getVideoProperty } from '../support/classroom.js';
-import { test as base, expect, getButton, getVisibleText } from '../support/fixtures.js';
+import { expect, getButton, getVisibleText, test } from '../support/fixtures.js';
 import { expectSound } from '../support/media.js';
 
-const test = base.extend({
+const testWithKillableNode = test.extend({
   server: async ({ server }, use) => {
     const node = await startKillableNode(server);
     await use({ ...server, ...node });
@@ -29,46 +28,46 @@ const waitForUpload = (page, eventName) =>
 
 const answerAsProxyWithoutServer = (route) => route.fulfill({ status: 404, body: 'Not found' });
 
-test('a recording survives a reload, a lost connection and a killed server', async ({
-  server,
-  openApp,
-}) => {
-  const { teacher, path } = await createLiveClass(server);
-  const page = await openApp(teacher, path, { viewport: LAPTOP_VIEWPORT });
-  const capturedChunks = trackChunks(page);
-  await waitForUpload(page, 'response');
+testWithKillableNode(
+  'a recording survives a reload, a lost connection and a killed server',
+  async ({ server, openApp }) => {
+    const { teacher, path } = await createLiveClass(server);
+    const page = await openApp(teacher, path);
+    const capturedChunks = trackChunks(page);
+    await waitForUpload(page, 'response');
 
-  await page.route('**/chunks/**', (route) => route.abort());
-  await waitForUpload(page, 'requestfailed');
-  page.once('dialog', (dialog) => dialog.accept());
-  await page.reload();
-  await page.unrouteAll();
-  await page.route('**/chunks/**', answerAsProxyWithoutServer, { times: 1 });
-  await getButton(page, 'Board').click();
-  await waitForUpload(page, 'response');
+    await page.route('**/chunks/**', (route) => route.abort());
+    await waitForUpload(page, 'requestfailed');
+    page.once('dialog', (dialog) => dialog.accept());
+    await page.reload();
+    await page.unrouteAll();
+    await page.route('**/chunks/**', answerAsProxyWithoutServer, { times: 1 });
+    await getButton(page, 'Board').click();
+    await waitForUpload(page, 'response');
 
-  await server.kill();
-  await waitForUpload(page, 'requestfailed');
-  await server.start();
-  await expect(getVisibleText(page, 'Reconnecting…')).toBeHidden();
-  await endClass(page);
+    await server.kill();
+    await waitForUpload(page, 'requestfailed');
+    await server.start();
+    await expect(getVisibleText(page, 'Reconnecting…')).toBeHidden();
+    await endClass(page);
 
-  await expect(getButton(page, 'Watch recording')).toBeVisible();
-  await expect(async () => {
-    const joinedChunks = await server.db.findValues(
-      sql`select segment_id || '/' || chunk_index from recording_chunks where is_joined`,
-    );
-    expect(joinedChunks).toEqual(expect.arrayContaining([...capturedChunks]));
-  }).toPass();
-  await getButton(page, 'Watch recording').click();
-  await expect(getButton(page, 'Pause')).toBeVisible();
-  await getPlayerVideo(page).evaluate((video) => (video.playbackRate = 4));
-  await expect.poll(() => getVideoProperty(page, 'ended')).toBe(true);
-});
+    await expect(getButton(page, 'Watch recording')).toBeVisible();
+    await expect(async () => {
+      const joinedChunks = await server.db.findValues(
+        sql`select segment_id || '/' || chunk_index from recording_chunks where is_joined`,
+      );
+      expect(joinedChunks).toEqual(expect.arrayContaining([...capturedChunks]));
+    }).toPass();
+    await getButton(page, 'Watch recording').click();
+    await expect(getButton(page, 'Pause')).toBeVisible();
+    await getPlayerVideo(page).evaluate((video) => (video.playbackRate = 4));
+    await expect.poll(() => getVideoProperty(page, 'ended')).toBe(true);
+  },
+);
 
 test("a recording holds an allowed student's voice", async ({ server, openApp }) => {
   const { teacher, student, session, path } = await createLiveClass(server);
-  const page = await openApp(teacher, path, { viewport: LAPTOP_VIEWPORT });
+  const page = await openApp(teacher, path);
   await getButton(page, 'Mic on').click();
   await getButton(await openApp(student, path), 'Raise hand').click();
   await getButton(page, 'Allow').click();

@@ -33,7 +33,8 @@ async function renderRecording(query = '') {
   return app;
 }
 
-const reportPosition = (seconds) => postFromPage({ type: 'status', seconds, isPlaying: true });
+const reportPosition = (seconds) =>
+  postFromPage({ type: 'status', seekId: 0, seconds, isPlaying: true });
 
 test('starts at the saved position', async () => {
   await renderRecording();
@@ -96,6 +97,16 @@ test('reloads a web view that fails after its page had loaded', async () => {
 
   expect(failedWebView).not.toBeOnTheScreen();
   expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+});
+
+test('a late status does not undo a skip', async () => {
+  await renderRecording();
+  await pressButton('Forward 10 seconds');
+  await reportPosition(300);
+
+  await pressButton('Forward 10 seconds');
+
+  expect(getLastPostToPage('seek')).toMatchObject({ seconds: 320 });
 });
 
 test('a screen reader can seek', async () => {

@@ -3,13 +3,14 @@ import { listenToHost, postToHost } from '../hostBridge.js';
 
 const STATUS_EVENTS = ['timeupdate', 'play', 'pause', 'waiting', 'canplay', 'seeking', 'seeked'];
 const video = document.querySelector('video');
-let requestedSeconds = 0;
+let requestedSeek;
 
 function postStatus() {
   // Until the metadata loads, currentTime is not the position that playback will start from.
   if (video.readyState < video.HAVE_METADATA) return;
   postToHost({
     type: 'status',
+    seekId: requestedSeek.seekId,
     seconds: video.currentTime,
     isPlaying: !video.paused,
     isBuffering: !video.paused && video.readyState < video.HAVE_FUTURE_DATA,
@@ -17,17 +18,17 @@ function postStatus() {
 }
 
 const commands = {
-  load({ url, seconds, rate, isPlaying }) {
+  load({ url, seconds, seekId, rate, isPlaying }) {
     video.src = url;
-    requestedSeconds = seconds;
+    requestedSeek = { seconds, seekId };
     commands.setRate({ rate });
     if (isPlaying) commands.play();
   },
   // The autoplay policy can refuse. The video then stays paused until it is tapped.
   play: () => video.play().catch(postStatus),
   pause: () => video.pause(),
-  seek({ seconds }) {
-    requestedSeconds = seconds;
+  seek({ seconds, seekId }) {
+    requestedSeek = { seconds, seekId };
     video.currentTime = seconds;
   },
   setRate({ rate }) {
@@ -36,7 +37,7 @@ const commands = {
 };
 
 for (const eventName of STATUS_EVENTS) video.addEventListener(eventName, postStatus);
-video.addEventListener('loadedmetadata', () => commands.seek({ seconds: requestedSeconds }));
+video.addEventListener('loadedmetadata', () => commands.seek(requestedSeek));
 video.addEventListener('loadeddata', () => video.classList.add('is-loaded'));
 video.addEventListener('error', () => postToHost({ type: 'error' }));
 video.addEventListener('contextmenu', (event) => event.preventDefault());

@@ -10,18 +10,24 @@ const BACKGROUND_AUDIO_MODE = {
 };
 const LOCK_SCREEN_OPTIONS = { showSeekBackward: true, showSeekForward: true };
 
-// Both tolerances default to infinity on iOS.
-const seekExactly = (player, seconds) => player.seekTo(seconds, 0, 0);
-
 export default function AudioSurface({ ref, url, session, status, rate, onStatus, onError }) {
   const player = useAudioPlayer(url);
   // loading, seeking, started or stopped. Only a started player's position is the user's.
   const phaseRef = useRef('loading');
+  // A position reported during a seek would undo some of a quick series of skips.
+  const pendingSeekCountRef = useRef(0);
+
+  async function seekTo(seconds) {
+    pendingSeekCountRef.current++;
+    // Both tolerances default to infinity on iOS.
+    await player.seekTo(seconds, 0, 0);
+    pendingSeekCountRef.current--;
+  }
 
   useImperativeHandle(ref, () => ({
     play: () => phaseRef.current === 'started' && player.play(),
     pause: () => player.pause(),
-    seekTo: (seconds) => seekExactly(player, seconds),
+    seekTo,
   }));
 
   const startPlayback = useEffectEvent(() => {
@@ -38,10 +44,7 @@ export default function AudioSurface({ ref, url, session, status, rate, onStatus
 
   const preparePlayback = useEffectEvent(async () => {
     phaseRef.current = 'seeking';
-    await Promise.all([
-      setAudioModeAsync(BACKGROUND_AUDIO_MODE),
-      seekExactly(player, status.seconds),
-    ]);
+    await Promise.all([setAudioModeAsync(BACKGROUND_AUDIO_MODE), seekTo(status.seconds)]);
     // Leaving during the seek releases the player, and a released player throws on every call.
     if (phaseRef.current === 'seeking') startPlayback();
   });
@@ -50,7 +53,7 @@ export default function AudioSurface({ ref, url, session, status, rate, onStatus
     if (error) reportError();
     else if (phaseRef.current === 'loading' && isLoaded) {
       preparePlayback().catch(() => reportError());
-    } else if (phaseRef.current === 'started') {
+    } else if (phaseRef.current === 'started' && pendingSeekCountRef.current === 0) {
       // On iOS and the web, `playing` is also false while the player waits for data.
       onStatus({ seconds: currentTime, isPlaying: playing || !player.paused, isBuffering });
     }

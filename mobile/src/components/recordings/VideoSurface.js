@@ -9,12 +9,14 @@ import MediaFrame from '../classroom/MediaFrame';
 export default function VideoSurface({ ref, url, status, rate, onStatus, onError }) {
   const { seconds, isPlaying, isBuffering } = status;
   const frameRef = useRef(null);
+  const seekIdRef = useRef(0);
   const postMessage = (message) => frameRef.current?.postMessage(message);
 
   useImperativeHandle(ref, () => ({
     play: () => postMessage({ type: 'play' }),
     pause: () => postMessage({ type: 'pause' }),
-    seekTo: (targetSeconds) => postMessage({ type: 'seek', seconds: targetSeconds }),
+    seekTo: (targetSeconds) =>
+      postMessage({ type: 'seek', seconds: targetSeconds, seekId: ++seekIdRef.current }),
   }));
 
   useEffect(() => {
@@ -22,8 +24,12 @@ export default function VideoSurface({ ref, url, status, rate, onStatus, onError
   }, [rate]);
 
   const messageHandlers = {
-    ready: () => postMessage({ type: 'load', url, seconds, rate, isPlaying }),
-    status: onStatus,
+    ready: () =>
+      postMessage({ type: 'load', url, seconds, seekId: seekIdRef.current, rate, isPlaying }),
+    status({ seekId, ...newStatus }) {
+      // A status from before the latest seek would undo some of a quick series of skips.
+      if (seekId === seekIdRef.current) onStatus(newStatus);
+    },
     error: onError,
   };
 
