@@ -31,3 +31,7 @@ export function formatClockDuration(totalSeconds) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function getGivenName(fullName) {
+  return fullName.split(/\s/)[0];
+}

@@ -5,7 +5,7 @@ const { buildSync } = require('esbuild');
 const WEB_DIRECTORY = path.join(__dirname, '../public/generated/pdf-viewer');
 const NATIVE_DIRECTORY = path.join(__dirname, '../assets/generated');
 
-function bundle(entryPoint, define) {
+function bundleEntry(entryPoint, define) {
   const { outputFiles } = buildSync({
     entryPoints: [require.resolve(entryPoint)],
     bundle: true,
@@ -32,9 +32,9 @@ function writeFile(directory, fileName, content) {
  * separate file, because the server's Content-Security-Policy forbids inline scripts.
  */
 function buildPdfViewer() {
-  const workerSource = bundle('pdfjs-dist/legacy/build/pdf.worker.mjs');
-  const script = bundle('./page.js', { PDF_WORKER_SOURCE: JSON.stringify(workerSource) });
-  const styleSheet = bundle('./page.css');
+  const workerSource = bundleEntry('pdfjs-dist/legacy/build/pdf.worker.mjs');
+  const script = bundleEntry('./page.js', { PDF_WORKER_SOURCE: JSON.stringify(workerSource) });
+  const styleSheet = bundleEntry('./page.css');
   const template = readFileSync(path.join(__dirname, 'page.html'), 'utf8');
   const renderPage = (scriptElement) =>
     template

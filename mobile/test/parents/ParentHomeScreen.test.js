@@ -85,3 +85,11 @@ test('offers a retry when the overview fails', async () => {
 
   expect(await screen.findByText('92%')).toBeVisible();
 });
+
+test.each(['Announcements', 'Timetable'])('opens %s', async (title) => {
+  await renderParentHome([activeLink], overview);
+
+  await pressButton(title);
+
+  expect(await screen.findByRole('heading', { name: title })).toBeVisible();
+});

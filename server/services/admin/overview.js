@@ -1,4 +1,4 @@
-import { addDays, fromLocalDateTime, getIsoWeekday, toLocalDate } from '@frontbench/rules/dates';
+import { addDays, fromLocalDateTime, getWeekStart, toLocalDate } from '@frontbench/rules/dates';
 import { sql } from '../../db/index.js';
 import { getInstitute } from '../institute.js';
 
@@ -75,8 +75,7 @@ export async function getOverview(context) {
 export async function getBatchTrends(context, batchId) {
   const { timeZone } = await getInstitute(context);
   const now = context.clock.now();
-  const today = toLocalDate(now, timeZone);
-  const currentMonday = addDays(today, 1 - getIsoWeekday(today));
+  const currentMonday = getWeekStart(toLocalDate(now, timeZone));
   const weekStarts = Array.from({ length: TREND_WEEK_COUNT }, (_, index) =>
     addDays(currentMonday, 7 * (index + 1 - TREND_WEEK_COUNT)),
   );

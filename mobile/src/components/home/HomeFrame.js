@@ -1,4 +1,5 @@
 import { toLocalDateTime } from '@frontbench/rules/dates';
+import { getGivenName } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { useHome } from '../../api/home';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -16,7 +17,7 @@ function getGreeting(now, timeZone) {
 /** The greeting and week strip of Home and Today. `children` is a function of GET /home. */
 export default function HomeFrame({ footer, children }) {
   const navigation = useNavigation();
-  const [givenName] = useUser().name.split(' ');
+  const givenName = getGivenName(useUser().name);
   const home = useHome();
   const now = useNow();
   const { timeZone, formatLongDate, toLocalDate } = useDateFormat();

@@ -1,5 +1,5 @@
 import { formatPercentage } from '@frontbench/rules/scoring';
-import { formatCount, formatOrdinal } from '@frontbench/rules/text';
+import { formatCount, formatOrdinal, getGivenName } from '@frontbench/rules/text';
 import { useChildOverview } from '../../api/parents';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import Button from '../Button';
@@ -11,7 +11,6 @@ import QueryState from '../QueryState';
 import RowGroup from '../RowGroup';
 import Section from '../Section';
 import StatTiles from '../StatTiles';
-import { getGivenName } from './ChildSwitcher';
 import ComingWeek from './ComingWeek';
 
 const NO_VALUE = '–';
@@ -63,6 +62,12 @@ function DetailRows({ studentId, overview: { results, attendance, unpaidInvoices
         }
         onPress={() => openScreen('Fees', { studentId })}
       />
+      <ListRow
+        icon="megaphone-outline"
+        title="Announcements"
+        onPress={() => openScreen('Announcements')}
+      />
+      <ListRow icon="calendar-outline" title="Timetable" onPress={() => openScreen('Timetable')} />
     </RowGroup>
   );
 }

@@ -1,7 +1,6 @@
+import { getGivenName } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import ChipGroup from '../ChipGroup';
-
-export const getGivenName = (name) => name.split(/\s/)[0];
 
 /** Header chips for `selection`, from useChildSelection. `children` follow the last chip. */
 export default function ChildSwitcher({ selection: { activeLinks, selectedLink }, children }) {

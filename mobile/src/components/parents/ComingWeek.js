@@ -13,10 +13,12 @@ const EVENT_TYPES = {
 };
 
 function EventRow({ event: { type, title, startAt, closesAt } }) {
-  const { formatDayAndTime } = useDateFormat();
+  const { formatDayAndTime, formatDayAndTimeInSentence } = useDateFormat();
   const { icon, label } = EVENT_TYPES[type];
   const isOpenTest = type === 'test' && new Date(startAt) < new Date();
-  const timing = isOpenTest ? `Closes: ${formatDayAndTime(closesAt)}` : formatDayAndTime(startAt);
+  const timing = isOpenTest
+    ? `Closes ${formatDayAndTimeInSentence(closesAt)}`
+    : formatDayAndTime(startAt);
   return <ListRow icon={icon} title={title} subtitle={joinDetails(label, timing)} />;
 }
 

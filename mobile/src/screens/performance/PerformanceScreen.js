@@ -1,5 +1,5 @@
 import { formatPercentile, formatScore } from '@frontbench/rules/scoring';
-import { joinDetails } from '@frontbench/rules/text';
+import { joinDetails, getGivenName } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { usePerformance } from '../../api/exams';
 import AppText from '../../components/AppText';
@@ -48,7 +48,7 @@ function ResultRow({ result }) {
 function PerformanceOverview({ performance: { items: results, topics, student }, isOwn }) {
   const navigation = useNavigation();
   const [latestResult] = results;
-  const studentLabel = isOwn ? 'You' : student.name.split(' ')[0];
+  const studentLabel = isOwn ? 'You' : getGivenName(student.name);
   return (
     <>
       <ResultTiles result={latestResult} scoreLabel="Last score" tone="cream" />
