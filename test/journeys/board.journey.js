@@ -17,7 +17,9 @@ function describePicture(rows) {
 }
 
 async function expectPicture(page, description) {
-  await expect.poll(async () => describePicture(await samplePicture(page))).toBe(description);
+  await expect
+    .poll(async () => describePicture(await samplePicture(page)), { intervals: [200] })
+    .toBe(description);
 }
 
 async function dragAcrossCentre(page) {
@@ -33,15 +35,21 @@ test.describe('in a live class', () => {
 
   const pressTool = async (name) => getButton(await getRoomFrame(teacherPage), name).click();
 
-  test.beforeEach(async ({ server, openApp }) => {
-    const { student, path, ...members } = await createLiveClass(server);
+  async function joinClass(server, openApp, sessionOverrides) {
+    const { student, path, ...members } = await createLiveClass(server, sessionOverrides);
     ({ batch, teacher } = members);
-    teacherPage = await openApp(teacher, path, { viewport: LAPTOP_VIEWPORT });
-    studentPage = await openApp(student, path);
+    [teacherPage, studentPage] = await Promise.all([
+      openApp(teacher, path, { viewport: LAPTOP_VIEWPORT }),
+      openApp(student, path),
+    ]);
     await expectPicture(studentPage, 'camera');
-  });
+  }
 
-  test("students see the board's pen, eraser and pages, also after a reload", async () => {
+  test("students see the board's pen, eraser and pages, also after a reload", async ({
+    server,
+    openApp,
+  }) => {
+    await joinClass(server, openApp, { isRecordingEnabled: false });
     await getButton(teacherPage, 'Board').click();
     await expectPicture(studentPage, 'board');
     await dragAcrossCentre(teacherPage);
@@ -61,7 +69,11 @@ test.describe('in a live class', () => {
     await expectPicture(studentPage, 'board with ink');
   });
 
-  test("writing over a PDF of the batch's material reaches students and the recording", async () => {
+  test("writing over a PDF of the batch's material reaches students and the recording", async ({
+    server,
+    openApp,
+  }) => {
+    await joinClass(server, openApp, { isRecordingEnabled: true });
     const fileUrl = await uploadFile(teacher, await createPdf(), 'torque.pdf');
     const material = { title: 'Torque notes', type: 'pdf', fileUrl };
     await teacher.api.post(`/batches/${batch.id}/materials`).send(material).expect(201);
@@ -72,10 +84,6 @@ test.describe('in a live class', () => {
     await dragAcrossCentre(teacherPage);
     await expectPicture(studentPage, 'paper with ink');
 
-    // On a busy machine the recorder's encoder lags, and End discards the frames in its queue.
-    for (let chunkCount = 0; chunkCount < 4; chunkCount++) {
-      await teacherPage.waitForRequest(/\/chunks\//);
-    }
     await endClass(teacherPage);
     await getButton(studentPage, 'Watch recording').click();
     await expectVideoToPlay(studentPage);
@@ -84,9 +92,11 @@ test.describe('in a live class', () => {
     await expect
       .poll(async () => describePicture(await sampleVideo(recording)))
       .toBe('paper with ink');
+    await expect(recording).toHaveJSProperty('videoHeight', 414);
   });
 
-  test('students see a shared screen', async () => {
+  test('students see a shared screen', async ({ server, openApp }) => {
+    await joinClass(server, openApp, { isRecordingEnabled: false });
     const picture = (await getRoomFrame(studentPage)).locator('#picture');
     await getButton(teacherPage, 'Screen').click();
     await expect.poll(() => picture.evaluate((video) => video.videoHeight)).toBeGreaterThan(360);
@@ -98,7 +108,8 @@ test('a teacher whose camera is blocked is told why, and teaches on the board', 
   openApp,
 }) => {
   const { batch, teacher, student } = await createBatchWithMembers(server);
-  const path = `sessions/${(await createSession(server, batch)).id}/live`;
+  const session = await createSession(server, batch, { isRecordingEnabled: false });
+  const path = `sessions/${session.id}/live`;
   const teacherPage = await openApp(teacher, 'about:blank');
   await teacherPage.addInitScript(() => {
     const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);

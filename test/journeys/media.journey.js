@@ -34,7 +34,6 @@ function waitForQualityRequest(page, quality) {
 }
 
 test('a muted student who keeps sending is not heard', async ({ openApp }) => {
-  const teacherPage = await openApp(teacher, path, { viewport: LAPTOP_VIEWPORT });
   const studentPage = await openApp(student, 'about:blank');
   // This student's room page never receives the app's instruction to turn the microphone off.
   await studentPage.addInitScript(() => {
@@ -44,6 +43,7 @@ test('a muted student who keeps sending is not heard', async ({ openApp }) => {
   });
   await studentPage.goto(path);
   await getButton(studentPage, 'Raise hand').click();
+  const teacherPage = await openApp(teacher, path, { viewport: LAPTOP_VIEWPORT });
   await getButton(teacherPage, 'Allow').click();
   await expectSound(teacherPage, 'students');
 
@@ -78,8 +78,7 @@ test.describe('sound and picture return', () => {
   });
 
   test("after the carrier's NAT changes the student's address", async () => {
-    await link.rebindNat();
-    await waitForNewConnection();
+    await Promise.all([waitForNewConnection(), link.rebindNat()]);
     await expectPictureAndSound(page);
   });
 });

@@ -6,7 +6,7 @@ import { describeDeviceProblem, openDevice } from './devices.js';
 import { addRenditionSenders, sendTracks } from './renditions.js';
 import { publishRoomState, reportProblem, roomState, updateRoomState } from './roomState.js';
 import { setPictureTrack } from './stage.js';
-import { captureVideoSource } from './videoSources.js';
+import { captureVideoSource, createRecordingTrack } from './videoSources.js';
 import { getStudentTracks, listenToStudentTracks } from './viewer.js';
 
 const recorder = createRecorder();
@@ -17,6 +17,7 @@ let microphoneTrack = null;
 let isMicrophoneOn = true;
 /** One track per rendition: with a shared track, one encoder's downscaling would affect both. */
 let videoTracks = [];
+let recordingTrack = null;
 let lastOperation = Promise.resolve();
 
 /** Serialises changes of tracks, each of which waits for a device or a sender. */
@@ -27,7 +28,7 @@ function enqueueOperation(operation) {
 function distributeTracks() {
   const audioTracks = roomState.isPresenting ? [microphoneTrack, ...getStudentTracks()] : [];
   recorder.setAudioTracks(audioTracks.filter(Boolean));
-  recorder.setVideoTrack(videoTracks[0] ?? null);
+  recorder.setVideoTrack(recordingTrack);
   // Fails only on a closed peer connection, whose replacement gets the tracks once it is accepted.
   sendTracks(senders, microphoneTrack, videoTracks).catch(() => {});
 }
@@ -60,12 +61,13 @@ async function switchSource(source) {
     return;
   }
 
-  const previousTracks = videoTracks;
-  videoTracks = [track, track.clone()];
   track.addEventListener('ended', () => enqueueOperation(restoreSource));
+  const previousTracks = [recordingTrack, ...videoTracks];
+  recordingTrack = await createRecordingTrack(source, track);
+  videoTracks = [track, track.clone()];
   if (source !== 'screen') writeValue('source', source);
   distributeTracks();
-  for (const previousTrack of previousTracks) previousTrack.stop();
+  for (const previousTrack of previousTracks) previousTrack?.stop();
   setPictureTrack('local', track);
   roomState.source = source;
   publishRoomState();
@@ -85,8 +87,9 @@ async function startCapture() {
 }
 
 function stopCapture() {
-  const tracks = [microphoneTrack, ...videoTracks];
+  const tracks = [microphoneTrack, recordingTrack, ...videoTracks];
   microphoneTrack = null;
+  recordingTrack = null;
   videoTracks = [];
   updateRoomState({ isPresenting: false, source: null, microphone: 'off' });
   distributeTracks();

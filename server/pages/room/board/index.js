@@ -3,9 +3,10 @@ import { BOARD_HEIGHT, createBlankDocument, loadPdfDocument } from './documents.
 import { getPageIndex, getStrokes, savePageIndex, saveStrokes } from './storage.js';
 import { Surface } from './surface.js';
 
-const FRAME_RATE = 15;
-// A canvas emits a frame only when painted. Late joiners and the recorder need a steady supply.
-const REPAINT_INTERVAL_MS = 200;
+const FRAME_RATE = 10;
+// A canvas emits a frame only when painted. Late joiners need a steady supply.
+const REPAINT_INTERVAL_MS = 500;
+const SCALED_REPAINT_INTERVAL_MS = 200;
 const SCROLL_STEP = BOARD_HEIGHT / 2;
 
 const board = document.querySelector('#board');
@@ -127,11 +128,25 @@ export async function setBoardDocument(url) {
   await showPage(nextDocument, getPageIndex(nextDocument.id));
 }
 
-export function captureBoard() {
-  const [track] = canvas.captureStream(FRAME_RATE).getVideoTracks();
+/** Returns the track of `sourceCanvas`, and calls `paint` every `intervalMs` until it stops. */
+function captureCanvas(sourceCanvas, paint, intervalMs) {
+  const [track] = sourceCanvas.captureStream(FRAME_RATE).getVideoTracks();
   const repaintTimer = setInterval(() => {
-    if (track.readyState === 'live') surface.paint();
+    if (track.readyState === 'live') paint();
     else clearInterval(repaintTimer);
-  }, REPAINT_INTERVAL_MS);
+  }, intervalMs);
+  paint();
   return track;
+}
+
+export function captureBoard() {
+  return captureCanvas(canvas, () => surface.paint(), REPAINT_INTERVAL_MS);
+}
+
+/** Chromium ignores size constraints on a canvas track, so the copy has its own canvas. */
+export function captureScaledBoard({ width, height }) {
+  const scaledCanvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = scaledCanvas.getContext('2d', { alpha: false });
+  const paint = () => context.drawImage(canvas, 0, 0, width, height);
+  return captureCanvas(scaledCanvas, paint, SCALED_REPAINT_INTERVAL_MS);
 }
