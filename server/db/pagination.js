@@ -29,10 +29,13 @@ export async function findPage(db, query, { orderBy, descending = false, cursor,
     ? sql`where (${columns}) ${operator} (${join(decodeCursor(cursor, orderBy.length))})`
     : empty;
 
+  // The outer query formats cursors for the page's rows only, instead of for every sorted row.
   const rows = await db.findAll(sql`
     select *, array[${textColumns}] as cursor_values
-    from (${query}) as page ${cursorFilter}
-    order by ${ordering} limit ${limit + 1}`);
+    from (
+      select * from (${query}) as list ${cursorFilter} order by ${ordering} limit ${limit + 1}
+    ) as page
+    order by ${ordering}`);
 
   return {
     items: rows.slice(0, limit).map(({ cursorValues, ...item }) => item),

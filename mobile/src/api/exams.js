@@ -32,8 +32,6 @@ export function useStartAttempt(testId) {
 
 export function useTestResult(testId) {
   return useApiQuery(`/tests/${testId}/result`, {
-    // A quick reload restores a cached result that still counts as fresh.
-    refetchOnMount: 'always',
     refetchInterval: ({ state }) => state.data?.isKeyReleased === false && RESULT_REFRESH_MS,
   });
 }

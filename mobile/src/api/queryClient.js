@@ -41,7 +41,9 @@ function serializeCache(cache) {
     const characterCount = JSON.stringify(query).length;
     if (characterCount > remainingCharacters) continue;
     remainingCharacters -= characterCount;
-    queries.push({ ...query, state: { ...query.state, status: 'success', error: null } });
+    // Writes are throttled, so a restored entry may predate a save and must always be refetched.
+    const state = { ...query.state, status: 'success', error: null, isInvalidated: true };
+    queries.push({ ...query, state });
   }
   return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
 }

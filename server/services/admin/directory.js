@@ -26,9 +26,10 @@ function buildRoleFilter(role) {
 }
 
 export async function listPeople({ db }, { search, role, status, ...page }) {
-  // The subquery reads only the columns of users_directory_index.
+  // The subquery reads only users_directory_index. The cursor can seek in that index only if both
+  // of its columns come from the subquery.
   const query = sql`
-    select ${USER_COLUMNS}, sort_name
+    select ${USER_COLUMNS}, sort_name, matches.id as sort_id
     from (
       select id, lower(name) as sort_name from users
       where ${matchesPersonSearch(search)} ${buildRoleFilter(role)} ${STATUS_FILTERS[status] ?? empty}
@@ -36,9 +37,15 @@ export async function listPeople({ db }, { search, role, status, ...page }) {
     join users using (id)`;
   const { items, nextCursor } = await findPage(db, query, {
     ...page,
-    orderBy: ['sort_name', 'id'],
+    orderBy: ['sort_name', 'sort_id'],
   });
-  return { items: items.map((user) => ({ ...user, isInvited: canBeInvited(user) })), nextCursor };
+  return {
+    items: items.map(({ sortName, sortId, ...user }) => ({
+      ...user,
+      isInvited: canBeInvited(user),
+    })),
+    nextCursor,
+  };
 }
 
 /** The batches that `userId` teaches, is enrolled in or was removed from. */
