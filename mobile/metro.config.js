@@ -7,6 +7,11 @@ buildPdfViewer();
 
 const config = getDefaultConfig(__dirname);
 
+// Evaluates each module on first use instead of at launch, which shortens start-up on slow phones.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // An export puts public/ below the base URL, but Expo's development server serves it at the root.
 config.server.enhanceMiddleware = (middleware) => (request, response, next) => {
   request.url = request.url.replace(`${expo.experiments.baseUrl}/generated/`, '/generated/');

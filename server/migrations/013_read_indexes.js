@@ -11,8 +11,8 @@ export async function up(knex) {
     create index invoices_student_unpaid_index on invoices (student_id, batch_id, due_at)
       where status in ('due', 'processing', 'failed');
 
-    -- A search of payments by student reads only these two.
-    create index invoices_student_search_index on invoices (student_id) include (id);
+    -- A search of invoices or payments by student reads only these two.
+    create index invoices_student_search_index on invoices (student_id) include (id, due_at);
     create index payments_search_index on payments (invoice_id) include (receipt_number);
 
     -- Stored in lower case, because ILIKE would convert each matching row on every search.

@@ -76,7 +76,14 @@ export async function listInvoices({ db, clock }, { status, batchId, search, ...
       and (${batchId}::uuid is null or batch_id = ${batchId})
       and ${await buildStudentFilter({ db }, search)}`;
   const descending = !['unpaid', 'overdue', 'after_removal'].includes(status);
-  return findPage(db, query, { ...page, orderBy: ['due_at', 'id'], descending });
+  // Paging the ids first lets a search sort its matches from invoices_student_search_index alone.
+  const idQuery = sql`select id, due_at from (${query}) as matches`;
+  const idPage = await findPage(db, idQuery, { ...page, orderBy: ['due_at', 'id'], descending });
+  const invoiceIds = idPage.items.map(({ id }) => id);
+  const items = await db.findAll(sql`
+    ${selectInvoicesWithNames()} where id = any(${invoiceIds})
+    order by array_position(${invoiceIds}::uuid[], id)`);
+  return { items, nextCursor: idPage.nextCursor };
 }
 
 export async function createInvoice(context, admin, input) {
