@@ -5,6 +5,7 @@ import {
   createGroup,
   createParticipant,
   QUESTIONS,
+  startAttempt,
   takeTest,
 } from '../../server/test/support/exams.js';
 import {
@@ -165,6 +166,24 @@ test('an answer left on an offline device does not replace a later one', async (
   await firstPage.context().setOffline(false);
 
   await expect(getOption(firstPage, 'Newton')).toBeChecked();
+});
+
+test('an offline answer in a closed tab is sent by the other tab', async ({ server, openApp }) => {
+  const { student, exam } = await createBatchWithTest(server);
+  const firstTab = await openApp(student, `tests/${exam.id}`);
+  await getButton(firstTab, 'Start test').click();
+  await chooseAndWaitForSave(firstTab, 'Joule');
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto(firstTab.url());
+  await expect(getOption(secondTab, 'Joule')).toBeChecked();
+
+  await firstTab.context().setOffline(true);
+  await getOption(firstTab, 'Newton').check();
+  await expect(getOption(secondTab, 'Newton')).toBeChecked();
+  await firstTab.close();
+  await secondTab.context().setOffline(false);
+
+  await expect.poll(async () => (await startAttempt(student, exam)).answers[0]).toBe(0);
 });
 
 test('offline, Home leads back to a running attempt', async ({ server, openApp }) => {

@@ -1,4 +1,4 @@
 /** A phone runs one instance of the app, so nothing else changes its storage. */
-export function subscribeToKeyRemoval() {
+export function subscribeToKeyChange() {
   return () => {};
 }

@@ -1,6 +1,7 @@
 import { mergeAnswerSheets } from '@frontbench/rules/attempts';
 import { advanceCountdown, startCountdown } from '@frontbench/rules/countdown';
 import { readClocks } from '../device/clocks';
+import { subscribeToKeyChange } from '../device/otherTabs';
 import { createUserStore, useIsHydrated } from './createUserStore';
 
 /** Maps a test's id to the attempt on this device, until the server confirms its submission. */
@@ -49,6 +50,24 @@ function updateAttempt(testId, getChanges) {
   const attempt = getStoredAttempt(testId);
   if (attempt) useAttemptStore.setState({ [testId]: { ...attempt, ...getChanges(attempt) } });
 }
+
+/** Adopts another browser tab's later answers, which this tab's next write would otherwise erase. */
+function mergeOtherTab(storedJson) {
+  for (const otherAttempt of Object.values(JSON.parse(storedJson)?.state ?? {})) {
+    const attempt = getStoredAttempt(otherAttempt.testId);
+    const hasLaterAnswer = attempt?.answerTimesMs.some(
+      (timeMs, index) => otherAttempt.answerTimesMs[index] > timeMs,
+    );
+    // Writing only on a change keeps two tabs from answering each other's writes without end.
+    if (!hasLaterAnswer) continue;
+    updateAttempt(attempt.testId, () => ({
+      ...mergeAnswerSheets(attempt, otherAttempt),
+      unsavedIndexes: [...new Set([...attempt.unsavedIndexes, ...otherAttempt.unsavedIndexes])],
+    }));
+  }
+}
+
+subscribeToKeyChange(useAttemptStore.persist.getOptions().name, mergeOtherTab);
 
 /** The changes to `attempt` once it is known that the server holds `saved`. */
 function mergeServerState(attempt, saved) {

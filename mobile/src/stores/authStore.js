@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import { create } from 'zustand';
 import { persistOptions, queryClient } from '../api/queryClient';
 import { clearStoredFiles } from '../device/fileStore';
-import { subscribeToKeyRemoval } from '../device/otherTabs';
+import { subscribeToKeyChange } from '../device/otherTabs';
 import { deleteSecret, readSecret, writeSecret } from '../device/secureStorage';
 import { clearUserStores } from './createUserStore';
 
@@ -75,8 +75,8 @@ export async function clearSignIn() {
 
 /** Signs this browser tab out when another one signs out. Returns the unsubscribe function. */
 export function subscribeToSignOut() {
-  return subscribeToKeyRemoval(DATA_OWNER_KEY, async () => {
-    if (!useAuthStore.getState().token) return;
+  return subscribeToKeyChange(DATA_OWNER_KEY, async (ownerId) => {
+    if (ownerId !== null || !useAuthStore.getState().token) return;
     clearUserFromMemory();
     // A suspended tab gets the event late, when the storage may belong to the next user.
     if (!(await readSecret(TOKEN_KEY))) await clearSignIn();
