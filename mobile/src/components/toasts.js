@@ -9,10 +9,14 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-function ToastCard({ icon, color, text1, text2, onPress, isVisible }) {
+function ToastCard({ type, icon, color, text1, text2, onPress, isVisible }) {
   if (!isVisible) return null;
   return (
-    <Touchable role="alert" onPress={onPress} style={styles.toast}>
+    <Touchable
+      role="alert"
+      onPress={onPress}
+      style={[styles.toast, type === 'success' && styles.passiveToast]}
+    >
       <Icon name={icon} size={22} color={color} />
       <View style={layout.shrink}>
         <AppText variant="strong">{text1}</AppText>

@@ -12,6 +12,8 @@ export default StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   menuRows: { marginHorizontal: -14 },
+  // A confirmation slides over the header, and must not take a tap meant for a button there.
+  passiveToast: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
