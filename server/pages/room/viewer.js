@@ -1,4 +1,5 @@
 import { openConnection } from './connection.js';
+import { NetworkPathMonitor } from './networkPathMonitor.js';
 import { QualityController } from './qualityController.js';
 import { readReceiverStatistics } from './receiverStatistics.js';
 import { roomParameters } from './roomParameters.js';
@@ -28,7 +29,13 @@ function setUp(peerConnection) {
     { length: roomParameters.speakerCount },
     () => addReceiver('audio').track,
   );
-  peer = { peerConnection, teacherReceivers, studentTracks, quality: selectQuality() };
+  peer = {
+    peerConnection,
+    teacherReceivers,
+    studentTracks,
+    quality: selectQuality(),
+    pathMonitor: new NetworkPathMonitor(),
+  };
   return { quality: peer.quality };
 }
 
@@ -78,19 +85,14 @@ function updateTeacherPresence() {
   peer.latestTimestamps = latestTimestamps;
 }
 
-/** After a NAT changes this device's address, ICE recovers but media still goes to the old one. */
-function hasLostNetworkPath(previous, current) {
-  const hasStalled = current.packetCount > 0 && current.packetCount === previous.packetCount;
-  return hasStalled && current.localCandidateId !== previous.localCandidateId;
-}
-
 async function sampleConnection() {
   const { peerConnection, statistics: previous } = peer;
   if (peerConnection.connectionState !== 'connected') return;
   const statistics = await readReceiverStatistics(peerConnection);
   if (peerConnection !== peer.peerConnection) return;
   peer.statistics = statistics;
-  if (previous && hasLostNetworkPath(previous, statistics)) {
+  peer.pathMonitor.addSample(statistics);
+  if (peer.pathMonitor.isPathLost) {
     connection.reconnect();
     return;
   }
