@@ -1,6 +1,7 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
 import { verifyClassTicket } from '../../media/classTickets.js';
+import { readBearerToken } from '../../middleware/authenticate.js';
 import { getIdParam } from '../../middleware/params.js';
 import { createRateLimit } from '../../services/rateLimit.js';
 
@@ -22,7 +23,7 @@ export function createPeersRouter(context) {
   const enforceRateLimit = createRateLimit({ count: MAX_REQUESTS_PER_MINUTE, seconds: 60 });
 
   async function authenticateTicket(request, response, next) {
-    const ticket = request.headers.authorization?.replace(/^Bearer /i, '');
+    const ticket = readBearerToken(request.headers);
     request.user = await verifyClassTicket(context, ticket, getIdParam(request));
     await enforceRateLimit(request.user.id);
     next();
