@@ -1,4 +1,5 @@
 const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
+const NAME_PREFIX_PATTERN = /^(.+\.|[a-z]|dr|prof|mrs?|ms|smt|shri|mohd|md|डॉ|श्री|श्रीमती)$/i;
 
 /** "1 student", "2 students" */
 export function formatCount(count, singular, plural = `${singular}s`) {
@@ -32,6 +33,9 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** The first name, with any titles or initials before it: "Asha", "Dr. Meera", "K S Ramesh". */
 export function getGivenName(fullName) {
-  return fullName.split(/\s/)[0];
+  const words = fullName.split(/\s+/);
+  const nameIndex = words.findIndex((word) => !NAME_PREFIX_PATTERN.test(word));
+  return nameIndex === -1 ? fullName : words.slice(0, nameIndex + 1).join(' ');
 }
