@@ -2,7 +2,9 @@ import { S3 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 import { StartupError } from '../errors.js';
 
-export async function createS3Storage(settings) {
+const RESPONSE_TIMEOUT_MS = 30_000;
+
+export async function createS3Storage(settings, responseTimeoutMs = RESPONSE_TIMEOUT_MS) {
   const Bucket = settings.S3_BUCKET;
   const client = new S3({
     endpoint: settings.S3_ENDPOINT,
@@ -12,8 +14,14 @@ export async function createS3Storage(settings) {
     // Self-hosted stores do not all implement the SDK's optional checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
-    // Each playing recording holds one socket, and the SDK's default limit is 50.
-    requestHandler: { httpAgent: { maxSockets: Infinity }, httpsAgent: { maxSockets: Infinity } },
+    requestHandler: {
+      // Each playing recording holds one socket, and the SDK's default limit is 50.
+      httpAgent: { maxSockets: Infinity },
+      httpsAgent: { maxSockets: Infinity },
+      // Unlike socketTimeout, this ends with the response headers, so it spares a paused player.
+      requestTimeout: responseTimeoutMs,
+      throwOnRequestTimeout: true,
+    },
   });
   try {
     await client.headBucket({ Bucket });

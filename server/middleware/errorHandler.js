@@ -1,7 +1,15 @@
 import { NotFoundError, RequestError, ValidationError } from '../errors.js';
 
 const POSTGRES_DATA_EXCEPTION_PATTERN = /^22[0-9A-Z]{3}$/;
-const UNAVAILABLE_CODES = ['57P01', '57P02', '57P03', '53300', 'ECONNREFUSED', 'ECONNRESET'];
+const UNAVAILABLE_CODES = [
+  '57P01',
+  '57P02',
+  '57P03',
+  '53300',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'ETIMEDOUT',
+];
 const STORAGE_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
 
 function convertZodError({ issues }) {
