@@ -2,6 +2,7 @@ import { MAX_SPEAKERS } from '@frontbench/rules/media';
 import sdpTransform from 'sdp-transform';
 import { z } from 'zod';
 import { ValidationError } from '../errors.js';
+import { findAttribute } from './sdpAttributes.js';
 
 const CODEC_NAMES = { audio: 'opus', video: 'vp8' };
 
@@ -35,11 +36,6 @@ const offerSchema = z.object({
     .refine((tracks) => new Set(tracks.map((track) => track.mid)).size === tracks.length),
 });
 
-// sdp-transform converts a value such as "1e10" to a number, which would corrupt a credential.
-function findAttribute(sdp, name) {
-  return sdp.match(new RegExp(`^a=${name}:(\\S+)`, 'm'))?.[1];
-}
-
 /** Reduces an SDP offer to validated fields, so that no client text reaches the native parser. */
 export function parseOffer(sdp, role) {
   const { media, fingerprint } = sdpTransform.parse(sdp);
@@ -57,6 +53,8 @@ export function parseOffer(sdp, role) {
       ssrc: ssrcs?.[0].id,
     })),
   });
-  if (!success) throw new ValidationError('This browser cannot connect to a live class.');
+  const hasRequiredSsrcs = role === 'viewer' || data?.tracks.every((track) => track.ssrc);
+  if (!success || !hasRequiredSsrcs)
+    throw new ValidationError('This browser cannot connect to a live class.');
   return data;
 }

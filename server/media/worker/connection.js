@@ -1,69 +1,48 @@
-import { Audio, PeerConnection, Video } from 'node-datachannel';
+// node-datachannel supplies ICE, DTLS and SRTP. It is given one track for each connection, which
+// carries the packets of all the client's tracks: every native track adds a libuv handle that Node
+// scans whenever any peer sends a packet, and one more object to load for each send.
+import { PeerConnection, Video } from 'node-datachannel';
 import sdpTransform from 'sdp-transform';
+import { writeAnswer } from './answer.js';
+import { isRtcp } from './rtcp.js';
+import { readSsrc, RTP_HEADER_BYTES } from './rtp.js';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 const CLOSED_STATES = ['disconnected', 'failed', 'closed'];
 const FIRST_OUTGOING_SSRC = 1000;
-const HOST_CANDIDATE_PRIORITY = 2130706431;
-const OPUS_PARAMETERS = 'useinbandfec=1;maxaveragebitrate=32000';
-// Twice the default, which halves the audio's packet rate and header overhead.
-const AUDIO_PACKET_MS = 40;
-// Without it, Chromium starts at 300 kbit/s and takes 15 s to reach full quality.
-const VP8_PARAMETERS = 'x-google-start-bitrate=700';
+const TRANSPORT_MID = '0';
+const TRANSPORT_PAYLOAD_TYPE = 96;
 
 const ignoreEvent = () => {};
 
-function describeTrack({ name, kind, mid, payloadType, ssrc }, direction) {
-  const media = kind === 'audio' ? new Audio(mid, direction) : new Video(mid, direction);
-  if (kind === 'audio') {
-    media.addOpusCodec(payloadType, OPUS_PARAMETERS);
-    media.parseSdpLine(`a=ptime:${AUDIO_PACKET_MS}`);
-  } else {
-    media.addVideoCodec(payloadType, 'VP8', VP8_PARAMETERS);
-  }
-  if (direction === 'SendOnly') {
-    // A browser synchronises the tracks that share a stream id.
-    const streamId = kind === 'video' ? 'teacher' : name;
-    media.addSSRC(ssrc, streamId, streamId, name);
-  }
-  return media;
-}
-
 /** The offer has no candidates: a worker only replies to the address that a client calls from. */
-function writeOffer({ tracks, ...credentials }, direction) {
+function writeTransportOffer({ iceUfrag, icePwd, fingerprint }) {
   return sdpTransform.write({
-    ...credentials,
+    iceUfrag,
+    icePwd,
+    fingerprint,
     setup: 'actpass',
-    groups: [{ type: 'BUNDLE', mids: tracks.map((track) => track.mid).join(' ') }],
-    media: tracks.map(({ kind, mid, payloadType, ssrc }) => ({
-      type: kind,
-      port: 9,
-      protocol: 'UDP/TLS/RTP/SAVPF',
-      payloads: payloadType,
-      mid,
-      direction: direction === 'SendOnly' ? 'recvonly' : 'sendonly',
-      ssrcs: direction === 'RecvOnly' && ssrc ? [{ id: ssrc, attribute: 'cname', value: mid }] : [],
-    })),
+    media: [
+      {
+        type: 'video',
+        port: 9,
+        protocol: 'UDP/TLS/RTP/SAVPF',
+        payloads: TRANSPORT_PAYLOAD_TYPE,
+        mid: TRANSPORT_MID,
+      },
+    ],
   });
-}
-
-function writeAnswer(localSdp, { candidateAddresses, port }) {
-  const candidateLines = candidateAddresses.map(
-    (address, index) =>
-      `a=candidate:${index} 1 UDP ${HOST_CANDIDATE_PRIORITY - index} ${address} ${port} typ host\r\n`,
-  );
-  return localSdp
-    .replace(/^a=(candidate:|end-of-candidates|rtcp-fb:\d+ goog-remb).*\r\n/gm, '')
-    .replace(/^a=mid:.*\r\n/m, `$&${candidateLines.join('')}a=end-of-candidates\r\n`);
 }
 
 class PeerTrack {
   #nativeTrack;
+  #listener = ignoreEvent;
 
-  constructor(nativeTrack, { name, kind, payloadType }, ssrc) {
+  constructor(nativeTrack, { name, kind, mid, payloadType }, ssrc) {
     this.#nativeTrack = nativeTrack;
     this.name = name;
     this.kind = kind;
+    this.mid = mid;
     this.payloadType = payloadType;
     this.ssrc = ssrc;
   }
@@ -76,8 +55,21 @@ class PeerTrack {
     }
   }
 
+  /** `listener` receives this track's RTP packets, and all the connection's RTCP packets. */
   onPacket(listener) {
-    this.#nativeTrack.onMessage(listener);
+    this.#listener = listener;
+  }
+
+  receivePacket(packet) {
+    this.#listener(packet);
+  }
+}
+
+function dispatchPacket(tracks, packet) {
+  if (isRtcp(packet)) {
+    for (const track of tracks) track.receivePacket(packet);
+  } else if (packet.length > RTP_HEADER_BYTES) {
+    tracks.find((track) => track.ssrc === readSsrc(packet))?.receivePacket(packet);
   }
 }
 
@@ -91,35 +83,34 @@ export function answerOffer(offer, direction, network, { onOpen, onClosed }) {
     enableIceUdpMux: true,
     disableAutoNegotiation: true,
   });
-  const nativeTracks = [];
+  const media = new Video(TRANSPORT_MID, direction);
+  media.addVP8Codec(TRANSPORT_PAYLOAD_TYPE);
+  const nativeTrack = connection.addTrack(media);
+  const tracks = offer.tracks.map((offeredTrack, index) => {
+    const ssrc = direction === 'SendOnly' ? FIRST_OUTGOING_SSRC + index : offeredTrack.ssrc;
+    return new PeerTrack(nativeTrack, offeredTrack, ssrc);
+  });
   const connectTimer = setTimeout(onClosed, CONNECT_TIMEOUT_MS);
 
   function close() {
     clearTimeout(connectTimer);
-    for (const nativeTrack of nativeTracks) nativeTrack.close();
+    nativeTrack.close();
     connection.close();
   }
 
-  function addTrack(offeredTrack, index) {
-    const ssrc = direction === 'SendOnly' ? FIRST_OUTGOING_SSRC + index : offeredTrack.ssrc;
-    const nativeTrack = connection.addTrack(describeTrack({ ...offeredTrack, ssrc }, direction));
-    // The binding releases a track's callbacks only from this event's handler.
-    nativeTrack.onClosed(ignoreEvent);
-    nativeTracks.push(nativeTrack);
-    return new PeerTrack(nativeTrack, offeredTrack, ssrc);
-  }
-
+  connection.onStateChange((state) => CLOSED_STATES.includes(state) && onClosed());
+  // The binding releases a track's callbacks only from this event's handler.
+  nativeTrack.onClosed(ignoreEvent);
+  nativeTrack.onMessage((packet) => dispatchPacket(tracks, packet));
+  nativeTrack.onOpen(() => {
+    clearTimeout(connectTimer);
+    onOpen();
+  });
   try {
-    connection.onStateChange((state) => CLOSED_STATES.includes(state) && onClosed());
-    const tracks = offer.tracks.map(addTrack);
-    // Tracks open in order.
-    nativeTracks.at(-1).onOpen(() => {
-      clearTimeout(connectTimer);
-      onOpen();
-    });
-    connection.setRemoteDescription(writeOffer(offer, direction), 'offer');
+    connection.setRemoteDescription(writeTransportOffer(offer), 'offer');
     connection.setLocalDescription('answer');
-    return { tracks, answer: writeAnswer(connection.localDescription().sdp, network), close };
+    const answer = writeAnswer(tracks, direction, connection.localDescription().sdp, network);
+    return { tracks, answer, close };
   } catch (error) {
     close();
     throw error;

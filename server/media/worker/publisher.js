@@ -1,7 +1,7 @@
 import { IncomingStream } from './incomingStream.js';
 import { getTimeMs } from './mediaClock.js';
 import { createSenderReport, isRtcp, parseRtcp } from './rtcp.js';
-import { readPayloadType, readSequenceNumber, RTP_HEADER_BYTES, writeSsrc } from './rtp.js';
+import { readPayloadType, readSequenceNumber, writeSsrc } from './rtp.js';
 
 const FEEDBACK_INTERVAL_MS = 100;
 // Frees the presenter's or speaker's position long before ICE would time out.
@@ -51,7 +51,7 @@ export class Publisher {
         ({ type, ssrc }) => type === 'senderReport' && ssrc === track.ssrc,
       );
       if (report) this.#publishSenderReport(stream, sourceId, report);
-    } else if (packet.length > RTP_HEADER_BYTES && readPayloadType(packet) === track.payloadType) {
+    } else if (readPayloadType(packet) === track.payloadType) {
       stream.recordPacket(readSequenceNumber(packet));
       writeSsrc(packet, sourceId);
       this.#router.publishPacket(sourceId, packet);

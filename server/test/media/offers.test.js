@@ -116,6 +116,11 @@ describe('invalid input', () => {
     expect(await getOfferStatus(student, 'viewer', sdp)).toBe(400);
   });
 
+  test("a presenter's offer without an SSRC gets 400", async () => {
+    const sdp = AUDIO_OFFER.replace(/a=ssrc:.*\r\n/, '');
+    expect(await getOfferStatus(teacher, 'presenter', sdp)).toBe(400);
+  });
+
   test('an oversized offer gets 413', async () => {
     expect(await getOfferStatus(student, 'viewer', AUDIO_OFFER.padEnd(40_000))).toBe(413);
   });

@@ -26,5 +26,6 @@ export const AUDIO_OFFER = [
   'm=audio 9 UDP/TLS/RTP/SAVPF 109',
   'a=mid:0',
   'a=rtpmap:109 opus/48000/2',
+  'a=ssrc:7 cname:client',
   '',
 ].join('\r\n');
