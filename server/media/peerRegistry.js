@@ -63,7 +63,7 @@ export function createPeerRegistry(context) {
     if (conflictingPeer) closePeers([conflictingPeer]);
 
     const voiceName = role === 'speaker' ? findFreeVoiceName(listPeers(sessionId)) : null;
-    const worker = pool.selectWorker();
+    const worker = pool.selectWorker(role);
     const sources = (role === 'viewer' ? [] : offer.tracks).map(({ name, kind }) => ({
       id: ++lastId,
       name: voiceName ?? name,

@@ -6,8 +6,9 @@ import { getMediaAddresses } from './network.js';
 const WORKER_URL = new URL('./worker/index.js', import.meta.url);
 // Forwarding allocates little, so a small young generation saves memory at no cost in CPU.
 const WORKER_NODE_OPTIONS = ['--max-semi-space-size=1'];
-// This many viewers take under a third of a core, which leaves room for bursts of keyframes.
-export const PEERS_PER_WORKER = 250;
+// Each packet that a worker receives costs it a scan of all its peers. Above this count, the scans
+// for the viewers' reports use more CPU than a further process does.
+export const PEERS_PER_WORKER = 128;
 
 /** The server's handle on one forwarding process, which listens on MEDIA_PORT + `index`. */
 class WorkerProcess {
@@ -86,10 +87,16 @@ export function createWorkerPool(context, onPeersClosed) {
     return new WorkerProcess(context, index, { onReady: shareRelayPorts, onPeersClosed, onExit });
   }
 
-  /** Fills one worker before starting the next, and balances them once all are full. */
-  function selectWorker() {
+  /**
+   * Fills one worker before starting the next, and balances them once all are full. Viewers fill
+   * them from the first and publishers from the last, so that publishers' packets are received by
+   * a worker with few peers to scan.
+   */
+  function selectWorker(role) {
     if (isClosed) throw new MediaUnavailableError();
-    const index = workers.findIndex((worker) => (worker?.peers.size ?? 0) < PEERS_PER_WORKER);
+    const hasCapacity = (worker) => (worker?.peers.size ?? 0) < PEERS_PER_WORKER;
+    const index =
+      role === 'viewer' ? workers.findIndex(hasCapacity) : workers.findLastIndex(hasCapacity);
     if (index === -1) return minBy(workers, (worker) => worker.peers.size);
     workers[index] ??= startWorker(index);
     return workers[index];

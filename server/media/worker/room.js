@@ -1,21 +1,19 @@
 import { getTimeMs } from './mediaClock.js';
+import { PacketBatcher } from './packetBatches.js';
 import { Viewer } from './viewer.js';
 
-// Slightly longer than the interval between the teacher's audio packets.
-const MAX_BATCH_DELAY_MS = 45;
-
-/**
- * One class in one worker. Packets go out in batches, one viewer at a time, because most of the cost
- * of a send is loading that viewer's connection into the CPU's cache. Each of the teacher's audio
- * packets ends a batch, so batching adds no jitter to the teacher's voice.
- */
+/** One class in one worker. `onBatch` receives the packets that are published to it, in batches. */
 export class Room {
   sources = [];
   /** The other workers that have peers in this class. */
   workerIndexes = [];
   memberCount = 0;
   #viewers = new Set();
-  #batchTimer = null;
+  #batcher;
+
+  constructor(onBatch) {
+    this.#batcher = new PacketBatcher(onBatch);
+  }
 
   addMember(member) {
     this.memberCount++;
@@ -34,16 +32,14 @@ export class Room {
     for (const viewer of this.#viewers) viewer.setSources(sources);
   }
 
-  receivePacket(source, packet) {
-    source.receivePacket(packet);
-    if (source.name === 'teacher') setImmediate(() => this.#sendBatch());
-    else this.#batchTimer ??= setTimeout(() => this.#sendBatch(), MAX_BATCH_DELAY_MS);
+  /** Each of the teacher's audio packets ends a batch, so batching adds no jitter to that voice. */
+  publishPacket(source, packet) {
+    this.#batcher.addPacket(packet);
+    if (source.name === 'teacher') this.#batcher.flush();
   }
 
-  #sendBatch() {
-    clearTimeout(this.#batchTimer);
-    this.#batchTimer = null;
-    if (this.sources.every((source) => source.batch.length === 0)) return;
+  /** Sends each viewer the packets that the sources have received since the previous call. */
+  sendBatch() {
     const timeMs = getTimeMs();
     for (const viewer of this.#viewers) viewer.sendBatch(timeMs);
     for (const source of this.sources) source.clearBatch();

@@ -1,4 +1,5 @@
 import { createSocket } from 'node:dgram';
+import { decodeBatch, encodeBatch } from './packetBatches.js';
 import { Room } from './room.js';
 import { createKeyframeRequest, isRtcp, parseRtcp } from './rtcp.js';
 import { readSsrc } from './rtp.js';
@@ -9,7 +10,8 @@ const RELAY_BUFFER_BYTES = 1024 * 1024;
 
 /**
  * Delivers publishers' packets to the sources of each class, in this worker and in the others that
- * share the class. Workers exchange plain RTP and RTCP over loopback, with a source's id as SSRC.
+ * share the class. Workers exchange batches of plain RTP and RTCP over loopback, with a source's id
+ * as SSRC.
  */
 export class Router {
   /** Maps the id of each source that is published to this worker to its IncomingStream. */
@@ -22,8 +24,9 @@ export class Router {
 
   constructor(workerIndex, onListening) {
     this.#workerIndex = workerIndex;
-    this.#socket.on('message', (packet, { address, port }) => {
-      if (address === RELAY_ADDRESS && this.#relayPorts.includes(port)) this.#deliverPacket(packet);
+    this.#socket.on('message', (message, { address, port }) => {
+      const isFromWorker = address === RELAY_ADDRESS && this.#relayPorts.includes(port);
+      if (isFromWorker) this.#deliverBatch(decodeBatch(message));
     });
     this.#socket.bind(0, RELAY_ADDRESS, () => onListening(this.#socket.address().port));
   }
@@ -33,7 +36,7 @@ export class Router {
   }
 
   addMember(sessionId, member) {
-    if (!this.#rooms.has(sessionId)) this.#rooms.set(sessionId, new Room());
+    if (!this.#rooms.has(sessionId)) this.#rooms.set(sessionId, this.#createRoom());
     this.#rooms.get(sessionId).addMember(member);
   }
 
@@ -59,20 +62,23 @@ export class Router {
   }
 
   publishPacket(sourceId, packet) {
-    const workerIndexes = this.#routes.get(sourceId)?.room.workerIndexes ?? [];
-    if (workerIndexes.length > 0) {
-      // The socket sends asynchronously, and viewers' streams rewrite the header in place.
-      const copy = Buffer.from(packet);
-      for (const workerIndex of workerIndexes) this.#relayPacket(workerIndex, copy);
-    }
-    this.#deliverPacket(packet);
+    const route = this.#routes.get(sourceId);
+    route?.room.publishPacket(route.source, packet);
+  }
+
+  #createRoom() {
+    const room = new Room((packets) => {
+      this.#relayBatch(room.workerIndexes, packets);
+      this.#deliverBatch(packets);
+    });
+    return room;
   }
 
   #createSource(description) {
     const { id, workerIndex } = description;
     return new Source(description, () => {
       if (workerIndex === this.#workerIndex) this.incomingStreams.get(id)?.requestKeyframe();
-      else this.#relayPacket(workerIndex, createKeyframeRequest(id));
+      else this.#relayBatch([workerIndex], [createKeyframeRequest(id)]);
     });
   }
 
@@ -82,17 +88,30 @@ export class Router {
     room.setSources(sources);
   }
 
-  #relayPacket(workerIndex, packet) {
-    const port = this.#relayPorts[workerIndex];
-    if (port) this.#socket.send(packet, port, RELAY_ADDRESS);
+  #relayBatch(workerIndexes, packets) {
+    const message = encodeBatch(packets);
+    for (const workerIndex of workerIndexes) {
+      const port = this.#relayPorts[workerIndex];
+      if (port) this.#socket.send(message, port, RELAY_ADDRESS);
+    }
   }
 
-  #deliverPacket(packet) {
-    if (!isRtcp(packet)) {
+  /** All of `packets` belong to one class. */
+  #deliverBatch(packets) {
+    let room;
+    for (const packet of packets) {
+      if (isRtcp(packet)) {
+        this.#deliverRtcp(packet);
+        continue;
+      }
       const route = this.#routes.get(readSsrc(packet));
-      route?.room.receivePacket(route.source, packet);
-      return;
+      route?.source.receivePacket(packet);
+      room ??= route?.room;
     }
+    room?.sendBatch();
+  }
+
+  #deliverRtcp(packet) {
     for (const message of parseRtcp(packet)) {
       const source = this.#routes.get(message.ssrc)?.source;
       if (message.type === 'senderReport') source?.synchronizeClock(message);
