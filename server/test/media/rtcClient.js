@@ -4,6 +4,7 @@ export const PAYLOAD_TYPES = { audio: 111, video: 96 };
 export const FIRST_SSRC = 500;
 /** As the room page offers them: the teacher's sound and picture, and three students' voices. */
 export const VIEWER_TRACK_KINDS = ['audio', 'video', 'audio', 'audio', 'audio'];
+const DEFAULT_PORT_RANGE = { portRangeBegin: 33_000, portRangeEnd: 60_999 };
 const CLOSED_STATES = ['disconnected', 'failed', 'closed'];
 
 function addTrack(connection, kind, index, direction) {
@@ -16,11 +17,16 @@ function addTrack(connection, kind, index, direction) {
   return track;
 }
 
-/** A WebRTC peer on loopback with one track for each of `kinds`, for use without a browser. */
-export function createRtcClient(kinds, direction) {
+/**
+ * A WebRTC peer on loopback with one track for each of `kinds`, for use without a browser.
+ * The library takes the ports of a range in sequence. A random port could be that of a closed
+ * client, which the server still maps to the old peer because this client sends no DTLS alert.
+ */
+export function createRtcClient(kinds, direction, portRange = DEFAULT_PORT_RANGE) {
   const connection = new PeerConnection('client', {
     iceServers: [],
     bindAddress: '127.0.0.1',
+    ...portRange,
     disableAutoNegotiation: true,
   });
   const tracks = kinds.map((kind, index) => addTrack(connection, kind, index, direction));
