@@ -54,6 +54,10 @@ const settingsSchema = z.object({
   KANNEL_USERNAME: optionalText,
   KANNEL_PASSWORD: optionalText,
   KANNEL_SENDER: optionalText,
+  KANNEL_SMPP_TLVS: z
+    .string()
+    .regex(/^\w+=\w+(&\w+=\w+)*$/, 'pairs such as dlt_entity_id=1101&dlt_template_id=1107')
+    .optional(),
   HYPERSWITCH_URL: createHttpUrlSetting('https://pay.example.org').optional(),
   HYPERSWITCH_API_KEY: optionalText,
   HYPERSWITCH_WEBHOOK_KEY: optionalText,

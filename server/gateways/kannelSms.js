@@ -20,6 +20,7 @@ export function createKannelSms(settings) {
       });
       // Kannel's default 7-bit coding replaces other scripts with question marks.
       if (NON_ASCII_PATTERN.test(text)) query.set('coding', UCS2_CODING);
+      if (settings.KANNEL_SMPP_TLVS) query.set('meta-data', `?smpp?${settings.KANNEL_SMPP_TLVS}`);
 
       const response = await fetch(`${settings.KANNEL_URL}/cgi-bin/sendsms?${query}`, {
         redirect: 'error',

@@ -13,11 +13,13 @@ const MAX_CODE_FAILURES = 5;
  * A challenge is `{ purpose, channel, address, userId? }`. `channel` is phone or email, and
  * `purpose` is a key of PURPOSE_LABELS. A challenge has one valid code at a time.
  */
+
+// A label fills a variable of the SMS's DLT template, which holds at most 30 characters.
 const PURPOSE_LABELS = {
   signIn: 'sign in',
   signUp: 'create your account',
   passwordReset: 'set a new password',
-  contactChange: 'confirm your new contact details',
+  contactChange: 'confirm your contact details',
 };
 
 function hashChallenge(context, { purpose, address, userId }) {

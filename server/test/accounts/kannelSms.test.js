@@ -16,12 +16,13 @@ const gateway = http.createServer((request, response) => {
 beforeAll(() => once(gateway.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => once(gateway.close(), 'close'));
 
-function sendSms(text, password = GATEWAY_PASSWORD) {
+function sendSms(text, settingOverrides) {
   const sms = createKannelSms({
     KANNEL_URL: `http://127.0.0.1:${gateway.address().port}`,
     KANNEL_USERNAME: 'frontbench',
-    KANNEL_PASSWORD: password,
+    KANNEL_PASSWORD: GATEWAY_PASSWORD,
     KANNEL_SENDER: 'ARAVLI',
+    ...settingOverrides,
   });
   return sms.send({ to: '+919876543210', text });
 }
@@ -46,8 +47,14 @@ test('sends Hindi text as UCS-2', async () => {
   expect(lastQuery).toMatchObject({ text: 'अरावली', coding: '2' });
 });
 
+test('sends the DLT ids as SMPP meta-data', async () => {
+  await sendSms('Code 123456', { KANNEL_SMPP_TLVS: 'dlt_entity_id=1101&dlt_template_id=1107' });
+
+  expect(lastQuery['meta-data']).toBe('?smpp?dlt_entity_id=1101&dlt_template_id=1107');
+});
+
 test('rejects a refusal with an error that holds only the status', async () => {
-  await expect(sendSms('Code 123456', 'wrong')).rejects.toEqual(
+  await expect(sendSms('Code 123456', { KANNEL_PASSWORD: 'wrong' })).rejects.toEqual(
     new Error('Kannel sendsms returned HTTP 403; expected 202'),
   );
 });
