@@ -61,6 +61,9 @@ export const passwordChangeSchema = reauthenticationSchema.extend({ password: ne
 export const phoneChangeSchema = reauthenticationSchema.extend(phoneSchema.shape);
 export const emailChangeSchema = reauthenticationSchema.extend(emailSchema.shape);
 
+/** `tokenHash` is a token's SHA-256, which can revoke it but cannot sign in. */
+export const revocationSchema = z.object({ tokenHash: z.hash('sha256') });
+
 /** When a deletion request made at `requestedAt` is carried out, unless an admin acts sooner. */
 export function getErasureTime(requestedAt) {
   return addMilliseconds(requestedAt, DELETION_DELAY_DAYS * DAY_MS);

@@ -56,6 +56,10 @@ export function revokeToken(context, userId, tokenId) {
   return revokeTokensWhere(context, sql`user_id = ${userId} and id = ${tokenId}`);
 }
 
+export function revokeTokenByHash(context, tokenHash) {
+  return revokeTokensWhere(context, sql`token_hash = decode(${tokenHash}, 'hex')`);
+}
+
 export function revokeUserTokens(context, userId, { exceptTokenId = null } = {}) {
   const condition = sql`user_id = ${userId} and id is distinct from ${exceptTokenId}`;
   return revokeTokensWhere(context, condition);

@@ -1,6 +1,7 @@
 import { createBatchWithTest } from '../../server/test/support/exams.js';
 import { createUser } from '../../server/test/support/factories.js';
-import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures.js';
+import { test } from '../support/adminSite.js';
+import { expect, getButton, getField, getVisibleText } from '../support/fixtures.js';
 
 const QUERY_CACHE_KEY = 'REACT_QUERY_OFFLINE_CACHE';
 
@@ -18,6 +19,8 @@ function listStoredData(page) {
     ];
   }, QUERY_CACHE_KEY);
 }
+
+const getProfileStatus = async (user) => (await user.api.get('/me')).status;
 
 async function signOut(page) {
   await getButton(page, 'Sign out').click();
@@ -51,7 +54,39 @@ test('signing out offline also signs out another tab', async ({ server, openApp 
   await signOut(page);
 
   await expect(getField(otherTab, 'Phone number')).toBeVisible();
-  await expect.poll(() => listStoredData(otherTab)).toEqual([]);
+  await expect
+    .poll(() => listStoredData(otherTab))
+    .toEqual([expect.stringMatching(/^frontbench\.revocation\./)]);
+});
+
+test('signing out offline revokes the token on reconnecting', async ({ server, openApp }) => {
+  const student = await createUser(server, 'student');
+  const page = await openApp(student, 'profile');
+  await getButton(page, 'Sign out').waitFor();
+  await page.context().setOffline(true);
+  await signOut(page);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(student.token);
+
+  await page.context().setOffline(false);
+
+  await expect.poll(() => getProfileStatus(student)).toBe(401);
+  await expect.poll(() => listStoredData(page)).toEqual([]);
+});
+
+test('the admin site revokes the token of an offline sign-out at its next start', async ({
+  server,
+  openAdminSite,
+}) => {
+  const admin = await createUser(server, 'admin');
+  const page = await openAdminSite(admin);
+  await page.route('**/auth/*', (route) => route.abort());
+  await getButton(page, 'Sign out').click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await page.unrouteAll();
+
+  await page.reload();
+
+  await expect.poll(() => getProfileStatus(admin)).toBe(401);
 });
 
 test('a download that finishes after signing out is discarded', async ({ server, openApp }) => {

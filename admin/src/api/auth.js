@@ -1,7 +1,8 @@
 import { ApiError } from '@frontbench/rules/apiErrors';
 import { client } from './client';
 import { useApiQuery } from './hooks';
-import { endSession, startSession } from './sessionStore';
+import { queueRevocation } from './revocations';
+import { endSession, startSession, useSessionStore } from './sessionStore';
 
 /** Starts the session of an admin, and revokes the new token of anyone else. */
 async function acceptSignIn({ token, user }) {
@@ -25,8 +26,14 @@ export async function resetPassword(values) {
 
 /** The token leaves this browser even when the server cannot be reached to revoke it. */
 export async function signOut() {
-  await Promise.allSettled([client.post('/auth/signout')]);
-  endSession();
+  const { token } = useSessionStore.getState();
+  try {
+    await client.post('/auth/signout');
+  } catch (error) {
+    if (error.isRetryable) await queueRevocation(token);
+  } finally {
+    endSession();
+  }
 }
 
 export function useCurrentUser() {

@@ -1,10 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { clearSignIn, storeUser } from '../stores/authStore';
+import { storeUser } from '../stores/authStore';
 import { client } from './client';
 import { uploadFile } from './files';
 import { getQueryKey, useApiMutation, useFormMutation, usePagedQuery } from './hooks';
-
-const SIGN_OUT_TIMEOUT_MS = 3000;
 
 async function storeUserReply(request) {
   const user = await request;
@@ -70,12 +68,4 @@ export function useWithdrawDeletion() {
   return useApiMutation(() => storeUserReply(client.delete('/me/deletion')), {
     successMessage: 'Deletion request withdrawn',
   });
-}
-
-/** Clears this device even when the server is unreachable, since phones are often shared. */
-export function useSignOut() {
-  return useApiMutation(
-    () => client.post('/auth/signout', {}, { timeout: SIGN_OUT_TIMEOUT_MS }).finally(clearSignIn),
-    { refetchesScreen: false, showsErrorToast: false },
-  );
 }

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@frontbench/rules/dates';
+import { act, screen } from '@testing-library/react-native';
+import { hash } from 'node:crypto';
 import * as attemptStore from '../../src/stores/attemptStore';
 import { dropConnection } from '../support/memoryServer';
 import { student, teacher, TEST_NOW } from '../support/records';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp, setOnline } from '../support/renderApp';
 
 const leavingStudent = { ...student, deletionRequestedAt: TEST_NOW.toISOString() };
 const renderProfile = (user, routes) => renderApp({ user, path: 'profile', routes });
@@ -49,6 +51,42 @@ test.each([
 
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeVisible();
   expect(server.getRequests('POST /auth/signout')).toHaveLength(1);
+});
+
+describe('after a sign-out that did not reach the server', () => {
+  const routes = { 'POST /auth/signout': dropConnection, 'POST /auth/revoke': {} };
+  const expectedRequests = [{ body: { tokenHash: hash('sha256', 'test-token') } }];
+  let server;
+
+  beforeEach(async () => {
+    ({ server } = await renderProfile(student, routes));
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+    await screen.findByRole('button', { name: 'Send code' });
+  });
+
+  test('revokes the token on reconnecting', async () => {
+    await setOnline(false);
+    await setOnline(true);
+
+    expect(server.getRequests('POST /auth/revoke')).toMatchObject(expectedRequests);
+  });
+
+  test('revokes the token at the next launch', async () => {
+    screen.unmount();
+
+    const relaunchedApp = await renderApp({ routes });
+
+    expect(relaunchedApp.server.getRequests('POST /auth/revoke')).toMatchObject(expectedRequests);
+  });
+
+  test('retries every minute until the revocation succeeds', async () => {
+    server.routes['POST /auth/revoke'] = jest.fn(() => ({})).mockImplementationOnce(dropConnection);
+
+    await act(() => jest.advanceTimersByTimeAsync(3 * MINUTE_MS));
+
+    expect(server.getRequests('POST /auth/revoke')).toHaveLength(2);
+  });
 });
 
 test('warns of unsent test answers before signing out', async () => {

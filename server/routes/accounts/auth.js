@@ -5,6 +5,7 @@ import {
   passwordResetSchema,
   phoneSchema,
   phoneSignInSchema,
+  revocationSchema,
   signUpSchema,
 } from '@frontbench/rules/accounts';
 import { nameField } from '@frontbench/rules/fields';
@@ -20,6 +21,7 @@ import {
   signInWithPhone,
   signUpWithEmail,
 } from '../../services/accounts/signIn.js';
+import { revokeTokenByHash } from '../../services/tokens.js';
 
 const MAX_USER_AGENT_LENGTH = 300;
 const parseJson = express.json({ limit: '8kb' });
@@ -60,6 +62,11 @@ export function createAuthRouter(context) {
   addSignInRoute('/auth/signup', signUpSchema, signUpWithEmail);
   addCodeRoute('/auth/password-reset/request', emailSchema, requestPasswordResetCode);
   addSignInRoute('/auth/password-reset', passwordResetSchema, resetPassword);
+
+  router.post('/auth/revoke', parseJson, async (request, response) => {
+    await revokeTokenByHash(context, revocationSchema.parse(request.body).tokenHash);
+    response.status(204).end();
+  });
 
   return router;
 }

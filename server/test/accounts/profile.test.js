@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import {
   createBatchWithMembers,
   createLinkedParent,
@@ -173,6 +174,19 @@ describe('devices', () => {
     const [{ id }] = await listDevices(teacher);
 
     await student.api.delete(`/me/devices/${id}`).expect(404);
+  });
+
+  test("a token's hash signs out that device only", async () => {
+    const user = await createUser(server, 'student');
+    const otherDevice = await signInUser(server, user);
+
+    await server.api
+      .post('/auth/revoke')
+      .send({ tokenHash: hash('sha256', user.token) })
+      .expect(204);
+
+    await user.api.get('/me').expect(401);
+    await otherDevice.api.get('/me').expect(200);
   });
 
   test('a signed-out device loses the API, its socket and its signed links', async () => {

@@ -63,6 +63,7 @@ export const ROUTE_TABLE = [
   ['POST /auth/signup', NOBODY, [], { body: () => ({ email: generateEmail(), code, name, role: 'student', password }) }],
   ['POST /auth/password-reset', NOBODY, [], { body: () => ({ email: generateEmail(), code, password }) }],
   ['POST /auth/signout', SIGNED_IN],
+  ['POST /auth/revoke', EVERYONE, [], { body: { tokenHash: '0'.repeat(64) } }],
   ['GET /me', SIGNED_IN],
   ['PATCH /me', SIGNED_IN, [], { body: { name } }],
   ['POST /me/phone/request', SIGNED_IN, [], { body: () => ({ phone: generatePhone() }) }],

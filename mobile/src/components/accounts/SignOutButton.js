@@ -1,4 +1,4 @@
-import { useSignOut } from '../../api/profile';
+import { useSignOut } from '../../api/signOut';
 import { TAB_NAMES_BY_ROLE } from '../../navigation/tabs';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { hasUnsentAnswers } from '../../stores/attemptStore';
