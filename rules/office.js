@@ -50,7 +50,7 @@ export const personDetailsSchema = z.object({
 });
 
 export const newPersonSchema = personDetailsSchema
-  .extend(roleChangeSchema.shape)
+  .extend({ ...roleChangeSchema.shape, id: idField.optional() })
   .refine((person) => person.email || !isStaff(person), {
     path: ['email'],
     error: 'Enter the e-mail address to send the invitation to.',

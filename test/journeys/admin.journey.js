@@ -247,3 +247,21 @@ for (const viewport of [LAPTOP_VIEWPORT, PHONE_VIEWPORT]) {
     await expectAccessiblePage();
   });
 }
+
+test('adding a student again after a lost reply makes one account', async ({
+  server,
+  openAdminSite,
+}) => {
+  const admin = await createUser(server, 'admin');
+  const page = await openAdminSite(admin, 'people');
+  const dropReply = (route) => route.fetch().then(() => route.abort());
+  await getButton(page, 'Add or invite').click();
+  await getField(page, 'Name').fill('Kabir Khan');
+  await page.route('**/users', dropReply, { times: 1 });
+  await getButton(page, 'Add').click();
+  await expect(page.getByText('Could not reach the server')).toBeVisible();
+
+  await submitDialog(page, 'Add');
+
+  expect((await admin.api.get('/users?role=student')).body.items).toHaveLength(1);
+});

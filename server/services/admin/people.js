@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { CONTACT_LABELS } from '@frontbench/rules/office';
 import { isStaff, ROLE_LABELS } from '@frontbench/rules/roles';
 import { isUniqueViolation, sql, withTransaction } from '../../db/index.js';
@@ -38,14 +39,16 @@ function rethrowContactConflict(error) {
   throw error;
 }
 
-/** A new teacher or admin is sent an invitation. */
-export async function createPerson(context, admin, { role, name, ...details }) {
+/** A new teacher or admin is sent an invitation. If `id` is already stored, returns that user. */
+export async function createPerson(context, admin, { id = randomUUID(), role, name, ...details }) {
   const { phone, email } = await parseContactDetails(context, role, details);
   return withTransaction(context, async (transaction) => {
-    const { id } = await transaction.db.findOne(sql`
-      insert into users (role, name, phone, email, created_at)
-      values (${role}, ${name}, ${phone}, ${email}, ${context.clock.now()})
-      returning id`);
+    const isInserted = await transaction.db.hasRows(sql`
+      insert into users (id, role, name, phone, email, created_at)
+      values (${id}, ${role}, ${name}, ${phone}, ${email}, ${context.clock.now()})
+      on conflict (id) do nothing`);
+    if (!isInserted) return getUser(transaction, id);
+
     await recordAccessChange(transaction, admin, id, `Added with the role ${ROLE_LABELS[role]}`);
     const user = await getUser(transaction, id);
     if (canBeInvited(user)) await enqueueInvitation(transaction, id);

@@ -1,6 +1,8 @@
 import { newPersonSchema, personDetailsSchema, roleChangeSchema } from '@frontbench/rules/office';
 import { ROLE_LABELS } from '@frontbench/rules/roles';
+import { useState } from 'react';
 import { useNavigate } from 'react-router';
+import { v4 as generateId } from 'uuid';
 import { changeRole, createPerson, updatePerson } from '../../api/people';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { SelectField } from '../../components/forms/SelectField';
@@ -26,16 +28,17 @@ function DetailFields() {
 
 export function NewPersonDialog({ role = 'student', onClose }) {
   const navigate = useNavigate();
+  const [id] = useState(generateId);
   return (
     <FormDialog
       title="Add or invite someone"
       description="Teachers and admins get an e-mail that invites them to set a password."
       schema={newPersonSchema}
-      defaultValues={{ role, name: '', phone: '', email: '' }}
+      defaultValues={{ id, role, name: '', phone: '', email: '' }}
       save={createPerson}
       submitLabel="Add"
       successMessage="Account created"
-      onSaved={({ id }) => navigate(`/people/${id}`)}
+      onSaved={() => navigate(`/people/${id}`)}
       onClose={onClose}
     >
       <SelectField name="role" label="Role" options={ROLE_LABELS} />
