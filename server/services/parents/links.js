@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS } from '@frontbench/rules/dates';
+import { addMilliseconds, DAY_MS, SECOND_MS } from '@frontbench/rules/dates';
 import { INVITE_CODE_LENGTH, INVITE_LIFETIME_DAYS } from '@frontbench/rules/parents';
 import { FAMILY_ROLES } from '@frontbench/rules/roles';
 import { findPage, isUniqueViolation, sql, withTransaction } from '../../db/index.js';
@@ -9,6 +9,7 @@ import { generateReadableCode } from '../secrets.js';
 import { notifyLinkActive, notifyLinkRemoved, notifyLinkRequested } from './linkAlerts.js';
 
 const MAX_OPEN_INVITES = 5;
+const DOUBLE_TAP_INTERVAL_MS = 2 * SECOND_MS;
 
 /** The links of `user`; an admin gets all. A parent learns the child's name only on approval. */
 function selectLinks({ clock }, user) {
@@ -44,6 +45,7 @@ export function listLinks(context, user, page) {
   return findPage(context.db, selectLinks(context, user), { ...page, orderBy });
 }
 
+/** A repeat within DOUBLE_TAP_INTERVAL_MS returns the same code. */
 export async function issueInvite(context, user, { studentId = user.id }) {
   assertRole(user, 'student', 'admin');
   await assertCanViewStudent(context, user, studentId);
@@ -51,6 +53,12 @@ export async function issueInvite(context, user, { studentId = user.id }) {
   return withTransaction(context, async (transaction) => {
     // The lock keeps concurrent requests within MAX_OPEN_INVITES.
     await transaction.db.execute(sql`select from users where id = ${studentId} for no key update`);
+    const [recentLinkId] = await transaction.db.findValues(sql`
+      select id from parent_links
+      where student_id = ${studentId} and parent_id is null
+        and created_at > ${addMilliseconds(now, -DOUBLE_TAP_INTERVAL_MS)}`);
+    if (recentLinkId) return getLink(transaction, user, recentLinkId);
+
     const [linkId] = await transaction.db.findValues(sql`
       insert into parent_links (student_id, invite_code, invite_expires_at, created_at)
       select ${studentId}, ${generateReadableCode(INVITE_CODE_LENGTH)},

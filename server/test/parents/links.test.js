@@ -1,4 +1,4 @@
-import { DAY_MS } from '@frontbench/rules/dates';
+import { DAY_MS, MINUTE_MS } from '@frontbench/rules/dates';
 import { range } from 'es-toolkit/math';
 import { linkParent } from '../../services/parents/links.js';
 import { createUser } from '../support/factories.js';
@@ -113,9 +113,19 @@ test('a parent gets ten tries', async () => {
 });
 
 test('a student has at most five unused codes', async () => {
-  const responses = await Promise.all(range(5).map(() => student.api.post('/parent-links')));
+  for (const expectedStatus of [201, 201, 201, 201, 409]) {
+    server.clock.advance(MINUTE_MS);
 
-  expect(responses.map(({ status }) => status).sort()).toEqual([201, 201, 201, 201, 409]);
+    await student.api.post('/parent-links').expect(expectedStatus);
+  }
+});
+
+test('a double tap makes one code', async () => {
+  server.clock.advance(MINUTE_MS);
+
+  const responses = await Promise.all(range(2).map(() => student.api.post('/parent-links')));
+
+  expect(responses[1].body.inviteCode).toBe(responses[0].body.inviteCode);
 });
 
 test('an unclaimed code cannot be approved', async () => {
