@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+import sharp from 'sharp';
 import {
   createOrientedPhoto,
   readStoredImage,
@@ -120,4 +122,27 @@ test('a teacher pinches to zoom, draws an answer by touch and publishes it', asy
   const { replies } = (await teacher.api.get(`/doubts/${doubt.id}`)).body;
   const [red] = (await readStoredImage(classmate, replies[0].imageUrl)).getPixel(0.5, 0.4);
   expect(red).toBeGreaterThan(100);
+});
+
+/** A transparent PNG of over 2 MB: its top half is noise, which does not compress. */
+function createLargeTransparentPng() {
+  const raw = { width: 1000, height: 800, channels: 3 };
+  const transparentMargin = { bottom: raw.height, background: 'transparent' };
+  return sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+    .extend(transparentMargin)
+    .png()
+    .toBuffer();
+}
+
+test('the transparent part of a large PNG is stored as white', async ({ server, openApp }) => {
+  const { student } = await createBatchWithMembers(server);
+  const page = await openApp(student, 'doubts');
+  await getButton(page, 'Ask a doubt').click();
+  const buffer = await createLargeTransparentPng();
+  await chooseFiles(page, 'Gallery', [{ name: 'question.png', mimeType: 'image/png', buffer }]);
+  await getButton(page, 'Use photo').click();
+
+  const [red] = (await submitDoubt(page, student)).getPixel(0.5, 0.75);
+
+  expect(red).toBeGreaterThan(250);
 });

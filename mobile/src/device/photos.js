@@ -5,7 +5,9 @@ import { removeTemporaryFile } from './temporaryFiles';
 
 const JPEG = { format: SaveFormat.JPEG, contentType: 'image/jpeg', extension: 'jpg' };
 const PNG = { format: SaveFormat.PNG, contentType: 'image/png', extension: 'png' };
-const JPEG_QUALITY = 0.8;
+const WEBP = { format: SaveFormat.WEBP, contentType: 'image/webp', extension: 'webp' };
+const TYPES_WITH_TRANSPARENCY = [PNG.contentType, WEBP.contentType, 'image/gif'];
+const LOSSY_QUALITY = 0.8;
 const MAX_PNG_BYTES = MEGABYTE / 2;
 
 async function renderImage(source, addTransforms) {
@@ -36,19 +38,28 @@ async function limitLongEdge(image, maxEdge) {
 }
 
 async function saveImage(image, sourceName, { format, contentType, extension }) {
-  const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  const { uri, width, height } = await image.saveAsync({ format, compress: LOSSY_QUALITY });
   const name = sourceName.replace(/(\.\w+)?$/, `.${extension}`);
   return { uri, name, contentType, size: await getFileSize(uri), width, height };
+}
+
+/** Saves a PNG, or a smaller WebP if the PNG exceeds MAX_PNG_BYTES. */
+async function saveWithTransparency(image, sourceName) {
+  const pngFile = await saveImage(image, sourceName, PNG);
+  if (pngFile.size <= MAX_PNG_BYTES) return pngFile;
+  // Safari cannot encode WebP.
+  const webpFile = await saveImage(image, sourceName, WEBP).catch(() => null);
+  if (!webpFile) return pngFile;
+  removeTemporaryFile(pngFile.uri);
+  return webpFile;
 }
 
 async function convertImage(source, maxEdge, addTransforms) {
   const image = await limitLongEdge(await renderImage(source.uri, addTransforms), maxEdge);
   try {
     // JPEG turns transparent pixels black, which hides a diagram's lines.
-    if (source.contentType === PNG.contentType) {
-      const pngFile = await saveImage(image, source.name, PNG);
-      if (pngFile.size <= MAX_PNG_BYTES) return pngFile;
-      removeTemporaryFile(pngFile.uri);
+    if (TYPES_WITH_TRANSPARENCY.includes(source.contentType)) {
+      return await saveWithTransparency(image, source.name);
     }
     return await saveImage(image, source.name, JPEG);
   } finally {

@@ -32,14 +32,28 @@ test('keeps a small PNG as a PNG', async () => {
   expect(await preparePhoto(buildPickedImage(PNG_FIELDS))).toMatchObject(PNG_FIELDS);
 });
 
-test('converts a large PNG to JPEG', async () => {
-  const saveAsync = async () => ({ uri: createLocalUri('x'.repeat(MEGABYTE)) });
+/** Makes the next image save as a 1 MB file in each of `supportedFormats`. */
+function mockLargeImage(supportedFormats) {
+  async function saveAsync({ format }) {
+    if (!supportedFormats.includes(format)) throw new Error(`Cannot encode ${format}`);
+    return { uri: createLocalUri('x'.repeat(MEGABYTE)) };
+  }
   manipulatorContext.renderAsync.mockResolvedValueOnce({ ...renderedImage, saveAsync });
+}
 
-  expect(await preparePhoto(buildPickedImage(PNG_FIELDS))).toMatchObject({
-    name: 'diagram.jpg',
-    contentType: 'image/jpeg',
+test.each(['image/png', 'image/webp'])('saves a large %s as WebP', async (contentType) => {
+  mockLargeImage(['png', 'jpeg', 'webp']);
+
+  expect(await preparePhoto(buildPickedImage({ contentType }))).toMatchObject({
+    name: 'page.webp',
+    contentType: 'image/webp',
   });
+});
+
+test('keeps a large PNG where WebP cannot be encoded', async () => {
+  mockLargeImage(['png', 'jpeg']);
+
+  expect(await preparePhoto(buildPickedImage(PNG_FIELDS))).toMatchObject(PNG_FIELDS);
 });
 
 test('deletes the picker’s copy', async () => {
