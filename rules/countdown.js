@@ -15,11 +15,12 @@ export function startCountdown({ deadline, serverTime }, clocks) {
 
 /**
  * In the foreground only the monotonic clock counts. That clock stops while a phone sleeps and
- * restarts with the app, so the wall clock estimates those gaps. It can never add time.
+ * restarts with the phone or the browser page, so across those gaps it is only a lower bound, which
+ * the wall clock may raise. Neither can add time.
  */
 export function advanceCountdown({ remainingMs, isVerified, clocks: previous }, clocks) {
   const isSameLaunch = clocks.launchId === previous.launchId;
-  const monotonicElapsedMs = isSameLaunch ? clocks.monotonicMs - previous.monotonicMs : 0;
+  const monotonicElapsedMs = Math.max(0, clocks.monotonicMs - previous.monotonicMs);
   const wallElapsedMs = clocks.wallMs - previous.wallMs;
   const isUninterrupted = isSameLaunch && previous.isForeground;
   const elapsedMs = isUninterrupted

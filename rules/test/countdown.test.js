@@ -39,6 +39,27 @@ test('setting the clock back while the app is closed adds no time', () => {
   expect(runCountdown({ launchId: 2, wallMs: -HOUR_MS }).remainingMs).toBe(30 * MINUTE_MS);
 });
 
+test('with the clock set back, time that the phone was awake with the app closed counts', () => {
+  const countdown = runCountdown({ launchId: 2, monotonicMs: 10 * MINUTE_MS, wallMs: -HOUR_MS });
+  expect(countdown.remainingMs).toBe(20 * MINUTE_MS);
+});
+
+test('no sequence of clock readings increases the time left', () => {
+  const clockReading = fc.record({
+    launchId: fc.nat(2),
+    monotonicMs: fc.nat(10 * MINUTE_MS),
+    wallMs: fc.integer({ min: -HOUR_MS, max: 10 * MINUTE_MS }),
+    isForeground: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(fc.array(clockReading), clockReading, (readings, nextReading) => {
+      expect(runCountdown(...readings, nextReading).remainingMs).toBeLessThanOrEqual(
+        runCountdown(...readings).remainingMs,
+      );
+    }),
+  );
+});
+
 test('expiry by the wall clock alone needs the server’s confirmation', () => {
   const countdown = runCountdown({ isForeground: false }, { wallMs: HOUR_MS });
   expect(countdown).toMatchObject({ remainingMs: 0, isVerified: false });

@@ -1,11 +1,11 @@
 import { AppState } from 'react-native';
 
-// Monotonic readings are comparable only within one launch of the app.
 const launchId = Math.random();
 
 export function readClocks() {
   return {
     launchId,
+    // React Native counts from system boot, so this runs on while the app is closed.
     monotonicMs: performance.now(),
     wallMs: Date.now(),
     isForeground: AppState.currentState !== 'background',
