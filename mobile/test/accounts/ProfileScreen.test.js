@@ -15,6 +15,12 @@ test('refreshes the stored user from the server', async () => {
   expect(await screen.findByText('Asha V. Sharma')).toBeVisible();
 });
 
+test('shows the phone number as the server formats it', async () => {
+  await renderProfile({ ...student, phone: '+919876543210', formattedPhone: '098765 43210' });
+
+  expect(await screen.findByText('098765 43210')).toBeVisible();
+});
+
 test('shows a teacher none of the student’s rows', async () => {
   await renderProfile(teacher);
 

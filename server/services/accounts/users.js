@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '@frontbench/rules/institute';
 import { parsePhoneNumber } from '@frontbench/rules/phone';
 import { sql } from '../../db/index.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
@@ -8,10 +9,14 @@ export const USER_COLUMNS = sql`
   users.id, users.role, users.name, users.phone, users.email, users.photo_url, users.created_at,
   users.deletion_requested_at, users.suspended_at, users.password_hash is not null as has_password`;
 
-export async function getUser({ db }, userId) {
-  const user = await db.findOne(sql`select ${USER_COLUMNS} from users where id = ${userId}`);
+/** Adds `formattedPhone` for the app, which omits the large phone number metadata. */
+export async function getUser(context, userId) {
+  const user = await context.db.findOne(
+    sql`select ${USER_COLUMNS} from users where id = ${userId}`,
+  );
   if (!user) throw new NotFoundError('This account no longer exists.');
-  return user;
+  const formattedPhone = user.phone && formatPhoneNumber(user.phone, await getInstitute(context));
+  return { ...user, formattedPhone };
 }
 
 /** Returns the typed `text` in E.164, or throws a ValidationError for the field `phone`. */

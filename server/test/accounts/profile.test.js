@@ -201,3 +201,9 @@ describe('devices', () => {
     await server.api.get(link.url.replace(server.url, '')).expect(401);
   });
 });
+
+test('the profile has the phone number as it is dialled', async () => {
+  const user = await createUser(server, 'student', { phone: '+919829012345' });
+
+  expect((await user.api.get('/me')).body.formattedPhone).toBe('098290 12345');
+});

@@ -78,7 +78,7 @@ function SignInRows({ user }) {
         <ScreenRow
           icon="call-outline"
           title="Phone number"
-          subtitle={user.phone ?? 'Not added'}
+          subtitle={user.formattedPhone ?? user.phone ?? 'Not added'}
           screen="ChangeContact"
           params={{ channel: 'phone' }}
         />
