@@ -7,7 +7,10 @@ import {
   revokeCalendarFeed,
 } from '../../services/batches/calendarFeed.js';
 import { getHome } from '../../services/batches/home.js';
-import { listBusyDatesOfMonth, listTimetableDay } from '../../services/batches/timetableEntries.js';
+import {
+  listBusyDatesOfMonth,
+  listTimetableEntries,
+} from '../../services/batches/timetableEntries.js';
 
 /** Mounted before authentication: a calendar app has only the secret in the URL. */
 export function createCalendarFeedRouter(context) {
@@ -30,7 +33,7 @@ export function createTimetableRouter(context) {
 
   router.get('/timetable', async (request, response) => {
     const query = timetableQuerySchema.parse(request.query);
-    response.json(await listTimetableDay(context, request.user, query));
+    response.json(await listTimetableEntries(context, request.user, query));
   });
 
   router.get('/timetable/dates', async (request, response) => {

@@ -25,9 +25,9 @@ export function selectTimetableEntries(user, start, end) {
     left join courses on courses.id = course_id`;
 }
 
-export async function listTimetableDay(context, user, { date, ...page }) {
+export async function listTimetableEntries(context, user, { date, dayCount, ...page }) {
   const { timeZone } = await getInstitute(context);
-  const [start, end] = [date, addDays(date, 1)].map((day) =>
+  const [start, end] = [date, addDays(date, dayCount)].map((day) =>
     fromLocalDateTime(`${day}T00:00`, timeZone),
   );
   return findPage(context.db, selectTimetableEntries(user, start, end), {

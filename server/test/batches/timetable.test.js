@@ -66,6 +66,15 @@ describe('the timetable', () => {
     ]);
   });
 
+  test('lists as many days as dayCount asks for', async () => {
+    await createSession(server, batch, { title: 'Seventh day', startAt: '2093-04-07T18:00Z' });
+    await createSession(server, batch, { title: 'Eighth day', startAt: '2093-04-07T19:00Z' });
+
+    const { body } = await student.api.get('/timetable?date=2093-04-01&dayCount=7');
+
+    expect(getTitles(body.items)).toEqual(['Seventh day']);
+  });
+
   test("lists a day's sessions, published tests and due dates in time order", async () => {
     const test = {
       batchId: batch.id,

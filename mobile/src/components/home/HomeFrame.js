@@ -1,7 +1,7 @@
 import { toLocalDateTime } from '@frontbench/rules/dates';
 import { getGivenName } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
-import { useHome } from '../../api/home';
+import { useHome, usePrefetchTimetableWeek } from '../../api/home';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useNow } from '../../hooks/useNow';
 import { useUser } from '../../stores/authStore';
@@ -21,6 +21,8 @@ export default function HomeFrame({ footer, children }) {
   const home = useHome();
   const now = useNow();
   const { timeZone, formatLongDate, toLocalDate } = useDateFormat();
+  const today = toLocalDate(now);
+  usePrefetchTimetableWeek(today);
   return (
     <Screen
       overline={formatLongDate(now)}
@@ -29,7 +31,7 @@ export default function HomeFrame({ footer, children }) {
       footer={footer}
       headerContent={
         <WeekStrip
-          today={toLocalDate(now)}
+          today={today}
           busyDates={home.data?.busyDates ?? []}
           onSelectDate={(date) => navigation.navigate('Timetable', { date })}
         />

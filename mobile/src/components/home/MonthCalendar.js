@@ -6,7 +6,7 @@ import DayButton from './DayButton';
 import MonthHeader from './MonthHeader';
 
 export default function MonthCalendar({ selectedDate, onSelectDate }) {
-  const busyDates = useBusyDates(selectedDate.slice(0, 7)).data?.dates ?? [];
+  const busyDates = useBusyDates(selectedDate);
   const markedDates = Object.fromEntries(busyDates.map((date) => [date, { marked: true }]));
   markedDates[selectedDate] = { ...markedDates[selectedDate], selected: true };
 
