@@ -28,6 +28,28 @@ test('charts a single result as one point', async () => {
   expect(chart.findByType(Circle).props.cx).toBe(166);
 });
 
+describe('a missed test', () => {
+  const missedTest = {
+    testId: 'missed-test',
+    title: 'Optics quiz',
+    isMissed: true,
+    endedAt: result.submittedAt,
+    submittedAt: null,
+    score: null,
+    groups: [],
+  };
+
+  test('is listed even when there is no result', async () => {
+    await renderPerformance(parent, [missedTest]);
+    expect(await screen.findByText('Missed')).toBeVisible();
+  });
+
+  test('is left out of the chart', async () => {
+    await renderPerformance(student, [missedTest, result]);
+    expect(await screen.findByLabelText('Scores: 7 Jan 38%')).toBeVisible();
+  });
+});
+
 test('a topic opens its wrong answers', async () => {
   const { server } = await renderPerformance(student);
   await pressButton(/Vectors/);

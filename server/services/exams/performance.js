@@ -16,15 +16,23 @@ function isResultOf(studentId) {
 
 const isTestVisibleToStudent = (studentId) => isTestVisibleTo({ id: studentId, role: 'student' });
 
+/** A condition for listResults: the test closed without an attempt while the student was enrolled. */
+function isMissedBefore(now) {
+  return sql`attempts.id is null and published_at is not null
+    and closes_at between joined_at and least(removed_at, ${now})`;
+}
+
 function listResults({ db }, studentId, condition, page) {
   const query = sql`
-    select test_id, tests.title, courses.title as course_title, submitted_at, score, max_score,
-      rank, ranked_count, percentile, ${selectGroupComparisons(studentId)} as groups,
-      not (${isTestVisibleToStudent(studentId)}) as is_from_former_batch
-    from attempts join tests on tests.id = test_id
+    select tests.id as test_id, tests.title, courses.title as course_title, submitted_at, score,
+      max_score, rank, ranked_count, percentile, ${selectGroupComparisons(studentId)} as groups,
+      not (${isTestVisibleToStudent(studentId)}) as is_from_former_batch,
+      attempts.id is null as is_missed, coalesce(submitted_at, closes_at) as ended_at
+    from enrollments join tests using (batch_id)
     join batches on batches.id = tests.batch_id join courses on courses.id = course_id
-    where ${condition}`;
-  return findPage(db, query, { ...page, orderBy: ['submitted_at', 'test_id'], descending: true });
+    left join attempts on test_id = tests.id and attempts.student_id = ${studentId}
+    where enrollments.student_id = ${studentId} and ${condition}`;
+  return findPage(db, query, { ...page, orderBy: ['ended_at', 'test_id'], descending: true });
 }
 
 /** Covers only tests whose key is released, since right and wrong answers disclose the key. */
@@ -63,20 +71,20 @@ export async function getPerformanceSummary(context, studentId) {
   return { results: items };
 }
 
-/** A page of results, newest first. A teacher sees only the batches that they teach. */
+/** A page of results and missed tests, newest first. A teacher sees only their own batches. */
 export async function getPerformance(context, user, studentId, page) {
   await assertCanViewStudent(context, user, studentId);
-  const condition = isStaff(user)
-    ? sql`${isResultOf(studentId)} and ${isTestVisibleTo(user)}`
-    : isResultOf(studentId);
-  const results = await listResults(context, studentId, condition, page);
+  const isVisible = isStaff(user) ? isTestVisibleTo(user) : sql`true`;
+  const isListed = sql`(${isResultOf(studentId)} or ${isMissedBefore(context.clock.now())})`;
+  const results = await listResults(context, studentId, sql`${isListed} and ${isVisible}`, page);
   const testIds = results.items.map(({ testId }) => testId);
   if (user.id === studentId) await markResultsSeen(context, studentId, testIds);
   if (page.cursor) return results;
 
   const student = await context.db.findOne(sql`select id, name from users where id = ${studentId}`);
   // A topic leads to its questions, which a student cannot open after leaving the batch.
-  const topicCondition = sql`${condition} and ${isTestVisibleToStudent(studentId)}`;
+  const topicCondition = sql`
+    ${isResultOf(studentId)} and ${isVisible} and ${isTestVisibleToStudent(studentId)}`;
   return { ...results, student, topics: await listTopicAccuracies(context, topicCondition) };
 }
 

@@ -5,6 +5,7 @@ import {
   createBatchWithMembers,
   createLinkedParent,
   createStudentInBatch,
+  createUser,
   insertRow,
 } from '../support/factories.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -41,6 +42,40 @@ test('lists topics weakest first', async () => {
 test('a topic leads to the questions that were answered wrongly', async () => {
   const { body } = await student.api.get('/me/mistakes?topic=Optics').expect(200);
   expect(body.items).toMatchObject([{ questions: [{ position: 2, answer: 0, correctIndex: 2 }] }]);
+});
+
+describe('a test that was not attempted', () => {
+  beforeEach(() => createTest(server, batch, { title: 'Skipped' }));
+
+  test('is not listed while it is open', async () => {
+    expect((await getPerformance(student)).body.items).toMatchObject([{ score: 7 }]);
+  });
+
+  test('is listed as missed once it has closed', async () => {
+    server.clock.advance(3 * HOUR_MS);
+
+    expect(
+      (await getPerformance(await createLinkedParent(server, student))).body.items,
+    ).toMatchObject([
+      { title: 'Skipped', isMissed: true, score: null },
+      { isMissed: false, score: 7 },
+    ]);
+  });
+
+  test('is not missed by a student who joined after it closed', async () => {
+    server.clock.advance(3 * HOUR_MS);
+    student = await createUser(server, 'student');
+    await student.api.post('/batches/join').send({ joinCode: batch.joinCode }).expect(200);
+
+    expect((await getPerformance(student)).body.items).toEqual([]);
+  });
+
+  test('is not missed by a student who left before it closed', async () => {
+    await teacher.api.delete(`/batches/${batch.id}/students/${student.id}`).expect(204);
+    server.clock.advance(3 * HOUR_MS);
+
+    expect((await getPerformance(student)).body.items).toMatchObject([{ score: 7 }]);
+  });
 });
 
 describe('after leaving the batch', () => {

@@ -1,53 +1,26 @@
-import { formatPercentile, formatScore } from '@frontbench/rules/scoring';
 import { joinDetails, getGivenName } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { usePerformance } from '../../api/exams';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import GroupComparisonCard from '../../components/performance/GroupComparisonCard';
 import NoGroupCard from '../../components/performance/NoGroupCard';
+import ResultRow from '../../components/performance/ResultRow';
 import ResultTiles from '../../components/performance/ResultTiles';
 import ScoreTrendCard from '../../components/performance/ScoreTrendCard';
 import TopicAccuracies from '../../components/performance/TopicAccuracies';
 import { hasUsableData } from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import { useDateFormat } from '../../hooks/useDateFormat';
-import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useUser } from '../../stores/authStore';
 
-// A parent has no screen for a test.
-const TEST_SCREENS = { student: 'TestResult', teacher: 'TestDetail', admin: 'TestDetail' };
-
-function ResultRow({ result }) {
-  const openScreen = useOpenScreen();
-  const { formatDay } = useDateFormat();
-  const { role } = useUser();
-  const { testId, rank, percentile, isFromFormerBatch } = result;
-  const screenName = isFromFormerBatch ? undefined : TEST_SCREENS[role];
-  return (
-    <ListRow
-      icon="ribbon-outline"
-      title={result.title}
-      subtitle={joinDetails(result.courseTitle, formatDay(result.submittedAt))}
-      trailing={<AppText variant="strong">{formatScore(result)}</AppText>}
-      onPress={screenName && (() => openScreen(screenName, { testId }))}
-    >
-      <AppText variant="caption">
-        {rank === null
-          ? 'Rank to come'
-          : `Rank ${rank} · Percentile ${formatPercentile(percentile)}`}
-      </AppText>
-    </ListRow>
-  );
-}
-
-function PerformanceOverview({ performance: { items: results, topics, student }, isOwn }) {
+function PerformanceOverview({ performance: { items, topics, student }, isOwn }) {
   const navigation = useNavigation();
+  const results = items.filter(({ isMissed }) => !isMissed);
   const [latestResult] = results;
+  if (!latestResult) return <Section title="Tests" />;
+
   const studentLabel = isOwn ? 'You' : getGivenName(student.name);
   return (
     <>
