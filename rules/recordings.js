@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS } from './dates.js';
+import { DAY_MS, SECOND_MS } from './dates.js';
 import { idField } from './fields.js';
 import { MEGABYTE } from './files.js';
 
@@ -11,9 +11,21 @@ export const SKIP_SECONDS = 10;
 export const LATE_CHUNK_WINDOW_MS = DAY_MS;
 const MAX_POSITION_SECONDS = 86_400;
 const FINISHED_MARGIN_SECONDS = 2;
+const MAX_PLAYED_RANGES = 50;
+// Covers the rounding of positions and the delay of a player's status.
+const PLAYBACK_TOLERANCE_SECONDS = 2;
+
+const secondsField = z.number().min(0).max(MAX_POSITION_SECONDS).transform(Math.floor);
+const playedRangeSchema = z
+  .object({ startSeconds: secondsField, endSeconds: secondsField })
+  .refine(
+    (range) => range.startSeconds <= range.endSeconds,
+    'A range cannot end before it starts.',
+  );
 
 export const positionSchema = z.object({
-  seconds: z.number().min(0).max(MAX_POSITION_SECONDS).transform(Math.floor),
+  seconds: secondsField,
+  playedRanges: z.array(playedRangeSchema).max(MAX_PLAYED_RANGES).default([]),
 });
 
 export const chunkSchema = z.object({
@@ -29,4 +41,23 @@ export const chunkSchema = z.object({
 /** A recording that was played to its end opens at the beginning. */
 export function getResumeSeconds(savedSeconds, durationSeconds) {
   return savedSeconds >= durationSeconds - FINISHED_MARGIN_SECONDS ? 0 : savedSeconds;
+}
+
+/**
+ * Returns `playedRanges` with the stretch between two player readings, each
+ * `{ seconds, timeMs, isAdvancing }`, unless the player moved further than playback can.
+ */
+export function addPlayedRange(playedRanges, previous, current) {
+  const advanceSeconds = current.seconds - previous.seconds;
+  const elapsedSeconds = (current.timeMs - previous.timeMs) / SECOND_MS;
+  const maxSeconds = elapsedSeconds * Math.max(...PLAYBACK_RATES) + PLAYBACK_TOLERANCE_SECONDS;
+  if (!previous.isAdvancing || advanceSeconds <= 0 || advanceSeconds > maxSeconds) {
+    return playedRanges;
+  }
+  const lastRange = playedRanges.at(-1);
+  if (lastRange?.endSeconds === previous.seconds) {
+    return [...playedRanges.slice(0, -1), { ...lastRange, endSeconds: current.seconds }];
+  }
+  const newRange = { startSeconds: previous.seconds, endSeconds: current.seconds };
+  return [...playedRanges, newRange].slice(-MAX_PLAYED_RANGES);
 }

@@ -57,7 +57,7 @@ async function seedViewing(context, student, [missedSession, startedSession]) {
     userId: student.id,
     sessionId: id,
     seconds,
-    furthestSeconds: seconds,
+    playedRanges: `{[0,${seconds})}`,
   });
   await insertRows(context, 'playback_positions', [
     buildPosition(missedSession, RECORDING_SECONDS),

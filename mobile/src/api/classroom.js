@@ -38,8 +38,8 @@ export function useSavedPosition(sessionId) {
   return useApiQuery(`/sessions/${sessionId}/position`, SINGLE_USE_OPTIONS);
 }
 
-export function savePosition(sessionId, seconds) {
-  return client.put(`/sessions/${sessionId}/position`, { seconds });
+export function savePosition(sessionId, position) {
+  return client.put(`/sessions/${sessionId}/position`, position);
 }
 
 export function uploadRecording(sessionId, localFile, options) {

@@ -55,6 +55,18 @@ test('saves the position on leaving', async () => {
   ]);
 });
 
+test('reports what was played and not what was skipped', async () => {
+  const { server } = await renderRecording();
+  for (const seconds of [300, 301, 302, 3598, 3599]) await reportPosition(seconds);
+
+  await pressButton('Back');
+
+  expect(server.getRequests('PUT /sessions/:id/position').at(-1).body.playedRanges).toEqual([
+    { startSeconds: 300, endSeconds: 302 },
+    { startSeconds: 3598, endSeconds: 3599 },
+  ]);
+});
+
 test('a slow save cannot overwrite a newer position', async () => {
   const { server } = await renderRecording();
   let finishSave;

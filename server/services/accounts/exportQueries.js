@@ -32,7 +32,7 @@ const getClassQueries = (userId) => ({
     from attendance join sessions on sessions.id = session_id
     where student_id = ${userId} order by start_at`,
   recordingsWatched: sql`
-    select title as class, furthest_seconds, updated_at
+    select title as class, watched_seconds, updated_at
     from playback_positions join sessions on sessions.id = session_id where user_id = ${userId}`,
   classMessages: sql`
     select title as class, text, sent_at
@@ -68,6 +68,10 @@ const getWorkQueries = (userId) => ({
 
 const getFeeQueries = (userId) => ({
   scholarships: sql`select label, rate_bp from scholarships where student_id = ${userId}`,
+  feeCredits: sql`
+    select description, credit_minor
+    from instalment_credits join fee_instalments on fee_instalments.id = instalment_id
+    where student_id = ${userId} order by due_at`,
   invoices: sql`
     select description, amount_minor, currency, due_at, status, paid_at from invoices
     where student_id = ${userId} order by due_at`,

@@ -19,7 +19,7 @@ export async function listStudentAttendance(context, user, studentId, { month, .
   const entries = sql`
     select attendance.session_id, sessions.title, courses.title as course_title, start_at,
       is_present, status = 'recorded' as has_recording,
-      coalesce(not is_present and furthest_seconds >= ${ATTENDED_FRACTION}::real * recording_seconds,
+      coalesce(not is_present and watched_seconds >= ${ATTENDED_FRACTION}::real * recording_seconds,
         false) as is_watched_later
     from attendance
     join sessions on sessions.id = attendance.session_id

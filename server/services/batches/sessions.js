@@ -9,7 +9,7 @@ export function selectSessions(viewerId) {
       status, is_recording_enabled, recording_url, recording_seconds, started_at, ended_at,
       cancelled_at, revision, 'session:' || sessions.id as channel_name,
       batches.name as batch_name, courses.title as course_title,
-      (select furthest_seconds from playback_positions
+      (select watched_seconds from playback_positions
         where user_id = ${viewerId} and session_id = sessions.id) as watched_seconds
     from sessions
     join batches on batches.id = sessions.batch_id

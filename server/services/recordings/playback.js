@@ -53,13 +53,20 @@ export async function getPosition(context, user, sessionId) {
   return { userId: user.id, sessionId, seconds };
 }
 
-export async function savePosition(context, user, sessionId, { seconds }) {
-  await getSession(context, user, sessionId);
+/** `playedRanges` are merged with the stored ones, so that a second of replay counts once. */
+export async function savePosition(context, user, sessionId, { seconds, playedRanges }) {
+  const { recordingSeconds } = await getSession(context, user, sessionId);
+  const ranges = playedRanges.map(
+    ({ startSeconds, endSeconds }) => `[${startSeconds},${endSeconds})`,
+  );
   return context.db.findOne(sql`
-    insert into playback_positions (user_id, session_id, seconds, furthest_seconds, updated_at)
-    values (${user.id}, ${sessionId}, ${seconds}, ${seconds}, ${context.clock.now()})
+    insert into playback_positions (user_id, session_id, seconds, played_ranges, updated_at)
+    values (
+      ${user.id}, ${sessionId}, ${seconds},
+      ${`{${ranges}}`}::int4multirange * int4multirange(int4range(0, ${recordingSeconds ?? 0})),
+      ${context.clock.now()})
     on conflict (user_id, session_id) do update
       set seconds = excluded.seconds, updated_at = excluded.updated_at,
-        furthest_seconds = greatest(playback_positions.furthest_seconds, excluded.seconds)
+        played_ranges = playback_positions.played_ranges + excluded.played_ranges
     returning user_id, session_id, seconds`);
 }

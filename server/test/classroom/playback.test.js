@@ -102,8 +102,18 @@ describe("a student's link", () => {
 describe('the position', () => {
   const putPosition = (user, seconds) =>
     user.api.put(`/sessions/${session.id}/position`).send({ seconds });
+  const putPlayedRange = (startSeconds, endSeconds) =>
+    student.api
+      .put(`/sessions/${session.id}/position`)
+      .send({ seconds: endSeconds, playedRanges: [{ startSeconds, endSeconds }] });
+  const getWatchedSeconds = async () =>
+    (await student.api.get(`/sessions/${session.id}`)).body.watchedSeconds;
   const getPosition = async (user) =>
     (await user.api.get(`/sessions/${session.id}/position`)).body.seconds;
+
+  beforeEach(async () => {
+    session = await createSession(server, batch, { status: 'recorded', recordingSeconds: 600 });
+  });
 
   test("follows the student to another device, and is nobody else's", async () => {
     await putPosition(student, 300.7).expect(200);
@@ -112,11 +122,27 @@ describe('the position', () => {
     expect(await getPosition(teacher)).toBe(0);
   });
 
-  test('going back does not reduce how much was watched', async () => {
-    await putPosition(student, 300);
-    await putPosition(student, 20);
+  test('seeking to the end counts as nothing watched', async () => {
+    await putPosition(student, session.recordingSeconds).expect(200);
 
-    expect((await student.api.get(`/sessions/${session.id}`)).body.watchedSeconds).toBe(300);
+    expect(await getWatchedSeconds()).toBe(0);
+  });
+
+  test('a stretch that is played twice counts once', async () => {
+    await putPlayedRange(0, 3).expect(200);
+    await putPlayedRange(1, 2).expect(200);
+
+    expect(await getWatchedSeconds()).toBe(3);
+  });
+
+  test('no more can be watched than the recording holds', async () => {
+    await putPlayedRange(0, 80_000).expect(200);
+
+    expect(await getWatchedSeconds()).toBe(session.recordingSeconds);
+  });
+
+  test('refuses a range that ends before it starts', async () => {
+    await putPlayedRange(2, 1).expect(400);
   });
 
   test.each([-1, 1e12, '5', null])('refuses %p', async (seconds) => {
