@@ -1,4 +1,12 @@
 import { emailNotification, sendNotificationEmails } from '../services/notifications/emails.js';
 import { fanOutToBatch, fanOutToRoles } from '../services/notifications/notify.js';
+import { deleteOldNotifications } from '../services/notifications/retention.js';
 
-export const tasks = { fanOutToBatch, fanOutToRoles, sendNotificationEmails, emailNotification };
+export const tasks = {
+  fanOutToBatch,
+  fanOutToRoles,
+  sendNotificationEmails,
+  emailNotification,
+  deleteOldNotifications,
+};
+export const schedules = { deleteOldNotifications: '27 21 * * *' };

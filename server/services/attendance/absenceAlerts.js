@@ -22,11 +22,13 @@ export async function sendAbsenceAlerts(context, { sessionId }) {
   const keyPrefix = `absence:${sessionId}:`;
 
   // A parent's alerts alternate between absent and corrected, so an odd count means "absent".
+  // The count comes from the last key, because earlier alerts may have passed their retention.
   const recipients = await db.findAll(sql`
     select parent_id, student_id, users.name, is_present, alert_count
     from attendance join parent_links using (student_id) join users on users.id = student_id,
       lateral (
-        select count(*) as alert_count from notifications
+        select coalesce(max(split_part(event_key, ':', -1)::integer) + 1, 0) as alert_count
+        from notifications
         where user_id = parent_id and starts_with(event_key, ${keyPrefix}::text || student_id)
       ) as alerts
     where session_id = ${sessionId} and parent_links.status = 'active'

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@frontbench/rules/dates';
 import { getAttendanceSummary } from '../../services/attendance/summaries.js';
+import { deleteOldNotifications } from '../../services/notifications/retention.js';
 import {
   createBatchWithMembers,
   createLinkedParent,
@@ -169,6 +170,24 @@ describe('for a class held in a room', () => {
     expect(await getNotificationTitles(server, parent)).toEqual([]);
   });
 
+  test('a correction is not repeated after the alerts before it were deleted', async () => {
+    for (const isPresent of [false, true, false]) {
+      await markStudent(isPresent).expect(204);
+      await server.runJobs();
+    }
+    server.clock.advance(100 * DAY_MS);
+    await markStudent(true).expect(204);
+    await getNotificationTitles(server, parent);
+    server.clock.advance(100 * DAY_MS);
+    await deleteOldNotifications(server.context);
+
+    await markStudent(true).expect(204);
+
+    expect(await getNotificationTitles(server, parent)).toEqual([
+      'Correction: Asha Verma was present',
+    ]);
+  });
+
   test('only a teacher of the batch has the register', async () => {
     await student.api.get(`/sessions/${session.id}/attendance`).expect(403);
     await markStudent(true, { user: student }).expect(403);
@@ -200,7 +219,8 @@ describe('by month', () => {
     [1799, false],
     [1800, true],
   ])('playing %i s of an hour makes isWatchedLater %s', async (seconds, isWatchedLater) => {
-    await student.api.put(`/sessions/${session.id}/position`).send({ seconds });
+    const playedRanges = [{ startSeconds: 3600 - seconds, endSeconds: 3600 }];
+    await student.api.put(`/sessions/${session.id}/position`).send({ seconds: 3600, playedRanges });
 
     expect((await getHistory(student)).body.items).toMatchObject([
       { isPresent: false, isWatchedLater },

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@frontbench/rules/dates';
 import { notifyUsers } from '../../services/notifications/notify.js';
-import { createUser } from '../support/factories.js';
+import { deleteOldNotifications } from '../../services/notifications/retention.js';
+import { createUser, signInUser } from '../support/factories.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 
@@ -120,4 +122,16 @@ describe('settings', () => {
   test('an unknown kind is refused', async () => {
     expect((await updateSetting('constructor', { email: true })).status).toBe(404);
   });
+});
+
+test('a notification is deleted after 180 days', async () => {
+  await notifyStudent('181 days old');
+  server.clock.advance(2 * DAY_MS);
+  await notifyStudent('179 days old');
+  server.clock.advance(179 * DAY_MS);
+
+  await deleteOldNotifications(server.context);
+
+  student = await signInUser(server, student);
+  expect(await getInbox()).toMatchObject([{ title: '179 days old' }]);
 });
