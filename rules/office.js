@@ -76,6 +76,15 @@ export const studentSelectionSchema = z.object({
 
 export const batchSelectionSchema = z.object({ batchId: z.guid('Choose a batch.').toLowerCase() });
 
+export const MOVE_FEE_LABELS = {
+  credit: 'Count what was already billed',
+  full: 'Charge in full, as for a new term',
+};
+
+export const moveSchema = batchSelectionSchema.extend({
+  fees: z.enum(Object.keys(MOVE_FEE_LABELS), 'Choose how to charge.').default('credit'),
+});
+
 export const enrollmentQuerySchema = searchQuerySchema.extend({
   batchId: idField,
   status: z.enum(['current', 'former']).default('current'),

@@ -14,16 +14,41 @@ function renderBatch(routes) {
   });
 }
 
-test('moves a student to the chosen batch', async () => {
+describe('moving a student', () => {
   const otherBatch = { ...batch, id: createId(10), name: 'Morning batch' };
   const movePattern = 'POST /batches/:id/students/:studentId/move';
-  const { user, server } = renderBatch({ 'GET /batches': toPage([otherBatch]), [movePattern]: {} });
-  await clickButton(user, /Move Asha Verma/);
+  let user, server;
 
-  await user.click(await screen.findByRole('radio', { name: /Morning batch/ }));
-  await clickButton(user, 'Move student');
+  beforeEach(async () => {
+    ({ user, server } = renderBatch({
+      'GET /batches': toPage([otherBatch]),
+      'GET /batches/:id/students/:studentId/move': {
+        billedMinor: 900_000,
+        newFeeMinor: 1_200_000,
+        creditMinor: 900_000,
+      },
+      [movePattern]: {},
+    }));
+    await clickButton(user, /Move Asha Verma/);
+    await user.click(await screen.findByRole('radio', { name: /Morning batch/ }));
+  });
 
-  await expectRequest(server, movePattern, { body: { batchId: otherBatch.id } });
+  test('shows what is left to bill', async () => {
+    expect(await screen.findByText(/₹3,000/)).toBeVisible();
+  });
+
+  test('counts what was already billed by default', async () => {
+    await clickButton(user, 'Move student');
+
+    await expectRequest(server, movePattern, { body: { batchId: otherBatch.id, fees: 'credit' } });
+  });
+
+  test('can charge the new batch in full', async () => {
+    await user.selectOptions(await screen.findByRole('combobox', { name: 'Fees' }), 'full');
+    await clickButton(user, 'Move student');
+
+    await expectRequest(server, movePattern, { body: { fees: 'full' } });
+  });
 });
 
 test('an enrolled student cannot be added again', async () => {

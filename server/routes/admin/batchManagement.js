@@ -1,6 +1,6 @@
 import { pageQuerySchema } from '@frontbench/rules/fields';
 import {
-  batchSelectionSchema,
+  moveSchema,
   enrollmentQuerySchema,
   studentSelectionSchema,
   teacherSelectionSchema,
@@ -16,9 +16,17 @@ import {
   listEnrollments,
   listTeachers,
   moveStudent,
+  previewMove,
   unassignTeacher,
 } from '../../services/admin/batchMembers.js';
 import { getBatchTrends } from '../../services/admin/overview.js';
+
+function parseMove(request, input) {
+  const studentId = getIdParam(request, 'studentId');
+  const fromBatchId = getIdParam(request);
+  const { batchId, fees } = moveSchema.parse(input);
+  return { studentId, fromBatchId, toBatchId: batchId, fees };
+}
 
 export function createBatchManagementRouter(context) {
   const router = Router();
@@ -34,12 +42,12 @@ export function createBatchManagementRouter(context) {
     response.status(204).end();
   });
 
+  router.get('/batches/:id/students/:studentId/move', requireAdmin, async (request, response) => {
+    response.json(await previewMove(context, request.user, parseMove(request, request.query)));
+  });
+
   router.post('/batches/:id/students/:studentId/move', requireAdmin, async (request, response) => {
-    await moveStudent(context, request.user, {
-      studentId: getIdParam(request, 'studentId'),
-      fromBatchId: getIdParam(request),
-      toBatchId: batchSelectionSchema.parse(request.body).batchId,
-    });
+    await moveStudent(context, request.user, parseMove(request, request.body));
     response.status(204).end();
   });
 

@@ -1,10 +1,12 @@
 import { STAFF_ROLES } from '@frontbench/rules/roles';
 import { findPage, sql, withTransaction } from '../../db/index.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
+import { assertBatchTeacher } from '../access/index.js';
 import { USER_COLUMNS } from '../accounts/users.js';
 import { getBatch } from '../batches/batches.js';
 import { enrollStudents, removeStudent } from '../batches/enrollments.js';
 import { evictFromBatchClasses } from '../classroom/eviction.js';
+import { applyMoveCredits, calculateMoveCredits, deleteMoveCredits } from '../fees/moveCredits.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { matchesPersonSearch } from './directory.js';
 import { recordAccessChange } from './people.js';
@@ -48,11 +50,28 @@ export function addStudents(context, admin, batchId, { studentIds }) {
   });
 }
 
-/** The old enrollment stays as history, with its marks and attendance. */
-export function moveStudent(context, admin, { studentId, fromBatchId, toBatchId }) {
+async function assertCanMove(context, admin, { studentId, fromBatchId, toBatchId }) {
   if (fromBatchId === toBatchId) throw new ValidationError('Choose another batch.', 'batchId');
+  await assertBatchTeacher(context, admin, toBatchId);
+  const isEnrolled = await context.db.hasRows(
+    sql`select from batch_students where batch_id = ${fromBatchId} and student_id = ${studentId}`,
+  );
+  if (!isEnrolled) throw new NotFoundError('This student is not in the batch.');
+}
+
+export async function previewMove(context, admin, move) {
+  await assertCanMove(context, admin, move);
+  return (await calculateMoveCredits(context, move)).totals;
+}
+
+/** The old enrollment stays as history, with its marks and attendance. */
+export function moveStudent(context, admin, { fees, ...move }) {
+  const { studentId, fromBatchId, toBatchId } = move;
   return withTransaction(context, async (transaction) => {
+    await assertCanMove(transaction, admin, move);
     await removeStudent(transaction, admin, fromBatchId, studentId);
+    await deleteMoveCredits(transaction, move);
+    if (fees === 'credit') await applyMoveCredits(transaction, admin, move);
     await addStudents(transaction, admin, toBatchId, { studentIds: [studentId] });
   });
 }

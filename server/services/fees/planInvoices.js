@@ -13,7 +13,9 @@ const LATE_JOINER_GRACE_DAYS = 7;
 function findMissingInvoices({ db, clock }, batchId, studentFilter) {
   const now = clock.now();
   return db.findAll(sql`
-    select student_id, batch_id, instalments.id as instalment_id, description, base_minor,
+    select batch_students.student_id, batch_id, instalments.id as instalment_id,
+      description || case when credit_minor is null then '' else ' (difference)' end as description,
+      base_minor - coalesce(credit_minor, 0) as base_minor,
       preceding_minor, due_at, tax_rate_bp, currency, scholarships.label as discount_label,
       coalesce(scholarships.rate_bp, 0) as discount_rate_bp
     from fee_plans
@@ -21,7 +23,10 @@ function findMissingInvoices({ db, clock }, batchId, studentFilter) {
     join fee_instalments as instalments on plan_id = fee_plans.id
     join batch_students using (batch_id)
     left join scholarships using (student_id)
+    left join instalment_credits as credits
+      on credits.student_id = batch_students.student_id and credits.instalment_id = instalments.id
     where batch_id = ${batchId} and ${studentFilter} and stopped_at is null
+      and base_minor > coalesce(credit_minor, 0)
       and starts_at <= ${now} and (ends_at is null or ends_at > ${now})
       and not exists (
         select from invoices
@@ -56,7 +61,11 @@ async function raiseMissingInvoices(context, batchId, studentFilter) {
 export function raiseInvoicesForStudents(context, batchId, studentIds) {
   return withTransaction(context, async (transaction) => {
     await transaction.db.execute(sql`select from batches where id = ${batchId} for share`);
-    await raiseMissingInvoices(transaction, batchId, sql`student_id = any(${studentIds})`);
+    await raiseMissingInvoices(
+      transaction,
+      batchId,
+      sql`batch_students.student_id = any(${studentIds})`,
+    );
   });
 }
 

@@ -146,10 +146,34 @@ async function insertCourseworkRecords(server, { batch, student, teacher }) {
   return { submission, markedPage, doubt, reply, material };
 }
 
-async function insertFeeRecords(server, { student }) {
+async function insertFeeRecords(server, { batch, student }) {
   const money = { amountMinor: 1000, currency: 'INR' };
   const studentId = student.id;
   await insertRow(server, 'scholarships', { studentId, label: 'Merit', rateBp: 1000 });
+  const now = new Date();
+  const plan = await insertRow(server, 'fee_plans', {
+    id: randomUUID(),
+    batchId: batch.id,
+    name: 'Term fee',
+    kind: 'once',
+    taxRateBp: 0,
+    createdAt: now,
+    ...money,
+  });
+  const instalment = await insertRow(server, 'fee_instalments', {
+    planId: plan.id,
+    description: plan.name,
+    baseMinor: 1000,
+    precedingMinor: 0,
+    dueAt: now,
+    startsAt: now,
+    isRaised: true,
+  });
+  await insertRow(server, 'instalment_credits', {
+    studentId,
+    instalmentId: instalment.id,
+    creditMinor: 1000,
+  });
   const invoice = await insertRow(server, 'invoices', {
     studentId,
     description: 'Term fee',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { enrollStudents } from '../../services/batches/enrollments.js';
-import { createUser } from '../support/factories.js';
+import { raiseMonthlyInvoices } from '../../services/fees/planInvoices.js';
+import { createBatchWithMembers, createUser } from '../support/factories.js';
 import { getNotificationTitles } from '../support/notifications.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createFeeParties, getBody, listInvoices, payAtOffice } from './support.js';
@@ -169,6 +170,129 @@ describe('monthly plans', () => {
 
   test('cannot start in a past month', async () => {
     await createPlan({ ...MONTHLY, dueDates: ['2029-12-15'] }).expect(400);
+  });
+});
+
+describe('a moved student', () => {
+  let newBatch;
+
+  const getMovePath = (fromBatch) => `/batches/${fromBatch.id}/students/${student.id}/move`;
+  const moveStudent = (fromBatch, toBatch, overrides) =>
+    admin.api
+      .post(getMovePath(fromBatch))
+      .send({ batchId: toBatch.id, ...overrides })
+      .expect(204);
+  const getOutstandingMinor = async () =>
+    (await getBody(student, `/students/${student.id}/invoices`)).outstandingMinor;
+
+  async function createBatchWithPlan(planOverrides) {
+    const { batch: createdBatch } = await createBatchWithMembers(server);
+    await createPlan({ batchId: createdBatch.id, ...planOverrides }).expect(201);
+    return createdBatch;
+  }
+
+  describe('between instalment plans of 10,000 and 12,000', () => {
+    beforeEach(async () => {
+      await createPlan();
+      newBatch = await createBatchWithPlan({ amountMinor: 1_200_000 });
+      setDate('2030-02-01');
+    });
+
+    test('is billed only the difference', async () => {
+      await moveStudent(batch, newBatch);
+
+      expect(await getOutstandingMinor()).toBe(1_200_000);
+      expect(await listField(student, 'description')).toContain(
+        'Physics, instalment 3 of 3 (difference)',
+      );
+    });
+
+    test('is credited for a paid invoice but not for a voided one', async () => {
+      const [firstInvoice, secondInvoice] = await listInvoices(student);
+      await payAtOffice(admin, firstInvoice).expect(201);
+      await admin.api.post(`/invoices/${secondInvoice.id}/void`).send({ reason: 'Error' });
+
+      await moveStudent(batch, newBatch);
+
+      expect(await getOutstandingMinor()).toBe(1_200_000 - firstInvoice.amountMinor);
+    });
+
+    test('has no invoice marked as due after leaving', async () => {
+      await moveStudent(batch, newBatch);
+
+      expect(await listField(student, 'isDueAfterRemoval')).not.toContain(true);
+    });
+
+    test('is billed in full if the office chooses so', async () => {
+      await moveStudent(batch, newBatch, { fees: 'full' });
+
+      expect(await getOutstandingMinor()).toBe(2_200_000);
+    });
+
+    test('is not billed the credited instalments when invoices are next raised', async () => {
+      await moveStudent(batch, newBatch);
+
+      await createPlan({
+        batchId: newBatch.id,
+        kind: 'once',
+        amountMinor: 100,
+        dueDates: ['2030-03-01'],
+      }).expect(201);
+
+      expect(await getOutstandingMinor()).toBe(1_200_100);
+    });
+
+    test('keeps the credit through a second move', async () => {
+      await moveStudent(batch, newBatch);
+
+      await moveStudent(newBatch, await createBatchWithPlan({ amountMinor: 1_500_000 }));
+
+      expect(await getOutstandingMinor()).toBe(1_500_000);
+    });
+
+    test('is billed nothing more for moving back and forth', async () => {
+      await moveStudent(batch, newBatch);
+
+      await moveStudent(newBatch, batch);
+      await moveStudent(batch, newBatch);
+
+      expect(await getOutstandingMinor()).toBe(1_200_000);
+    });
+
+    test('has the amounts shown to the office beforehand', async () => {
+      expect(await getBody(admin, getMovePath(batch), { batchId: newBatch.id })).toEqual({
+        billedMinor: 1_000_000,
+        newFeeMinor: 1_200_000,
+        creditMinor: 1_000_000,
+      });
+    });
+  });
+
+  test('is billed once for each month, also one that the new batch raises later', async () => {
+    await createPlan({ ...MONTHLY, dueDates: ['2030-01-06'] });
+    newBatch = await createBatchWithPlan({ ...MONTHLY, dueDates: ['2030-01-25'] });
+    setDate('2030-01-29');
+    await raiseMonthlyInvoices(server.context);
+    await moveStudent(batch, newBatch);
+
+    for (const date of ['2030-02-20', '2030-03-20']) {
+      setDate(date);
+      await raiseMonthlyInvoices(server.context);
+    }
+
+    expect(await listField(student, 'description')).toEqual([
+      'Physics, January 2030',
+      'Physics, February 2030',
+      'Physics, March 2030',
+    ]);
+  });
+
+  test('stays in the batch if the new one does not exist', async () => {
+    await createPlan();
+
+    await admin.api.post(getMovePath(batch)).send({ batchId: randomUUID() }).expect(404);
+
+    await student.api.get(`/batches/${batch.id}`).expect(200);
   });
 });
 

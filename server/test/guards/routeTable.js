@@ -274,6 +274,7 @@ export const ROUTE_TABLE = [
   ['GET /enrollments', ADMIN, [], { query: ({ batch }) => ({ batchId: batch.id }) }],
   ['GET /enrollments.csv', ADMIN, [], { query: ({ batch }) => ({ batchId: batch.id }) }],
   ['POST /batches/:id/students', ADMIN, ['batch'], { body: ({ otherStudent }) => ({ studentIds: [otherStudent.id] }) }],
+  ['GET /batches/:id/students/:studentId/move', ADMIN, ['batch', 'student'], { query: ({ otherBatch }) => ({ batchId: otherBatch.id }) }],
   ['POST /batches/:id/students/:studentId/move', ADMIN, ['batch', 'student'], { body: ({ otherBatch }) => ({ batchId: otherBatch.id }) }],
   ['GET /batches/:id/teachers', ADMIN, ['batch']],
   ['POST /batches/:id/teachers', ADMIN, ['batch'], { body: ({ otherTeacher }) => ({ teacherIds: [otherTeacher.id] }) }],
