@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, pageQuerySchema } from './fields.js';
+import { idField, monthField, pageQuerySchema } from './fields.js';
 import { canStartSession } from './sessions.js';
 
 /** The share of a class, or of its recording, that counts as attending or watching it. */
@@ -11,10 +11,7 @@ export const registerSchema = z.object({
 });
 
 export const attendanceQuerySchema = pageQuerySchema.extend({
-  month: z
-    .string()
-    .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose a month.')
-    .optional(),
+  month: monthField.optional(),
 });
 
 /** Adds `monthCount` months to a YYYY-MM month. */

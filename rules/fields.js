@@ -17,6 +17,11 @@ export const dateField = z.iso
   .date('Choose a date.')
   .regex(/^20\d\d/, 'Choose a year between 2000 and 2099.');
 
+/** A calendar month, YYYY-MM. */
+export const monthField = z
+  .string('Choose a month.')
+  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose a month.');
+
 export const emailField = z
   .string('Enter an e-mail address.')
   .trim()

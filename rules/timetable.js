@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateField, pageQuerySchema } from './fields.js';
+import { dateField, monthField, pageQuerySchema } from './fields.js';
 
 export const DAYS_PER_WEEK = 7;
 export const TIMETABLE_LABELS = { session: 'Class', test: 'Test', assignment: 'Due' };
@@ -10,5 +10,5 @@ export const timetableQuerySchema = pageQuerySchema.extend({
 });
 
 export const monthQuerySchema = z.object({
-  month: z.string('Choose a month.').regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose a month.'),
+  month: monthField,
 });
