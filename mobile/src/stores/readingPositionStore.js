@@ -3,7 +3,7 @@ import { createUserStore } from './createUserStore';
 const MAX_POSITIONS = 200;
 
 /** The last page read in each recently opened PDF, most recent first. */
-export const useReadingPositionStore = createUserStore('readingPositions', () => ({
+const useReadingPositionStore = createUserStore('readingPositions', () => ({
   positions: [],
 }));
 

@@ -1,5 +1,4 @@
 import { CHAT_ROLES } from '@frontbench/rules/chat';
-import { FAMILY_ROLES } from '@frontbench/rules/roles';
 
 export const screens = [
   {
@@ -17,8 +16,14 @@ export const screens = [
   {
     name: 'ParentLinks',
     path: 'profile/family',
-    roles: FAMILY_ROLES,
-    load: () => require('../../screens/parents/ParentLinksScreen'),
+    roles: ['student'],
+    load: () => require('../../screens/parents/LinkedParentsScreen'),
+  },
+  {
+    name: 'ParentLinks',
+    path: 'profile/family',
+    roles: ['parent'],
+    load: () => require('../../screens/parents/LinkedChildrenScreen'),
   },
   {
     name: 'Chats',
