@@ -21,7 +21,8 @@ function writeTransportOffer({ iceUfrag, icePwd, fingerprint }) {
     iceUfrag,
     icePwd,
     fingerprint,
-    setup: 'actpass',
+    // As the DTLS server, the worker chooses AES-GCM. Chromium would choose AES-CTR with HMAC.
+    setup: 'active',
     media: [
       {
         type: 'video',
