@@ -18,6 +18,7 @@ const describeCodec = {
     rtp: [{ payload, codec: 'VP8', rate: 90000 }],
     fmtp: [{ payload, config: VP8_PARAMETERS }],
     rtcpFb: [
+      { payload, type: 'goog-remb' },
       { payload, type: 'nack' },
       { payload, type: 'nack', subtype: 'pli' },
     ],

@@ -23,12 +23,13 @@ export class IncomingStream {
     this.#track = track;
   }
 
+  /** Returns the number of packets that were lost just before this one. */
   recordPacket(sequenceNumber) {
     const index = unwrapSequenceNumber(sequenceNumber, this.#highestIndex);
     this.#highestIndex ??= index;
     this.#lastReceiverReport ??= { timeMs: getTimeMs(), highestIndex: index, lostCount: 0 };
     this.#nackCounts.delete(index);
-    if (index <= this.#highestIndex) return;
+    if (index <= this.#highestIndex) return 0;
 
     const gapSize = index - this.#highestIndex - 1;
     this.#highestIndex = index;
@@ -37,6 +38,7 @@ export class IncomingStream {
     if (this.#track.kind === 'video' && gapSize > 0 && canRecover) {
       this.#sendNack(Array.from({ length: gapSize }, (_, offset) => index - gapSize + offset));
     }
+    return gapSize;
   }
 
   recordSenderReport(id) {

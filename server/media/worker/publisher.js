@@ -2,6 +2,7 @@ import { IncomingStream } from './incomingStream.js';
 import { getTimeMs } from './mediaClock.js';
 import { createSenderReport, isRtcp, parseRtcp } from './rtcp.js';
 import { readPayloadType, readSequenceNumber, writeSsrc } from './rtp.js';
+import { UplinkLimiter } from './uplinkLimiter.js';
 
 const FEEDBACK_INTERVAL_MS = 100;
 // Frees the presenter's or speaker's position long before ICE would time out.
@@ -11,6 +12,7 @@ const IDLE_TIMEOUT_MS = 8000;
 export class Publisher {
   #router;
   #onIdle;
+  #uplinkLimiter;
   #streamsBySourceId = new Map();
   #lastPacketTimeMs = 0;
   /** This machine's time minus the publisher's. One value for all tracks keeps them in sync. */
@@ -20,6 +22,7 @@ export class Publisher {
   constructor(tracks, sources, router, onIdle) {
     this.#router = router;
     this.#onIdle = onIdle;
+    this.#uplinkLimiter = new UplinkLimiter(tracks.filter((track) => track.kind === 'video'));
     tracks.forEach((track, index) => {
       const sourceId = sources[index].id;
       const stream = new IncomingStream(track);
@@ -33,6 +36,7 @@ export class Publisher {
     this.#lastPacketTimeMs = getTimeMs();
     this.#feedbackTimer ??= setInterval(() => {
       for (const stream of this.#streamsBySourceId.values()) stream.sendFeedback();
+      this.#uplinkLimiter.sendFeedback();
       if (getTimeMs() - this.#lastPacketTimeMs > IDLE_TIMEOUT_MS) this.#onIdle();
     }, FEEDBACK_INTERVAL_MS);
   }
@@ -52,7 +56,8 @@ export class Publisher {
       );
       if (report) this.#publishSenderReport(stream, sourceId, report);
     } else if (readPayloadType(packet) === track.payloadType) {
-      stream.recordPacket(readSequenceNumber(packet));
+      const gapSize = stream.recordPacket(readSequenceNumber(packet));
+      if (track.kind === 'video') this.#uplinkLimiter.recordPacket(packet.length, gapSize);
       writeSsrc(packet, sourceId);
       this.#router.publishPacket(sourceId, packet);
     }

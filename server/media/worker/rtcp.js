@@ -6,6 +6,10 @@ const TRANSPORT_FEEDBACK = 205;
 const PAYLOAD_FEEDBACK = 206;
 const NACK_FORMAT = 1;
 const PICTURE_LOSS_FORMAT = 1;
+const APPLICATION_FORMAT = 15;
+const REMB_IDENTIFIER = Buffer.from('REMB').readUInt32BE();
+// With this exponent, the 18-bit mantissa counts units of 1,024 bit/s.
+const REMB_EXPONENT = 10;
 const RECEIVER_SSRC = 1;
 const NTP_EPOCH_OFFSET_SECONDS = 2_208_988_800;
 
@@ -50,6 +54,18 @@ export function createNack(ssrc, sequenceNumbers) {
 
 export function createKeyframeRequest(ssrc) {
   return createPacket(PAYLOAD_FEEDBACK, PICTURE_LOSS_FORMAT, [RECEIVER_SSRC, ssrc]);
+}
+
+/** A receiver estimated maximum bit rate (draft-alvestrand-rmcat-remb), shared by `ssrcs`. */
+export function createBitRateLimit(ssrcs, bitsPerSecond) {
+  const limit = (ssrcs.length << 24) | (REMB_EXPONENT << 18) | (bitsPerSecond >> REMB_EXPONENT);
+  return createPacket(PAYLOAD_FEEDBACK, APPLICATION_FORMAT, [
+    RECEIVER_SSRC,
+    0,
+    REMB_IDENTIFIER,
+    limit,
+    ...ssrcs,
+  ]);
 }
 
 function parseSenderReport(packet) {
