@@ -44,6 +44,10 @@ export async function getTaughtSubmission(context, user, submissionId) {
  * defaults to the version that was last viewed.
  */
 export async function lockSubmissionVersion(transaction, user, submissionId, version) {
+  // An edit of the assignment locks it before its submissions, so the reverse order would deadlock.
+  await transaction.db.execute(sql`
+    select from assignments
+    where id = (select assignment_id from submissions where id = ${submissionId}) for key share`);
   const [viewedVersion] = await transaction.db.findValues(
     sql`select viewed_version from submissions where id = ${submissionId} for update`,
   );
