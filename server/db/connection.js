@@ -23,8 +23,8 @@ export function createPool(settings, logger, maxConnections) {
     connectionString: settings.DATABASE_URL,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any query of this app.
-    options: '-c jit=off',
+    // JIT compilation and starting parallel workers each take longer than this app's queries.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
   });
   // An 'error' event without a listener would end the process when a connection drops.
   const logConnectionLoss = (error) => logger.warn({ error }, 'database connection lost');

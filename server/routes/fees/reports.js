@@ -1,4 +1,5 @@
 import { dateRangeSchema } from '@frontbench/rules/fees';
+import { pageQuerySchema } from '@frontbench/rules/fields';
 import { Router } from 'express';
 import { requireRole } from '../../middleware/authenticate.js';
 import { sendCsv } from '../../middleware/downloads.js';
@@ -23,7 +24,7 @@ export function createFeeReportsRouter(context) {
   });
 
   router.get('/fees/dues', async (request, response) => {
-    response.json(await getDuesReport(context));
+    response.json(await getDuesReport(context, pageQuerySchema.parse(request.query)));
   });
 
   router.get('/fees/dues.csv', async (request, response) => {

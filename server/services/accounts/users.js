@@ -42,3 +42,11 @@ export async function assertNotLastAdmin({ db }, userId) {
     );
   }
 }
+
+/**
+ * A FROM item with the row of users whose id is `idColumn`. OFFSET 0 keeps it one look-up per outer
+ * row: for a large batch, a plain join would read every user.
+ */
+export function lookUpUser(idColumn) {
+  return sql`lateral (select * from users where users.id = ${idColumn} offset 0)`;
+}

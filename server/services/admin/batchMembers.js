@@ -2,14 +2,14 @@ import { STAFF_ROLES } from '@frontbench/rules/roles';
 import { findPage, sql, withTransaction } from '../../db/index.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
 import { assertBatchTeacher } from '../access/index.js';
-import { USER_COLUMNS } from '../accounts/users.js';
+import { lookUpUser, USER_COLUMNS } from '../accounts/users.js';
 import { getBatch } from '../batches/batches.js';
 import { enrollStudents, removeStudent } from '../batches/enrollments.js';
 import { evictFromBatchClasses } from '../classroom/eviction.js';
 import { applyMoveCredits, calculateMoveCredits, deleteMoveCredits } from '../fees/moveCredits.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { matchesPersonSearch } from './directory.js';
 import { recordAccessChange } from './people.js';
+import { matchesPersonSearch } from './personSearch.js';
 
 const formatBatchName = (batch) => `${batch.courseTitle}, ${batch.name}`;
 
@@ -79,7 +79,7 @@ export function moveStudent(context, admin, { fees, ...move }) {
 export function listEnrollments({ db }, { batchId, status, search, ...page }) {
   const query = sql`
     select ${USER_COLUMNS}, lower(name) as sort_name, joined_at, removed_at
-    from enrollments join users on users.id = student_id
+    from enrollments, ${lookUpUser(sql`student_id`)} as users
     where batch_id = ${batchId} and ${matchesPersonSearch(search)}
       and ${status === 'current' ? sql`removed_at is null` : sql`removed_at is not null`}`;
   return findPage(db, query, { ...page, orderBy: ['sort_name', 'id'] });

@@ -1,51 +1,39 @@
 import { STAFF_ROLES } from '@frontbench/rules/roles';
-import { buildContainsPattern, empty, findPage, sql } from '../../db/index.js';
+import { empty, findConcatenatedPage, findPage, sql } from '../../db/index.js';
 import { getUser, USER_COLUMNS } from '../accounts/users.js';
 import { canBeInvited } from './invitations.js';
+import { matchesNamePrefix, matchesPersonSearch } from './personSearch.js';
 
-const PHONE_FRAGMENT_PATTERN = /^[+(]*\d[\d\s()-]{3,}$/;
-// One or two letters form a trigram only at the start of a word.
-const SHORT_SEARCH_PATTERN = /^[\p{L}\p{M}]{1,2}$/u;
 const STATUS_FILTERS = {
   active: sql`and suspended_at is null`,
   suspended: sql`and suspended_at is not null`,
 };
-
-/** A condition on `users`. A phone number matches whatever its spacing or leading zeros. */
-export function matchesPersonSearch(search) {
-  if (!search) return sql`true`;
-  const digits =
-    PHONE_FRAGMENT_PATTERN.test(search) && search.replace(/\D/g, '').replace(/^0+/, '');
-  const fragment = SHORT_SEARCH_PATTERN.test(search) ? ` ${search}` : digits || search;
-  return sql`users.search_text like lower(${buildContainsPattern(fragment)})`;
-}
 
 function buildRoleFilter(role) {
   if (!role) return empty;
   return role === 'staff' ? sql`and role = any(${STAFF_ROLES})` : sql`and role = ${role}`;
 }
 
+/** Alphabetical, except that the names that begin with `search` come first. */
 export async function listPeople({ db }, { search, role, status, ...page }) {
-  // The subquery reads only users_directory_index. The cursor can seek in that index only if both
-  // of its columns come from the subquery.
-  const query = sql`
-    select ${USER_COLUMNS}, sort_name, matches.id as sort_id
-    from (
-      select id, lower(name) as sort_name from users
-      where ${matchesPersonSearch(search)} ${buildRoleFilter(role)} ${STATUS_FILTERS[status] ?? empty}
-    ) as matches
-    join users using (id)`;
-  const { items, nextCursor } = await findPage(db, query, {
+  const selectKeys = (sortName, condition) => sql`
+    select id, ${sortName} as sort_name from users
+    where ${condition} ${buildRoleFilter(role)} ${STATUS_FILTERS[status] ?? empty}`;
+  const queries = search
+    ? [
+        selectKeys(sql`lower(name) collate "C"`, matchesNamePrefix(search)),
+        selectKeys(
+          sql`lower(name)`,
+          sql`${matchesPersonSearch(search)} and not ${matchesNamePrefix(search)}`,
+        ),
+      ]
+    : [selectKeys(sql`lower(name)`, sql`true`)];
+  const { items, nextCursor } = await findConcatenatedPage(db, queries, {
     ...page,
-    orderBy: ['sort_name', 'sort_id'],
+    orderBy: ['sort_name', 'id'],
+    detailQuery: sql`select ${USER_COLUMNS} from users where id = page.id`,
   });
-  return {
-    items: items.map(({ sortName, sortId, ...user }) => ({
-      ...user,
-      isInvited: canBeInvited(user),
-    })),
-    nextCursor,
-  };
+  return { items: items.map((user) => ({ ...user, isInvited: canBeInvited(user) })), nextCursor };
 }
 
 /** The batches that `userId` teaches, is enrolled in or was removed from. */

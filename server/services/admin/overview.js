@@ -20,15 +20,7 @@ function getSetupProgress({ db }) {
 
 /** Students who are in a running batch and not suspended. */
 async function countActiveStudents({ db }) {
-  // ORDER BY makes the planner read enrollments_current_index instead of hashing every student.
-  const [studentCount] = await db.findValues(sql`
-    select count(*) filter (
-      where student_id not in (select id from users where suspended_at is not null))
-    from (
-      select distinct student_id from batch_students
-      where batch_id not in (select id from batches where archived_at is not null)
-      order by student_id
-    ) as active_students`);
+  const [studentCount] = await db.findValues(sql`select student_count from active_student_counter`);
   return studentCount;
 }
 

@@ -1,5 +1,6 @@
 import { containsText, findPage, sql, withTransaction } from '../../db/index.js';
 import { ValidationError } from '../../errors.js';
+import { lookUpUser } from '../accounts/users.js';
 import { getTaughtSession } from '../classroom/admission.js';
 import { markSessionHeld } from '../classroom/heldSessions.js';
 import { scheduleAbsenceAlerts } from './absenceAlerts.js';
@@ -7,18 +8,18 @@ import { scheduleAbsenceAlerts } from './absenceAlerts.js';
 /** A page of the batch's students. `isPresent` is null for a student with no mark. */
 export async function getRegister(context, user, sessionId, { search, ...page }) {
   const { batchId } = await getTaughtSession(context, user, sessionId);
-  const entries = sql`
-    select users.id, name, photo_url, is_present, connected_seconds, marked_at
-    from batch_students join users on users.id = batch_students.student_id
-    left join attendance on attendance.student_id = users.id and session_id = ${sessionId}
-    where batch_id = ${batchId}`;
-
   const counts = await context.db.findOne(sql`
     select count(*) as student_count, count(is_present) as marked_count,
       count(*) filter (where is_present) as present_count
-    from (${entries}) as entries`);
-  const matches = sql`${entries} and ${containsText(sql`name`, search)}`;
-  const entryPage = await findPage(context.db, matches, { ...page, orderBy: ['name', 'id'] });
+    from batch_students
+    left join attendance on attendance.student_id = batch_students.student_id and session_id = ${sessionId}
+    where batch_id = ${batchId}`);
+  const entries = sql`
+    select users.id, name, photo_url, is_present, connected_seconds, marked_at
+    from batch_students cross join ${lookUpUser(sql`student_id`)} as users
+    left join attendance on attendance.student_id = users.id and session_id = ${sessionId}
+    where batch_id = ${batchId} and ${containsText(sql`name`, search)}`;
+  const entryPage = await findPage(context.db, entries, { ...page, orderBy: ['name', 'id'] });
   return { ...entryPage, ...counts };
 }
 

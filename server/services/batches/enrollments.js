@@ -1,6 +1,7 @@
 import { containsText, findPage, sql, withTransaction } from '../../db/index.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
 import { assertBatchTeacher, assertRole } from '../access/index.js';
+import { lookUpUser } from '../accounts/users.js';
 import { evictFromBatchClasses } from '../classroom/eviction.js';
 import { raiseInvoicesForStudents } from '../fees/planInvoices.js';
 import { notifyUsers } from '../notifications/notify.js';
@@ -62,10 +63,9 @@ export async function removeStudent(context, user, batchId, studentId) {
 
 export async function listBatchStudents(context, user, batchId, { search, ...page }) {
   await assertBatchTeacher(context, user, batchId);
-  // OFFSET 0 keeps this a look-up per student. For a large batch, a join would read every user.
   const query = sql`
     select id, name, photo_url, joined_at
-    from batch_students, lateral (select * from users where id = student_id offset 0) as users
+    from batch_students, ${lookUpUser(sql`student_id`)} as users
     where batch_id = ${batchId} and ${containsText(sql`name`, search)}`;
   return findPage(context.db, query, { ...page, orderBy: ['name', 'id'] });
 }

@@ -3,6 +3,7 @@ import { containsText, findPage, sql } from '../../db/index.js';
 import { ForbiddenError, NotFoundError, ValidationError } from '../../errors.js';
 import { assertRole } from '../access/index.js';
 import { getParticipantColumns, selectChatPairs } from '../access/parents.js';
+import { lookUpUser } from '../accounts/users.js';
 
 const PREVIEW_LENGTH = 120;
 
@@ -59,21 +60,28 @@ export function countUnreadMessages({ db }, user) {
 export function listChatContacts({ db }, user, { search, studentId, ...page }) {
   assertRole(user, ...CHAT_ROLES);
   const { ownColumn, contactColumn } = getParticipantColumns(user);
-  const query = sql`
-    select parent_id, teacher_id, student_id, contacts.name as contact_name,
-      contacts.photo_url as contact_photo_url, students.name as student_name,
-      array_agg(distinct courses.title) as course_titles
-    from (${selectChatPairs()}) as pairs
-    join batches on batches.id = batch_id
-    join courses on courses.id = course_id
-    join users as contacts on contacts.id = ${contactColumn} and contacts.suspended_at is null
-    join users as students on students.id = student_id
-    where ${ownColumn} = ${user.id}
-      and (${studentId}::uuid is null or student_id = ${studentId})
-      and ${containsText(sql`contacts.name || ' ' || students.name`, search)}
-    group by parent_id, teacher_id, student_id, contacts.id, students.id`;
-  const orderBy = ['student_name', 'student_id', 'contact_name', 'parent_id', 'teacher_id'];
-  return findPage(db, query, { ...page, orderBy });
+  // The subquery is sorted so that only the contacts of one page are looked up.
+  const keyQuery = sql`
+    select pairs.*, contacts.name as contact_name, contacts.photo_url as contact_photo_url
+    from (
+      select parent_id, teacher_id, student_id, array_agg(batch_id) as batch_ids,
+        (select name from users where id = student_id) as student_name
+      from (${selectChatPairs()}) as batch_pairs
+      where ${ownColumn} = ${user.id} and (${studentId}::uuid is null or student_id = ${studentId})
+      group by parent_id, teacher_id, student_id order by student_name, student_id
+    ) as pairs, ${lookUpUser(contactColumn)} as contacts
+    where contacts.suspended_at is null
+      and ${containsText(sql`contacts.name || ' ' || student_name`, search)}`;
+  return findPage(db, keyQuery, {
+    ...page,
+    orderBy: ['student_name', 'student_id', 'contact_name', 'parent_id', 'teacher_id'],
+    detailQuery: sql`
+      select parent_id, teacher_id, student_id, contact_name, contact_photo_url, student_name,
+        array_agg(distinct (
+          select (select title from courses where id = course_id) from batches where id = batch_id
+        )) as course_titles
+      from unnest(page.batch_ids) as batch_id`,
+  });
 }
 
 /** Returns the one thread of a parent, a teacher and a student, creating it if needed. */

@@ -6,34 +6,36 @@ import { assertBatchStudent } from '../access/index.js';
 import { attachFiles } from '../files/attachments.js';
 import { notifyBatchTeachers } from '../notifications/notify.js';
 
-function selectDoubts(user, condition) {
-  // OFFSET 0 makes PostgreSQL sort a teacher's own doubts instead of filtering everyone's in order.
-  const plannerFence = user.role === 'teacher' ? sql`offset 0` : empty;
-  return sql`
-    select id, student_id, batch_id, image_url, note, status, created_at, status_changed_at,
-      (select name from users where id = student_id) as student_name,
-      (select name from batches where id = batch_id) as batch_name,
-      (select title from batches join courses on courses.id = course_id where batches.id = batch_id)
-        as course_title
-    from (
-      select * from doubts where ${isWorkVisibleTo(user)} and ${condition} ${plannerFence}
-    ) as doubts`;
-}
+const DOUBTS_QUERY = sql`
+  select id, student_id, batch_id, image_url, note, status, created_at, status_changed_at,
+    (select name from users where id = student_id) as student_name,
+    (select name from batches where id = batch_id) as batch_name,
+    (select (select title from courses where id = course_id) from batches where id = batch_id)
+      as course_title
+  from doubts`;
 
 /** Open doubts come longest wait first; any other list comes most recent first. */
 export function listDoubts({ db }, user, { status, batchId, ...page }) {
-  const query = selectDoubts(
-    user,
-    sql`(${status}::text is null or status = ${status})
-      and (${batchId}::uuid is null or batch_id = ${batchId})`,
-  );
-  const orderBy = ['status_changed_at', 'id'];
-  return findPage(db, query, { ...page, orderBy, descending: status !== 'open' });
+  // OFFSET 0 makes PostgreSQL sort a teacher's own doubts instead of filtering everyone's in order.
+  const plannerFence = user.role === 'teacher' ? sql`offset 0` : empty;
+  const keyQuery = sql`
+    select id, status_changed_at from doubts
+    where ${isWorkVisibleTo(user)} and (${status}::text is null or status = ${status})
+      and (${batchId}::uuid is null or batch_id = ${batchId})
+    ${plannerFence}`;
+  return findPage(db, keyQuery, {
+    ...page,
+    orderBy: ['status_changed_at', 'id'],
+    descending: status !== 'open',
+    detailQuery: sql`${DOUBTS_QUERY} where id = page.id`,
+  });
 }
 
 /** Includes every reply, which MAX_REPLY_COUNT bounds. */
 export async function getDoubt({ db }, user, doubtId) {
-  const doubt = await db.findOne(selectDoubts(user, sql`id = ${doubtId}`));
+  const doubt = await db.findOne(
+    sql`${DOUBTS_QUERY} where id = ${doubtId} and ${isWorkVisibleTo(user)}`,
+  );
   if (!doubt) throw new NotFoundError('This doubt is no longer available.');
   const replies = await db.findAll(sql`
     select doubt_replies.id, author_id, name as author_name, text, image_url,

@@ -19,12 +19,12 @@ const FILTER_CONDITIONS = {
 
 /** One row per current student. The submission's columns are null if there is none. */
 function selectRoster(assignment) {
-  // The join on users is a left join so that the planner can omit it when counting.
+  // Unlike a join, the subqueries never read every user, and are omitted when counting.
   return sql`
-    select batch_students.student_id, users.name as student_name, users.photo_url,
-      submissions.id, status, late, submitted_at, marks
+    select batch_students.student_id, submissions.id, status, late, submitted_at, marks,
+      (select name from users where id = batch_students.student_id) as student_name,
+      (select photo_url from users where id = batch_students.student_id) as photo_url
     from batch_students
-    left join users on users.id = batch_students.student_id
     left join submissions
       on assignment_id = ${assignment.id} and submissions.student_id = batch_students.student_id
     where batch_id = ${assignment.batchId}`;
@@ -49,8 +49,8 @@ export async function getAssignmentDetail(context, user, assignmentId) {
 export async function listRoster(context, user, assignmentId, { filter, search, ...page }) {
   const assignment = await getTaughtAssignment(context, user, assignmentId);
   const query = sql`
-    ${selectRoster(assignment)}
-      and ${FILTER_CONDITIONS[filter]} and ${containsText(sql`users.name`, search)}`;
+    select * from (${selectRoster(assignment)}) as roster
+    where ${FILTER_CONDITIONS[filter]} and ${containsText(sql`student_name`, search)}`;
   return findPage(context.db, query, { ...page, orderBy: ['student_name', 'student_id'] });
 }
 

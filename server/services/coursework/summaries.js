@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@frontbench/rules/dates';
-import { sql } from '../../db/index.js';
+import { empty, sql } from '../../db/index.js';
 import { selectVisibleBatchIds } from '../access/index.js';
 
 // Keeps work that was missed long ago from displacing current work on Home.
@@ -42,26 +42,41 @@ export function listRecentAssignments({ db }, studentId, limit) {
     ${selectStudentAssignments(studentId)} order by due_at desc, assignments.id limit ${limit}`);
 }
 
+/** The `id` and `due_at` of `user`'s assignments that have an ungraded submission. */
+function selectUngradedAssignments(user) {
+  if (user.role === 'admin') {
+    return sql`
+      select distinct ungraded_due_at as due_at, assignment_id as id
+      from submissions where ungraded_due_at is not null`;
+  }
+  return sql`
+    select due_at, id from assignments
+    where batch_id in (${selectVisibleBatchIds(user)})
+      and id in (select assignment_id from submissions where status = 'submitted')`;
+}
+
 export function listAssignmentsToGrade({ db }, user, limit) {
-  // The subquery is sorted so that the costlier lateral join stops at `limit` rows.
+  // The subquery is sorted, and OFFSET 0 keeps its order, so that the joins stop at `limit` rows.
   return db.findAll(sql`
-    select assignments.id, assignments.title, courses.title as course_title,
-      batches.name as batch_name, (select count(*) from ${UNGRADED_SUBMISSIONS}) as ungraded_count
-    from (
-      select * from assignments
-      where batch_id in (${selectVisibleBatchIds(user)})
-        and id in (select assignment_id from submissions where status = 'submitted')
-      order by due_at, id
-    ) as assignments
-    join batches on batches.id = batch_id and archived_at is null
-    join courses on courses.id = course_id
-    cross join lateral (select from ${UNGRADED_SUBMISSIONS} limit 1) as first_ungraded
-    order by due_at, assignments.id limit ${limit}`);
+    select queue.id, details.*
+    from (${selectUngradedAssignments(user)} order by due_at, id) as queue, lateral (
+      select assignments.title, courses.title as course_title, batches.name as batch_name,
+        (select count(*) from ${UNGRADED_SUBMISSIONS}) as ungraded_count
+      from assignments
+      join batches on batches.id = batch_id and archived_at is null
+      join courses on courses.id = course_id
+      where assignments.id = queue.id offset 0
+    ) as details
+    where ungraded_count > 0
+    order by queue.due_at, queue.id limit ${limit}`);
 }
 
 export async function countOpenDoubts({ db }, user) {
-  const { count } = await db.findOne(sql`
-    select count(*) from doubts
-    where status = 'open' and batch_id in (${selectVisibleBatchIds(user)})`);
+  // Without a filter, an admin's count reads only doubts_status_index.
+  const batchFilter =
+    user.role === 'admin' ? empty : sql`and batch_id in (${selectVisibleBatchIds(user)})`;
+  const { count } = await db.findOne(
+    sql`select count(*) from doubts where status = 'open' ${batchFilter}`,
+  );
   return count;
 }

@@ -17,8 +17,8 @@ import { INVOICE_COLUMNS, IS_DUE_AFTER_REMOVAL } from './summaries.js';
 export function selectInvoicesWithNames(relation = sql`invoices`) {
   return sql`
     select ${INVOICE_COLUMNS}, (select name from users where id = student_id) as student_name,
-      (select courses.title || ', ' || batches.name from batches
-        join courses on courses.id = course_id where batches.id = batch_id) as batch_name
+      (select (select title from courses where id = course_id) || ', ' || name
+        from batches where id = batch_id) as batch_name
     from ${relation} as invoices`;
 }
 
@@ -58,32 +58,29 @@ export async function listStudentInvoices(context, user, studentId, page) {
 }
 
 function selectInvoicesByStatus(status, now) {
-  const unpaidQuery = selectInvoicesWithNames(sql`unpaid_invoices`);
-  if (status === 'unpaid') return sql`${unpaidQuery} where true`;
-  if (status === 'overdue') return sql`${unpaidQuery} where due_at < ${now}`;
+  if (status === 'unpaid') return sql`select * from unpaid_invoices`;
+  if (status === 'overdue') return sql`select * from unpaid_invoices where due_at < ${now}`;
   if (status === 'after_removal') {
     // The second condition lets the planner start from the few removed students.
-    return sql`${unpaidQuery} where ${IS_DUE_AFTER_REMOVAL}
-      and student_id = any(array(select student_id from enrollments where removed_at is not null))`;
+    return sql`
+      select * from unpaid_invoices as invoices where ${IS_DUE_AFTER_REMOVAL}
+        and student_id = any(array(select student_id from enrollments where removed_at is not null))`;
   }
-  return sql`${selectInvoicesWithNames()} where (${status === 'all'} or status = ${status})`;
+  return sql`select * from invoices where ${status === 'all'} or status = ${status}`;
 }
 
 /** The office's list: the oldest first among unpaid invoices, otherwise the latest first. */
 export async function listInvoices({ db, clock }, { status, batchId, search, ...page }) {
-  const query = sql`
-    ${selectInvoicesByStatus(status, clock.now())}
-      and (${batchId}::uuid is null or batch_id = ${batchId})
+  const keyQuery = sql`
+    select id, due_at from (${selectInvoicesByStatus(status, clock.now())}) as invoices
+    where (${batchId}::uuid is null or batch_id = ${batchId})
       and ${await buildStudentFilter({ db }, search)}`;
-  const descending = !['unpaid', 'overdue', 'after_removal'].includes(status);
-  // Paging the ids first lets a search sort its matches from invoices_student_search_index alone.
-  const idQuery = sql`select id, due_at from (${query}) as matches`;
-  const idPage = await findPage(db, idQuery, { ...page, orderBy: ['due_at', 'id'], descending });
-  const invoiceIds = idPage.items.map(({ id }) => id);
-  const items = await db.findAll(sql`
-    ${selectInvoicesWithNames()} where id = any(${invoiceIds})
-    order by array_position(${invoiceIds}::uuid[], id)`);
-  return { items, nextCursor: idPage.nextCursor };
+  return findPage(db, keyQuery, {
+    ...page,
+    orderBy: ['due_at', 'id'],
+    descending: !['unpaid', 'overdue', 'after_removal'].includes(status),
+    detailQuery: sql`${selectInvoicesWithNames()} where id = page.id`,
+  });
 }
 
 export async function createInvoice(context, admin, input) {

@@ -1,4 +1,4 @@
-import { findPage, sql, withTransaction } from '../../db/index.js';
+import { empty, findPage, sql, withTransaction } from '../../db/index.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { assertCanViewInvoice } from '../access/fees.js';
 import { formatAmountOf, recordMoneyAudit } from './moneyAudit.js';
@@ -36,27 +36,33 @@ export function listInvoicePayments({ db }, invoiceId) {
   return db.findAll(sql`${PAYMENTS_QUERY} where invoice_id = ${invoiceId} order by receipt_number`);
 }
 
-/** Matches a receipt number or a whole reference if `search` has a digit, otherwise a name. */
-async function buildSearchFilter(context, search) {
-  if (!/\d/.test(search)) return buildStudentFilter(context, search);
+/** Matches a receipt number or a whole reference if `search` has a digit, otherwise a student. */
+async function selectReceiptNumbers(context, search) {
+  if (!search) return sql`select receipt_number from payments`;
+  if (!/\d/.test(search)) {
+    const studentFilter = await buildStudentFilter(context, search);
+    return sql`select receipt_number from student_payments where ${studentFilter}`;
+  }
   const receiptNumber = /^\d{1,12}$/.test(search) ? Number(search) : null;
-  return sql`(receipt_number = ${receiptNumber} or reference = ${search})`;
+  return sql`
+    select receipt_number from payments
+    where receipt_number = ${receiptNumber} or reference = ${search}`;
 }
 
-/** Pages the receipt numbers first, so that a search loads the details of one page only. */
 export async function listPayments(context, { search, needsDecision, ...page }) {
-  const reviewFilter = needsDecision
-    ? sql`payments.id in (select payment_id from payment_reviews where decision is null)`
-    : sql`true`;
-  const numberQuery = sql`
-    select receipt_number from payments left join invoices on invoices.id = invoice_id
-    where ${await buildSearchFilter(context, search)} and ${reviewFilter}`;
-  const pageOptions = { ...page, orderBy: ['receipt_number'], descending: true };
-  const { items: matches, nextCursor } = await findPage(context.db, numberQuery, pageOptions);
-  const items = await context.db.findAll(sql`
-    ${PAYMENTS_QUERY} where receipt_number = any(${matches.map((match) => match.receiptNumber)})
-    order by receipt_number desc`);
-  return { items, nextCursor };
+  const reviewFilter = sql`
+    where receipt_number in (
+      select receipt_number from payment_reviews join payments on id = payment_id
+      where decision is null)`;
+  const keyQuery = sql`
+    select receipt_number from (${await selectReceiptNumbers(context, search)}) as matches
+    ${needsDecision ? reviewFilter : empty}`;
+  return findPage(context.db, keyQuery, {
+    ...page,
+    orderBy: ['receipt_number'],
+    descending: true,
+    detailQuery: sql`${PAYMENTS_QUERY} where receipt_number = page.receipt_number`,
+  });
 }
 
 /** Puts the payment before an admin, replacing any earlier review. */

@@ -1,43 +1,57 @@
-import { addDays, DAY_MS, fromLocalDateTime, toLocalDate } from '@frontbench/rules/dates';
+import {
+  addDays,
+  addMilliseconds,
+  DAY_MS,
+  fromLocalDateTime,
+  toLocalDate,
+} from '@frontbench/rules/dates';
 import { AGE_BUCKETS } from '@frontbench/rules/invoices';
 import { groupBy, orderBy } from 'es-toolkit/array';
-import { range, sumBy } from 'es-toolkit/math';
-import { sql } from '../../db/index.js';
+import { range, sum, sumBy } from 'es-toolkit/math';
+import { findPage, join, sql } from '../../db/index.js';
 import { getInstitute } from '../institute.js';
 
-function summarizeDues(rows) {
-  const sumAmounts = (matchingRows) => sumBy(matchingRows, (row) => row.amountMinor);
-  const amountsByAge = AGE_BUCKETS.map((_, index) =>
-    sumAmounts(rows.filter((row) => row.ageIndex === index)),
+/** Sums the unpaid_totals that meet `condition`. `amounts_by_age` is parallel to AGE_BUCKETS. */
+function selectDues(now, condition) {
+  const cutoffs = AGE_BUCKETS.slice(1).map(({ minDaysOverdue }) =>
+    addMilliseconds(now, -minDaysOverdue * DAY_MS),
   );
-  const outstandingMinor = sumAmounts(rows);
-  return { amountsByAge, outstandingMinor, overdueMinor: outstandingMinor - amountsByAge[0] };
+  const sumDueBetween = (start = '-infinity', end = 'infinity') =>
+    sql`coalesce(sum(amount_minor) filter (where due_at > ${start} and due_at <= ${end}), 0)`;
+  const amountsByAge = AGE_BUCKETS.map((_, index) =>
+    sumDueBetween(cutoffs[index], cutoffs[index - 1]),
+  );
+  return sql`
+    select json_build_array(${join(amountsByAge)}) as amounts_by_age
+    from unpaid_totals where ${condition}`;
 }
 
-/** What is unpaid, in total and per batch. `amountsByAge` is parallel to AGE_BUCKETS. */
-export async function getDuesReport({ db, clock }) {
-  const minDays = AGE_BUCKETS.slice(1).map((bucket) => bucket.minDaysOverdue);
-  // Invoices share few due times, so grouping by them first leaves few rows to bucket.
-  const rows = await db.findAll(sql`
-    with by_due_time as (
-      select batch_id, due_at, sum(amount_minor) as amount_minor
-      from unpaid_invoices group by batch_id, due_at
-    ), by_age as (
-      select batch_id, sum(amount_minor) as amount_minor, width_bucket(
-        date_part('epoch', ${clock.now()} - due_at) / 86400, ${minDays}::float8[]) as age_index
-      from by_due_time group by batch_id, age_index
-    )
-    select by_age.*, courses.title || ', ' || batches.name as batch_name
-    from by_age
-    left join batches on batches.id = batch_id
-    left join courses on courses.id = course_id`);
+function addDuesTotals(dues) {
+  const outstandingMinor = sum(dues.amountsByAge);
+  return { ...dues, outstandingMinor, overdueMinor: outstandingMinor - dues.amountsByAge[0] };
+}
 
-  const batches = Object.values(groupBy(rows, (row) => row.batchId)).map((batchRows) => {
-    const [{ batchId, batchName }] = batchRows;
-    return { batchId, batchName, ...summarizeDues(batchRows) };
-  });
-  const sortedBatches = orderBy(batches, ['overdueMinor', 'outstandingMinor'], ['desc', 'desc']);
-  return { ...summarizeDues(rows), batches: sortedBatches };
+/** What is unpaid in total, and a page of `batches`, the most overdue first. */
+export async function getDuesReport({ db, clock }, page) {
+  const now = clock.now();
+  const keyQuery = sql`
+    select batch_key, sum(amount_minor) as outstanding_minor,
+      coalesce(sum(amount_minor) filter (where due_at <= ${now}), 0) as overdue_minor
+    from unpaid_totals group by batch_key having sum(amount_minor) > 0`;
+  const [totals, { items, nextCursor }] = await Promise.all([
+    db.findOne(selectDues(now, sql`true`)),
+    findPage(db, keyQuery, {
+      ...page,
+      orderBy: ['overdue_minor', 'outstanding_minor', 'batch_key'],
+      descending: true,
+      detailQuery: sql`
+        select batches.id as batch_id, amounts_by_age,
+          (select title from courses where id = course_id) || ', ' || batches.name as batch_name
+        from (${selectDues(now, sql`batch_key = page.batch_key`)}) as dues
+        left join batches on batches.id = page.batch_key`,
+    }),
+  ]);
+  return { ...addDuesTotals(totals), batches: items.map(addDuesTotals), nextCursor };
 }
 
 function summarizeCollections(rows) {
@@ -81,7 +95,7 @@ export async function getFeesOverview(context) {
       select coalesce(sum(amount_minor), 0) as outstanding_minor,
         coalesce(sum(amount_minor) filter (where due_at < ${now}), 0) as overdue_minor,
         (select count(*) from payment_reviews where decision is null) as review_count
-      from unpaid_invoices`),
+      from unpaid_totals`),
   ]);
   return {
     ...totals,

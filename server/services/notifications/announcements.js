@@ -11,6 +11,11 @@ import {
 import { notifyBatchStudents, notifyRoles } from './notify.js';
 
 function selectAnnouncements(user) {
+  // Without a filter, an admin's list is read in order from announcements_created_index.
+  const audienceFilter =
+    user.role === 'admin'
+      ? sql`true`
+      : sql`(batch_id is null or batch_id = any(array(${selectFollowedBatchIds(user)})))`;
   return sql`
     select announcements.id, batch_id, announcements.title, body, kind, edited_at,
       announcements.created_at, users.name as author_name, batches.name as batch_name,
@@ -20,7 +25,7 @@ function selectAnnouncements(user) {
     left join users on users.id = author_id
     left join batches on batches.id = batch_id
     left join courses on courses.id = course_id
-    where (batch_id is null or batch_id = any(array(${selectFollowedBatchIds(user)})))`;
+    where ${audienceFilter}`;
 }
 
 export async function listAnnouncements(context, user, { batchId, ...page }) {

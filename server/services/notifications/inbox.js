@@ -5,10 +5,14 @@ import { NotFoundError } from '../../errors.js';
 const MAX_UNREAD_COUNT = 100;
 
 export function listNotifications({ db }, user, page) {
-  const query = sql`
-    select id, user_id, kind, title, body, target, shows_alert, created_at, read_at
-    from notifications where user_id = ${user.id}`;
-  return findPage(db, query, { ...page, orderBy: ['created_at', 'id'], descending: true });
+  return findPage(db, sql`select id, created_at from notifications where user_id = ${user.id}`, {
+    ...page,
+    orderBy: ['created_at', 'id'],
+    descending: true,
+    detailQuery: sql`
+      select id, user_id, kind, title, body, target, shows_alert, created_at, read_at
+      from notifications where id = page.id`,
+  });
 }
 
 export function countUnreadNotifications({ db }, user) {

@@ -99,6 +99,16 @@ test('dues are counted by age and batch', async () => {
   ]);
 });
 
+test("each page of the dues has its batches and the institute's totals", async () => {
+  const { nextCursor } = await getBody(admin, '/fees/dues', { limit: 1 });
+
+  expect(await getBody(admin, '/fees/dues', { limit: 1, cursor: nextCursor })).toMatchObject({
+    amountsByAge: [100, 200, 400, 0, 800],
+    batches: [{ batchId: batch.id, batchName: 'Physics, Evening batch', outstandingMinor: 100 }],
+    nextCursor: null,
+  });
+});
+
 test('the dues export gives the days overdue', async () => {
   const rows = await getCsvRows('/fees/dues.csv');
 

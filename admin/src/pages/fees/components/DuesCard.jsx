@@ -1,11 +1,12 @@
 import { AGE_BUCKETS } from '@frontbench/rules/invoices';
 import { Link } from 'react-router';
-import { useApiQuery } from '../../../api/hooks';
+import { usePagedQuery } from '../../../api/hooks';
 import { Card } from '../../../components/Card';
 import { Chart } from '../../../components/charts/Chart';
 import { DownloadButton } from '../../../components/DownloadButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
+import { Pager } from '../../../components/tables/Pager';
 import { Table } from '../../../components/tables/Table';
 import { useFormatMoney } from './useFormatMoney';
 
@@ -51,7 +52,7 @@ function DuesReport({ report }) {
 }
 
 export function DuesCard() {
-  const query = useApiQuery('/fees/dues');
+  const { query, pager } = usePagedQuery('/fees/dues');
   return (
     <Card
       title="Dues"
@@ -59,6 +60,7 @@ export function DuesCard() {
       actions={<DownloadButton path="/fees/dues.csv" fileName="Dues.csv" />}
     >
       <QueryState query={query}>{(report) => <DuesReport report={report} />}</QueryState>
+      <Pager label="Dues by batch" {...pager} />
     </Card>
   );
 }
