@@ -50,6 +50,8 @@ export default function ScreenHeader({
   const tab = useContext(TabContext);
   const isWide = useIsWide();
   const isLarge = Boolean(overline);
+  // With large text, a title that cannot wrap at a space would break inside its word.
+  const isSingleWord = !/\s/.test(title);
   const hasBackButton = Boolean(onBack) || (!tab && navigation.canGoBack());
 
   return (
@@ -78,7 +80,8 @@ export default function ScreenHeader({
               variant="title"
               role="heading"
               color={colors.goldOnDark}
-              numberOfLines={2}
+              numberOfLines={isSingleWord ? 1 : 2}
+              adjustsFontSizeToFit={isSingleWord}
               maxFontSizeMultiplier={1.5}
               style={isLarge && styles.largeTitle}
             >

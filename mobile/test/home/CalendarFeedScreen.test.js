@@ -16,7 +16,7 @@ function renderFeed(createdAt) {
 test('shows a newly made link', async () => {
   await renderFeed(null);
 
-  await pressButton('Make my calendar link');
+  await pressButton('Make my link');
 
   expect(await screen.findByText(FEED.url)).toBeVisible();
 });

@@ -1,14 +1,15 @@
 import { isStaff } from '@frontbench/rules/roles';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useAssignments } from '../../api/assignments';
 import { useUser } from '../../stores/authStore';
+import { layout } from '../../styles/layout';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import ListRow from '../ListRow';
 import PagedList from '../PagedList';
-import Section from '../Section';
 import AssignmentRow from './AssignmentRow';
 import { useDueLabel } from './useDueLabel';
 
@@ -36,18 +37,18 @@ export default function AssignmentsSection({ batch }) {
       query={useAssignments(batch.id)}
       header={
         canEdit && (
-          <Section
-            title="Assignments"
-            action={
-              <Button
-                isCompact
-                icon="add"
-                label="Add assignment"
-                requiresNetwork
-                onPress={() => navigation.navigate('AssignmentForm', { batchId: batch.id })}
-              />
-            }
-          />
+          <View style={layout.spreadRow}>
+            <AppText variant="heading" role="heading" aria-level={2}>
+              Assignments
+            </AppText>
+            <Button
+              isCompact
+              icon="add"
+              label="Add assignment"
+              requiresNetwork
+              onPress={() => navigation.navigate('AssignmentForm', { batchId: batch.id })}
+            />
+          </View>
         )
       }
       renderItem={(assignment) => (

@@ -86,7 +86,7 @@ export default function CalendarFeedScreen() {
                 message="Add classes, tests and due dates to your phone’s own calendar. It then reminds you even while this app is closed."
                 action={
                   <Button
-                    label="Make my calendar link"
+                    label="Make my link"
                     requiresNetwork
                     isLoading={createFeed.isPending}
                     onPress={() => createFeed.mutate()}
