@@ -23,9 +23,14 @@ const LIST_INDEXES = `
 `;
 
 const SEARCH_INDEXES = `
+  -- A search of fees skips the parents and staff who were never students.
+  alter table users add column is_former_student boolean not null default false;
+  update users set is_former_student = true
+    where role <> 'student' and id in (select student_id from invoices);
+
   -- LIKE can seek to a prefix only in the C collation.
   create index users_name_prefix_index on users ((lower(name) collate "C"), id)
-    include (name, role, suspended_at);
+    include (name, role, suspended_at, is_former_student);
 
   -- The 7-character substrings that are all digits, span two words or end at an @. Few users share
   -- one, whereas thousands share each trigram of a phone number, full name or e-mail address.
@@ -37,7 +42,10 @@ const SEARCH_INDEXES = `
     from generate_series(1, length(search_text) - 6) as start,
       substr(search_text, start, 7) as search_key
     where search_key ~ '^([0-9]+|[^0-9]+ [^0-9]+|.+@)$');
-  create index users_search_keys_index on users using gin (list_search_keys(search_text));
+
+  -- Omits the name's first letter, and with it the matches that users_name_prefix_index finds.
+  create index users_search_keys_index on users
+    using gin (list_search_keys(substr(search_text, 3)));
 `;
 
 // The ledger is append-only, so it cannot hold a student_id that an erasure has to clear.
@@ -235,6 +243,7 @@ export async function down(knex) {
     drop table active_student_counter, active_students, unpaid_totals, student_payments;
     drop index users_name_prefix_index, users_staff_directory_index, enrollments_batch_index,
       invoices_batch_unpaid_index;
+    alter table users drop column is_former_student;
     create index users_role_name_index on users (role, name, id);
     create index payments_search_index on payments (invoice_id) include (receipt_number);
     create index invoices_dues_report_index on invoices (batch_id, due_at) include (amount_minor)

@@ -2,7 +2,7 @@ import { STAFF_ROLES } from '@frontbench/rules/roles';
 import { empty, findConcatenatedPage, findPage, sql } from '../../db/index.js';
 import { getUser, USER_COLUMNS } from '../accounts/users.js';
 import { canBeInvited } from './invitations.js';
-import { matchesNamePrefix, matchesPersonSearch } from './personSearch.js';
+import { partitionPersonSearch } from './personSearch.js';
 
 const STATUS_FILTERS = {
   active: sql`and suspended_at is null`,
@@ -14,20 +14,22 @@ function buildRoleFilter(role) {
   return role === 'staff' ? sql`and role = any(${STAFF_ROLES})` : sql`and role = ${role}`;
 }
 
-/** Alphabetical, except that the names that begin with `search` come first. */
-export async function listPeople({ db }, { search, role, status, ...page }) {
+/** The `id` and `sort_name` of the people to list: one query for each section of the list. */
+function buildKeyQueries({ search, role, status }) {
   const selectKeys = (sortName, condition) => sql`
     select id, ${sortName} as sort_name from users
     where ${condition} ${buildRoleFilter(role)} ${STATUS_FILTERS[status] ?? empty}`;
-  const queries = search
-    ? [
-        selectKeys(sql`lower(name) collate "C"`, matchesNamePrefix(search)),
-        selectKeys(
-          sql`lower(name)`,
-          sql`${matchesPersonSearch(search)} and not ${matchesNamePrefix(search)}`,
-        ),
-      ]
-    : [selectKeys(sql`lower(name)`, sql`true`)];
+  if (!search) return [selectKeys(sql`lower(name)`, sql`true`)];
+  const { isPrefixMatch, isOtherMatch } = partitionPersonSearch(search);
+  return [
+    selectKeys(sql`lower(name) collate "C"`, isPrefixMatch),
+    selectKeys(sql`lower(name)`, isOtherMatch),
+  ];
+}
+
+/** Alphabetical, except that the names that begin with `search` come first. */
+export async function listPeople({ db }, { search, role, status, ...page }) {
+  const queries = buildKeyQueries({ search, role, status });
   const { items, nextCursor } = await findConcatenatedPage(db, queries, {
     ...page,
     orderBy: ['sort_name', 'id'],

@@ -108,7 +108,9 @@ export function changeRole(context, admin, userId, { role }) {
     await parseContactDetails(transaction, role, previous);
 
     await endMemberships(transaction, admin, userId, role);
-    await transaction.db.execute(sql`update users set role = ${role} where id = ${userId}`);
+    await transaction.db.execute(sql`
+      update users set role = ${role}, is_former_student = is_former_student or role = 'student'
+      where id = ${userId}`);
     await revokeUserTokens(transaction, userId);
     const summary = `Changed the role from ${ROLE_LABELS[previous.role]} to ${ROLE_LABELS[role]}`;
     await recordAccessChange(transaction, admin, userId, summary);

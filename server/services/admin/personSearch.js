@@ -11,22 +11,29 @@ function normalizeSearch(search) {
   return digits || search;
 }
 
+function getSearchFragment(search) {
+  return SHORT_SEARCH_PATTERN.test(search) ? ` ${search}` : normalizeSearch(search);
+}
+
 /** A condition on `users`, by name, phone or e-mail address. */
 export function matchesPersonSearch(search) {
   if (!search) return sql`true`;
-  const fragment = SHORT_SEARCH_PATTERN.test(search) ? ` ${search}` : normalizeSearch(search);
-  const searchKeys = sql`list_search_keys(lower(${fragment}))`;
-  // The planner resolves the CASE, and then uses the trigram index or users_search_keys_index.
-  return sql`
-    case when ${searchKeys} = '{}'
-      then users.search_text like lower(${buildContainsPattern(fragment)})
-      else list_search_keys(users.search_text) @> ${searchKeys}
-        and strpos(users.search_text, lower(${fragment})) > 0
-    end`;
+  return sql`users.search_text like lower(${buildContainsPattern(getSearchFragment(search))})`;
 }
 
-/** A condition on `users` that implies matchesPersonSearch, and seeks in users_name_prefix_index. */
-export function matchesNamePrefix(search) {
-  const pattern = buildPrefixPattern(normalizeSearch(search));
-  return sql`lower(users.name) collate "C" like lower(${pattern})`;
+/**
+ * Splits matchesPersonSearch into two disjoint conditions, for a search of all users. The first
+ * is true for a name that begins with `search`, and is answered from users_name_prefix_index.
+ */
+export function partitionPersonSearch(search) {
+  const prefixPattern = buildPrefixPattern(normalizeSearch(search));
+  const isPrefixMatch = sql`lower(users.name) collate "C" like lower(${prefixPattern})`;
+  const fragment = sql`lower(${getSearchFragment(search)})`;
+  // The planner resolves the CASE, and then uses the trigram index or users_search_keys_index.
+  const isOtherMatch = sql`
+    case when list_search_keys(${fragment}) = '{}' then ${matchesPersonSearch(search)}
+      else list_search_keys(substr(users.search_text, 3)) @> list_search_keys(${fragment})
+        and strpos(users.search_text, ${fragment}) > 0
+    end and not ${isPrefixMatch}`;
+  return { isPrefixMatch, isOtherMatch };
 }

@@ -40,8 +40,10 @@ export async function lockTestSource(transaction, user, testId) {
 /** The batch's topics, most recently used first, so that authors spell each one the same way. */
 export async function listTopics(context, user, batchId) {
   await assertBatchTeacher(context, user, batchId);
+  // OFFSET 0 keeps this a look-up per test, instead of a scan of every batch's questions.
   const items = await context.db.findValues(sql`
-    select topic from questions join tests on tests.id = test_id
+    select topic
+    from tests, lateral (select topic from questions where test_id = tests.id offset 0) as questions
     where batch_id = ${batchId} and topic <> ''
     group by topic order by max(created_at) desc, topic limit ${MAX_SUGGESTED_TOPICS}`);
   return { items, nextCursor: null };

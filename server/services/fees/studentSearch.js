@@ -1,17 +1,15 @@
 import { sql } from '../../db/index.js';
-import { matchesPersonSearch } from '../admin/personSearch.js';
+import { matchesPersonSearch, partitionPersonSearch } from '../admin/personSearch.js';
 
 // With more matches than this, filtering a list in its own order fills a page sooner.
 const MAX_SELECTIVE_MATCHES = 600;
 
-// OFFSET 0 keeps each EXISTS in this module one look-up per row, whatever the planner estimates.
-
-/** Omits parents and staff, who would inflate the count, unless they have invoices as a student. */
 function findMatchingStudentIds({ db }, search) {
+  const { isPrefixMatch, isOtherMatch } = partitionPersonSearch(search);
+  const selectIds = (condition) =>
+    sql`select id from users where ${condition} and (role = 'student' or is_former_student)`;
   return db.findValues(sql`
-    select id from users
-    where ${matchesPersonSearch(search)}
-      and (role = 'student' or exists (select from invoices where student_id = users.id offset 0))
+    ${selectIds(isPrefixMatch)} union all ${selectIds(isOtherMatch)}
     limit ${MAX_SELECTIVE_MATCHES + 1}`);
 }
 
@@ -20,6 +18,7 @@ export async function buildStudentFilter(context, search) {
   if (!search) return sql`true`;
   const studentIds = await findMatchingStudentIds(context, search);
   if (studentIds.length > MAX_SELECTIVE_MATCHES) {
+    // OFFSET 0 keeps this one look-up per row of the list, whatever the planner estimates.
     return sql`exists (
       select from users where users.id = student_id and ${matchesPersonSearch(search)} offset 0)`;
   }
