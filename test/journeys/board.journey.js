@@ -45,6 +45,16 @@ test.describe('in a live class', () => {
     await expectPicture(studentPage, 'camera');
   }
 
+  async function openPdfOnBoard() {
+    const fileUrl = await uploadFile(teacher, await createPdf(), 'torque.pdf');
+    const material = { title: 'Torque notes', type: 'pdf', fileUrl };
+    await teacher.api.post(`/batches/${batch.id}/materials`).send(material).expect(201);
+
+    await getButton(teacherPage, 'PDF').click();
+    await teacherPage.getByRole('button', { name: 'Torque notes' }).click();
+    await expectPicture(studentPage, 'paper');
+  }
+
   test("students see the board's pen, eraser and pages, also after a reload", async ({
     server,
     openApp,
@@ -74,13 +84,7 @@ test.describe('in a live class', () => {
     openApp,
   }) => {
     await joinClass(server, openApp, { isRecordingEnabled: true });
-    const fileUrl = await uploadFile(teacher, await createPdf(), 'torque.pdf');
-    const material = { title: 'Torque notes', type: 'pdf', fileUrl };
-    await teacher.api.post(`/batches/${batch.id}/materials`).send(material).expect(201);
-
-    await getButton(teacherPage, 'PDF').click();
-    await teacherPage.getByRole('button', { name: 'Torque notes' }).click();
-    await expectPicture(studentPage, 'paper');
+    await openPdfOnBoard();
     await dragAcrossCentre(teacherPage);
     await expectPicture(studentPage, 'paper with ink');
 
@@ -93,6 +97,17 @@ test.describe('in a live class', () => {
       .poll(async () => describePicture(await sampleVideo(recording)))
       .toBe('paper with ink');
     await expect(recording).toHaveJSProperty('videoHeight', 414);
+  });
+
+  test("the board's PDF returns after the teacher reloads", async ({ server, openApp }) => {
+    await joinClass(server, openApp, { isRecordingEnabled: false });
+    await openPdfOnBoard();
+
+    await teacherPage.reload();
+    await expect((await getRoomFrame(teacherPage)).locator('output')).toHaveText(/^1 \/ \d+$/);
+    await dragAcrossCentre(teacherPage);
+
+    await expectPicture(studentPage, 'paper with ink');
   });
 
   test('students see a shared screen', async ({ server, openApp }) => {

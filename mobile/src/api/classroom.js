@@ -1,3 +1,4 @@
+import { buildFileUrl } from '@frontbench/rules/files';
 import { useQuery } from '@tanstack/react-query';
 import { client } from './client';
 import { uploadFile } from './files';
@@ -56,6 +57,11 @@ export function useBatchPdfs(batchId) {
   return usePagedQuery(`/batches/${batchId}/materials`, { params: { type: 'pdf' } });
 }
 
+/** The mutation takes a file's id, and resolves to `{ fileId, url }` with a short-lived link. */
 export function useFileLink() {
-  return useApiMutation((fileUrl) => client.get(`${fileUrl}/link`), { refetchesScreen: false });
+  async function fetchFileLink(fileId) {
+    const { url } = await client.get(`${buildFileUrl(encodeURIComponent(fileId))}/link`);
+    return { fileId, url };
+  }
+  return useApiMutation(fetchFileLink, { refetchesScreen: false });
 }

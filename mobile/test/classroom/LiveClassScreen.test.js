@@ -201,6 +201,18 @@ describe('a teacher', () => {
     expect(getLastPostToPage('openDocument').url).toBe('https://institute.test/signed');
   });
 
+  test('gives a reloaded room page a new link to its PDF', async () => {
+    await enterClass(teacher);
+
+    await postFromPage({ type: 'documentNeeded', fileId: '1' });
+    await advanceTime(100);
+
+    expect(getLastPostToPage('restoreDocument')).toMatchObject({
+      fileId: '1',
+      url: 'https://institute.test/signed',
+    });
+  });
+
   test('keeps the room page after End until the recorder has stopped', async () => {
     await enterClass(teacher);
     await postFromPage({ type: 'recorder:state', isRecording: true, pendingCount: 0 });

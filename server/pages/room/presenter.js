@@ -1,3 +1,4 @@
+import { postToHost } from '../hostBridge.js';
 import { createRecorder } from '../recorder/index.js';
 import { setBoardDocument } from './board/index.js';
 import { readValue, writeValue } from './classStorage.js';
@@ -82,6 +83,8 @@ function restoreSource() {
 async function startCapture() {
   if (roomState.isPresenting) return;
   updateRoomState({ isPresenting: true });
+  const fileId = readValue('documentFileId', null);
+  if (fileId && !roomState.hasDocument) postToHost({ type: 'documentNeeded', fileId });
   await updateMicrophone();
   await restoreSource();
 }
@@ -132,13 +135,26 @@ export function setSource(source) {
   enqueueOperation(() => switchSource(source));
 }
 
-export async function openDocument(url) {
+/** Resolves to false if the PDF at `url` could not be loaded. */
+async function loadDocument(url) {
   try {
     await setBoardDocument(url);
   } catch {
     reportProblem('This PDF could not be opened. Try again, or choose another.');
-    return;
+    return false;
   }
   updateRoomState({ hasDocument: Boolean(url) });
+  return true;
+}
+
+/** `url` is a short-lived link to the file `fileId`. Both are null for the blank board. */
+export async function openDocument({ url, fileId }) {
+  if (!(await loadDocument(url))) return;
+  writeValue('documentFileId', fileId);
   setSource('board');
+}
+
+/** Handles the reply to 'documentNeeded', unless the teacher has since chosen another document. */
+export function restoreDocument({ url, fileId }) {
+  if (fileId === readValue('documentFileId', null)) loadDocument(url);
 }

@@ -17,7 +17,8 @@ async function loadPresenter() {
     present: () => presenter.startPresenting('takeover'),
     setMicrophone: ({ isOn }) => presenter.setMicrophone(isOn),
     setSource: ({ source }) => presenter.setSource(source),
-    openDocument: ({ url }) => presenter.openDocument(url),
+    openDocument: presenter.openDocument,
+    restoreDocument: presenter.restoreDocument,
   });
   // An admin who looks in on a class must not start broadcasting.
   if (roomParameters.role === 'teacher') presenter.startPresenting('join');

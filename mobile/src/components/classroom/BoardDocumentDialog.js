@@ -1,3 +1,4 @@
+import { parseFileId } from '@frontbench/rules/files';
 import { View } from 'react-native';
 import { useBatchPdfs, useFileLink } from '../../api/classroom';
 import overlayStyles from '../../styles/components/overlayStyles';
@@ -12,8 +13,8 @@ export default function BoardDocumentDialog({ batchId, room, onDismiss }) {
   const pdfsQuery = useBatchPdfs(batchId);
   const fileLink = useFileLink();
 
-  function openDocument({ url }) {
-    room.postMessage({ type: 'openDocument', url });
+  function openDocument(link) {
+    room.postMessage({ type: 'openDocument', ...link });
     onDismiss();
   }
 
@@ -27,7 +28,7 @@ export default function BoardDocumentDialog({ batchId, room, onDismiss }) {
             <Button
               variant="text"
               label="Blank board"
-              onPress={() => openDocument({ url: null })}
+              onPress={() => openDocument({ fileId: null, url: null })}
             />
           )}
           <Button variant="text" label="Close" onPress={onDismiss} />
@@ -46,7 +47,9 @@ export default function BoardDocumentDialog({ batchId, room, onDismiss }) {
                   icon="document-text-outline"
                   title={material.title}
                   isDisabled={fileLink.isPending}
-                  onPress={() => fileLink.mutate(material.fileUrl, { onSuccess: openDocument })}
+                  onPress={() =>
+                    fileLink.mutate(parseFileId(material.fileUrl), { onSuccess: openDocument })
+                  }
                 />
               ))}
             </View>

@@ -1,6 +1,6 @@
 import { isStaff } from '@frontbench/rules/roles';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { fetchRoomAccess, useRoomAccess } from '../../api/classroom';
+import { fetchRoomAccess, useFileLink, useRoomAccess } from '../../api/classroom';
 import { useUser } from '../../stores/authStore';
 import { useVideoQualityStore } from '../../stores/videoQualityStore';
 import { showErrorToast } from '../toasts';
@@ -19,6 +19,7 @@ export function useRoomPage(sessionId, liveClass, isStartedHere) {
   const frameRef = useRef(null);
   const { quality } = useVideoQualityStore();
   const { data: access } = useRoomAccess(sessionId, liveClass.isActive);
+  const fileLink = useFileLink();
   const [pageState, setPageState] = useState(INITIAL_PAGE_STATE);
   const [recorder, setRecorder] = useState(INITIAL_RECORDER_STATE);
   const [isMuted, setIsMuted] = useState(false);
@@ -52,6 +53,10 @@ export function useRoomPage(sessionId, liveClass, isStartedHere) {
       markReady();
       // A teacher's page presents by itself. An admin's only watches unless asked.
       if (isStartedHere && user.role === 'admin') postMessage({ type: 'present' });
+    },
+    documentNeeded({ fileId }) {
+      const onSuccess = (link) => postMessage({ type: 'restoreDocument', ...link });
+      fileLink.mutate(fileId, { onSuccess });
     },
     async ticketNeeded() {
       // After a failure the page asks again.
