@@ -8,12 +8,13 @@ import { scheduleAbsenceAlerts } from './absenceAlerts.js';
 /** A page of the batch's students. `isPresent` is null for a student with no mark. */
 export async function getRegister(context, user, sessionId, { search, ...page }) {
   const { batchId } = await getTaughtSession(context, user, sessionId);
+  // Materialized, so that the planner cannot read each student's whole attendance instead.
   const counts = await context.db.findOne(sql`
+    with marks as materialized (
+      select student_id, is_present from attendance where session_id = ${sessionId})
     select count(*) as student_count, count(is_present) as marked_count,
       count(*) filter (where is_present) as present_count
-    from batch_students
-    left join attendance on attendance.student_id = batch_students.student_id and session_id = ${sessionId}
-    where batch_id = ${batchId}`);
+    from batch_students left join marks using (student_id) where batch_id = ${batchId}`);
   const entries = sql`
     select users.id, name, photo_url, is_present, connected_seconds, marked_at
     from batch_students cross join ${lookUpUser(sql`student_id`)} as users
