@@ -152,6 +152,8 @@ textarea.input {
 }
 
 .picker-option .detail {
+  flex: none;
+  max-width: 50%;
   margin-left: auto;
   text-align: right;
 }
