@@ -14,7 +14,7 @@ import {
 } from '../../server/test/support/exams.js';
 import { createStudentInBatch, createUser } from '../../server/test/support/factories.js';
 import { createPdf, uploadFile } from '../../server/test/support/files.js';
-import { findFreePort } from '../../server/test/support/testServer.js';
+import { reservePort } from '../../server/test/support/ports.js';
 import { waitUntil } from '../../server/test/support/waitUntil.js';
 import { waitForBlockedQuery } from '../support/databaseFaults.js';
 import { setUpInstallation } from '../support/productionServer.js';
@@ -89,7 +89,7 @@ test('during an upload, the finished file survives and the partial one leaves no
 });
 
 test('while recording a payment, the invoice still settles with one receipt', async () => {
-  const PORT = await findFreePort();
+  const PORT = await reservePort();
   const gateway = await startPaymentGateway({
     HOST: '127.0.0.1',
     PUBLIC_URL: `http://127.0.0.1:${PORT}`,

@@ -5,7 +5,7 @@ import selfsigned from 'selfsigned';
 import supertest from 'supertest';
 import { sql, withTransaction } from '../../server/db/index.js';
 import { createUser } from '../../server/test/support/factories.js';
-import { findFreePort } from '../../server/test/support/testServer.js';
+import { reservePort } from '../../server/test/support/ports.js';
 import { waitUntil } from '../../server/test/support/waitUntil.js';
 import { setUpInstallation, spawnServer } from '../support/productionServer.js';
 import { waitForBlockedQuery } from '../support/databaseFaults.js';
@@ -39,7 +39,7 @@ describe('a production server', () => {
     );
     await writeFile(path.join(installation.directory, 'cert.pem'), cert);
     await writeFile(path.join(installation.directory, 'key.pem'), key);
-    const PORT = await findFreePort();
+    const PORT = await reservePort();
     const node = await installation.startNode({
       PORT,
       PUBLIC_URL: `https://127.0.0.1:${PORT}`,

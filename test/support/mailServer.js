@@ -1,10 +1,10 @@
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { findFreePort } from '../../server/test/support/testServer.js';
+import { reservePort } from '../../server/test/support/ports.js';
 
 /** A real SMTP server on loopback that keeps its `messages`, and can be stopped and restarted. */
 export async function startMailServer() {
-  const port = await findFreePort();
+  const port = await reservePort();
   const messages = [];
   let server;
 

@@ -10,7 +10,7 @@ import { systemClock } from '../../server/gateways/clock.js';
 import { unlockAbandonedJobs } from '../../server/jobs/heartbeat.js';
 import { createLogger } from '../../server/logger.js';
 import { createTestDatabase } from '../../server/test/support/testDatabase.js';
-import { findFreePort } from '../../server/test/support/testServer.js';
+import { reservePort } from '../../server/test/support/ports.js';
 import { startMailServer } from './mailServer.js';
 
 const SERVER_ENTRY = fileURLToPath(new URL('../../server/server.js', import.meta.url));
@@ -53,14 +53,14 @@ export async function createInstallation() {
   const processes = [];
 
   async function startNode(overrides = {}) {
-    const port = overrides.PORT ?? (await findFreePort());
+    const port = overrides.PORT ?? (await reservePort());
     const environment = {
       DATABASE_URL: `${database.url}?application_name=node`,
       DATABASE_POOL_SIZE: 6,
       HOST: '127.0.0.1',
       PORT: port,
       PUBLIC_URL: `http://127.0.0.1:${port}`,
-      MEDIA_PORT: await findFreePort(),
+      MEDIA_PORT: await reservePort(),
       SMTP_URL: mailServer.url,
       MAIL_FROM: 'office@test.example',
       TMPDIR: directory,

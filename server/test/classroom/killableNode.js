@@ -1,14 +1,14 @@
 import { startChildProcess } from '../../../bench/support/childProcess.js';
-import { findFreePort } from '../support/testServer.js';
+import { reservePort } from '../support/ports.js';
 
 /** A second node of `server` in its own process. `start` brings it back at the same address. */
 export async function startKillableNode(server) {
-  const port = await findFreePort();
+  const port = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   let child;
 
   async function start() {
-    const addresses = { PORT: port, PUBLIC_URL: url, MEDIA_PORT: await findFreePort() };
+    const addresses = { PORT: port, PUBLIC_URL: url, MEDIA_PORT: await reservePort() };
     const settings = { ...server.context.settings, ...addresses, MEDIA_WORKERS: 1 };
     child = await startChildProcess(new URL('nodeProcess.js', import.meta.url), settings);
   }

@@ -1,7 +1,7 @@
 import { connectDatabase } from '../../db/connection.js';
 import { createLogger } from '../../logger.js';
 import { parseSettings } from '../../settings.js';
-import { findFreePort } from '../support/testServer.js';
+import { reservePort } from '../support/ports.js';
 
 const VALID_ENVIRONMENT = {
   DATABASE_URL: 'postgres://app@localhost/frontbench',
@@ -29,7 +29,7 @@ test.each([
 });
 
 test('an unreachable database is reported with what to check', async () => {
-  const DATABASE_URL = `postgres://app@127.0.0.1:${await findFreePort()}/frontbench`;
+  const DATABASE_URL = `postgres://app@127.0.0.1:${await reservePort()}/frontbench`;
   const settings = parseSettings({ ...VALID_ENVIRONMENT, DATABASE_URL });
 
   await expect(connectDatabase(settings, createLogger(settings))).rejects.toThrow(

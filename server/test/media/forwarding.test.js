@@ -4,7 +4,7 @@ import { sql } from '../../db/index.js';
 import { PEERS_PER_WORKER } from '../../media/workerPool.js';
 import { createStudentInBatch } from '../support/factories.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { findFreePort } from '../support/testServer.js';
+import { reservePort } from '../support/ports.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { createLiveClass, createTicket, insertAllowedHand, postOffer } from './liveClass.js';
 import { AUDIO_OFFER } from './packets.js';
@@ -136,7 +136,7 @@ describe('with a second node on the same database', () => {
   let secondNode, remoteStudent;
 
   beforeAll(async () => {
-    const ports = { PORT: await findFreePort(), MEDIA_PORT: await findFreePort() };
+    const ports = { PORT: await reservePort(), MEDIA_PORT: await reservePort() };
     const app = await createAppWithStandIns({ ...server.context.settings, ...ports });
     await app.listen();
     secondNode = { ...app.context, url: `http://127.0.0.1:${ports.PORT}`, close: app.close };
