@@ -3,13 +3,16 @@ import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
 
 const UNSATISFIABLE_RANGE = -1;
+// Node 22 and newer report the second code if the client left before the stream began.
+const CLIENT_ABORT_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
 
-async function streamToClient(...streams) {
+/** `destinations` end with the response. Clients abort routinely: a player does on every seek. */
+export async function streamToClient(source, ...destinations) {
   try {
-    await pipeline(...streams);
+    await pipeline(source, ...destinations);
   } catch (error) {
-    // Clients abort downloads routinely: a media player does so on every seek.
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+    source.destroy();
+    if (!CLIENT_ABORT_CODES.includes(error.code)) throw error;
   }
 }
 

@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { finished } from 'node:stream';
 import { describeOversizedFile } from '@frontbench/rules/files';
 import multer from 'multer';
 import { RequestError, ValidationError } from '../errors.js';
@@ -40,6 +41,7 @@ export async function receiveUpload(request, response, maxBytes) {
   }
 
   const { path, size } = request.file;
-  response.once('close', () => rm(path, { force: true }));
+  // Unlike a 'close' listener, this also runs if the client has already left.
+  finished(response, () => rm(path, { force: true }));
   return { path, name, size };
 }

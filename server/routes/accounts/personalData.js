@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { pipeline } from 'node:stream/promises';
+import { streamToClient } from '../../middleware/downloads.js';
 import { getIdParam } from '../../middleware/params.js';
 import { exportUserData } from '../../services/accounts/dataExport.js';
 import { requestDeletion, withdrawDeletion } from '../../services/accounts/deletionRequests.js';
@@ -10,7 +10,7 @@ export function createPersonalDataRouter(context) {
 
   router.get('/me/export', async (request, response) => {
     const archive = await exportUserData(context, request.user);
-    await pipeline(archive, response.attachment('my-data.zip'));
+    await streamToClient(archive, response.attachment('my-data.zip'));
   });
 
   router.post('/me/deletion', async (request, response) => {

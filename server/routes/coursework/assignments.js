@@ -59,7 +59,7 @@ export function createAssignmentsRouter(context) {
 
   router.get('/assignments/:id/marks.csv', async (request, response) => {
     const { title, rows } = await exportMarks(context, request.user, getIdParam(request));
-    sendCsv(response, `${title} marks.csv`, MARKS_COLUMNS, rows);
+    await sendCsv(response, `${title} marks.csv`, MARKS_COLUMNS, rows);
   });
 
   return router;
