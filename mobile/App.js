@@ -4,7 +4,7 @@ import { lazy, Suspense, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { configureClient } from './src/api/client';
 import { persistOptions, queryClient } from './src/api/queryClient';
-import { startRevocationRetries } from './src/api/signOut';
+import { revocationQueue } from './src/api/signOut';
 import CrashBoundary from './src/components/CrashBoundary';
 import LaunchView from './src/components/LaunchView';
 import SignedOutApp from './src/navigation/SignedOutApp';
@@ -25,7 +25,7 @@ export default function App({ services }) {
   useEffect(() => {
     configureClient(services.http);
     restoreSignIn();
-    return startRevocationRetries();
+    return revocationQueue.startRetries();
   }, [services]);
   useEffect(subscribeToSignOut, []);
 

@@ -5,7 +5,7 @@ import { createRoot } from 'react-dom/client';
 import { createBrowserRouter } from 'react-router';
 import faviconUrl from '../../mobile/assets/favicon.png';
 import { client } from './api/client';
-import { startRevocationRetries } from './api/revocations';
+import { revocationQueue } from './api/revocations';
 import { App } from './App';
 import { routes } from './routes';
 
@@ -18,7 +18,7 @@ for (const [name, value] of Object.entries(colors)) {
 document.querySelector('link[rel=icon]').href = faviconUrl;
 
 client.defaults.baseURL = import.meta.env.VITE_SERVER_URL ?? window.location.origin;
-startRevocationRetries();
+revocationQueue.startRetries();
 const router = createBrowserRouter(routes, { basename: import.meta.env.BASE_URL });
 
 createRoot(document.getElementById('root')).render(

@@ -1,7 +1,7 @@
 import { ApiError } from '@frontbench/rules/apiErrors';
 import { client } from './client';
 import { useApiQuery } from './hooks';
-import { queueRevocation } from './revocations';
+import { revocationQueue } from './revocations';
 import { endSession, startSession, useSessionStore } from './sessionStore';
 
 /** Starts the session of an admin, and revokes the new token of anyone else. */
@@ -25,15 +25,8 @@ export async function resetPassword(values) {
 }
 
 /** The token leaves this browser even when the server cannot be reached to revoke it. */
-export async function signOut() {
-  const { token } = useSessionStore.getState();
-  try {
-    await client.post('/auth/signout');
-  } catch (error) {
-    if (error.isRetryable) await queueRevocation(token);
-  } finally {
-    endSession();
-  }
+export function signOut() {
+  return revocationQueue.revokeToken(useSessionStore.getState().token).finally(endSession);
 }
 
 export function useCurrentUser() {

@@ -1,30 +1,21 @@
-import { MINUTE_MS } from '@frontbench/rules/dates';
+import { createRevocationQueue } from '@frontbench/rules/revocations';
+import { onlineManager } from '@tanstack/react-query';
 import { client } from './client';
 
-const KEY_PREFIX = 'frontbench.revocation.';
+const storage = {
+  getAllKeys: () => Object.keys(localStorage),
+  setItem: (key, value) => localStorage.setItem(key, value),
+  removeItem: (key) => localStorage.removeItem(key),
+};
 
-/** Stores only the token's hash, which the browser's next user cannot sign in with. */
-export async function queueRevocation(token) {
+async function hashToken(token) {
   const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(token));
-  const tokenHash = [...new Uint8Array(digest)]
-    .map((byte) => byte.toString(16).padStart(2, '0'))
-    .join('');
-  localStorage.setItem(KEY_PREFIX + tokenHash, tokenHash);
+  return [...new Uint8Array(digest)].map((byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-/** A key whose request fails stays for the next retry. */
-function sendQueuedRevocations() {
-  const entries = Object.entries(localStorage).filter(([key]) => key.startsWith(KEY_PREFIX));
-  return Promise.allSettled(
-    entries.map(async ([key, tokenHash]) => {
-      await client.post('/auth/revoke', { tokenHash });
-      localStorage.removeItem(key);
-    }),
-  );
-}
-
-export function startRevocationRetries() {
-  sendQueuedRevocations();
-  window.addEventListener('online', sendQueuedRevocations);
-  setInterval(sendQueuedRevocations, MINUTE_MS);
-}
+export const revocationQueue = createRevocationQueue({
+  post: client.post,
+  storage,
+  hashToken,
+  onlineManager,
+});
