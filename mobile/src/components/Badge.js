@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import styles from '../styles/components/cardStyles';
+import { layout } from '../styles/layout';
 import { tones } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -10,7 +11,7 @@ export default function Badge({ label, tone = 'neutral', icon }) {
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <AppText variant="label" color={foreground} maxFontSizeMultiplier={1.5}>
+      <AppText variant="label" color={foreground} maxFontSizeMultiplier={1.5} style={layout.shrink}>
         {label}
       </AppText>
     </View>

@@ -1,48 +1,74 @@
-import { Button as PaperButton } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { useIsOnline } from '../api/hooks';
 import styles from '../styles/components/buttonStyles';
 import { colors } from '../styles/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+const FILLED = { inactiveStyle: styles.inactiveFilled };
 
 const VARIANTS = {
-  primary: { mode: 'contained', buttonColor: colors.board, textColor: colors.goldOnDark },
-  gold: { mode: 'contained', buttonColor: colors.gold, textColor: colors.board },
-  danger: { mode: 'contained', buttonColor: colors.danger, textColor: colors.white },
-  secondary: { mode: 'outlined', buttonColor: colors.white, textColor: colors.board },
-  text: { mode: 'text', textColor: colors.boardLight },
-  dangerText: { mode: 'text', textColor: colors.danger },
-  header: {
-    mode: 'text',
-    textColor: colors.goldOnDark,
-    theme: { colors: { onSurfaceDisabled: colors.borderOnDark } },
-  },
+  primary: { ...FILLED, color: colors.goldOnDark },
+  gold: { ...FILLED, color: colors.board },
+  danger: { ...FILLED, color: colors.white },
+  secondary: { color: colors.board, inactiveStyle: styles.inactiveOutlined },
+  text: { color: colors.boardLight },
+  dangerText: { color: colors.danger },
+  // Shares a row with the screen's title.
+  header: { color: colors.goldOnDark, inactiveColor: colors.borderOnDark, maxFontScale: 1.3 },
 };
 
-/** `requiresNetwork` disables the button while the device is offline. */
+/**
+ * `requiresNetwork` disables the button while the device is offline.
+ * Paper's Button is not used, because it truncates its label to one line.
+ */
 export default function Button({
   label,
+  icon,
   variant = 'primary',
   isCompact = false,
   isLoading = false,
   isDisabled = false,
   requiresNetwork = false,
+  maxFontSizeMultiplier = VARIANTS[variant].maxFontScale,
   style,
-  ...buttonProps
+  ...touchableProps
 }) {
   const isOnline = useIsOnline();
   const isInactive = isDisabled || isLoading || (requiresNetwork && !isOnline);
+  const { color: activeColor, inactiveColor = colors.inkMuted, inactiveStyle } = VARIANTS[variant];
+  const color = isInactive ? inactiveColor : activeColor;
   return (
-    <PaperButton
-      {...VARIANTS[variant]}
-      compact={isCompact}
-      loading={isLoading}
-      disabled={isInactive}
+    <TouchableRipple
+      borderless
+      role="button"
       accessibilityLabel={label}
-      style={[styles.button, variant === 'secondary' && !isInactive && styles.outlined, style]}
-      contentStyle={isCompact ? styles.compactContent : styles.content}
-      labelStyle={styles.label}
-      {...buttonProps}
+      disabled={isInactive}
+      rippleColor={`${activeColor}1F`}
+      style={[
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        isInactive && inactiveStyle,
+        style,
+      ]}
+      {...touchableProps}
     >
-      {label}
-    </PaperButton>
+      <View style={styles.content}>
+        {isLoading && <ActivityIndicator aria-hidden color={color} />}
+        {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
+        <AppText
+          variant="strong"
+          color={color}
+          isCentered
+          selectable={false}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
   );
 }

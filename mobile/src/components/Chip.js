@@ -1,5 +1,5 @@
 import styles from '../styles/components/chipStyles';
-import { colors } from '../styles/theme';
+import { colors, MAX_HEADER_FONT_SCALE } from '../styles/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -22,7 +22,8 @@ export default function Chip({
     >
       <AppText
         variant="strong"
-        numberOfLines={1}
+        numberOfLines={isOnDark ? 1 : undefined}
+        maxFontSizeMultiplier={isOnDark ? MAX_HEADER_FONT_SCALE : undefined}
         color={isSelected ? colors.board : unselectedColor}
       >
         {label}

@@ -5,10 +5,12 @@ import { colors, tones } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 /**
  * `leading` replaces the icon tile and `trailing` is a badge or a value. `action` is a separate
  * control beside the pressable area. `children` go below the subtitle.
+ * With large text, the row omits its icon tile, truncates nothing and puts `trailing` below.
  */
 export default function ListRow({
   icon,
@@ -24,13 +26,17 @@ export default function ListRow({
   isDisabled,
   children,
 }) {
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Touchable : View;
   const { background, foreground } = tones[isDisabled ? 'neutral' : iconTone];
   return (
     <View style={styles.rowContainer}>
-      <Container style={styles.row} {...(onPress && { onPress, disabled: isDisabled })}>
+      <Container
+        style={[styles.row, hasLargeText && styles.largeTextRow]}
+        {...(onPress && { onPress, disabled: isDisabled })}
+      >
         {leading}
-        {icon && (
+        {icon && !hasLargeText && (
           <View style={[styles.iconTile, { backgroundColor: background }]}>
             <Icon name={icon} color={foreground} />
           </View>
@@ -38,19 +44,22 @@ export default function ListRow({
         <View style={layout.fill}>
           <AppText
             variant="strong"
-            numberOfLines={titleLineCount}
+            numberOfLines={hasLargeText ? undefined : titleLineCount}
             color={isDisabled && colors.inkMuted}
           >
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" numberOfLines={3}>
+            <AppText variant="caption" numberOfLines={hasLargeText ? undefined : 3}>
               {subtitle}
             </AppText>
           )}
           {children}
+          {Boolean(trailing) && hasLargeText && (
+            <View style={styles.trailingBelow}>{trailing}</View>
+          )}
         </View>
-        {Boolean(trailing) && <View>{trailing}</View>}
+        {Boolean(trailing) && !hasLargeText && <View style={styles.trailing}>{trailing}</View>}
         {hasChevron && <Icon name="chevron-forward" color={colors.inkMuted} />}
       </Container>
       {Boolean(action) && <View style={styles.rowAction}>{action}</View>}

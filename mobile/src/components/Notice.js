@@ -15,10 +15,12 @@ export default function Notice({ message, tone = 'warning', icon, action }) {
       role={isError ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: background }]}
     >
-      <Icon name={icon ?? defaultIcon} color={foreground} />
-      <AppText color={foreground} style={layout.fill}>
-        {message}
-      </AppText>
+      <View style={[layout.row, styles.noticeMessage]}>
+        <Icon name={icon ?? defaultIcon} color={foreground} />
+        <AppText color={foreground} style={layout.fill}>
+          {message}
+        </AppText>
+      </View>
       {action}
     </View>
   );

@@ -8,7 +8,7 @@ import { useIsWide } from '../hooks/useIsWide';
 import { TabContext } from '../navigation/TabContext';
 import styles from '../styles/components/screenStyles';
 import { layout } from '../styles/layout';
-import { colors } from '../styles/theme';
+import { colors, MAX_HEADER_FONT_SCALE } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -18,7 +18,11 @@ function OfflineBanner() {
   return (
     <View role="status" style={styles.offlineBanner}>
       <Icon name="cloud-offline-outline" size={16} color={colors.warning} />
-      <AppText variant="strong" color={colors.warning}>
+      <AppText
+        variant="strong"
+        color={colors.warning}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         Offline
       </AppText>
     </View>
@@ -28,7 +32,12 @@ function OfflineBanner() {
 function HeaderCaption({ text }) {
   if (!text) return null;
   return (
-    <AppText variant="caption" color={colors.inkOnDark} numberOfLines={1}>
+    <AppText
+      variant="caption"
+      color={colors.inkOnDark}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+    >
       {text}
     </AppText>
   );
@@ -82,7 +91,7 @@ export default function ScreenHeader({
               color={colors.goldOnDark}
               numberOfLines={isSingleWord ? 1 : 2}
               adjustsFontSizeToFit={isSingleWord}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={isLarge && styles.largeTitle}
             >
               {title}

@@ -9,6 +9,9 @@ import unreadStyles from '../styles/notifications/unreadStyles';
 import { colors } from '../styles/theme';
 import { useTabAppearance } from './tabs';
 
+// Five labels share a phone's width. With large text, iOS enlarges one on a long press.
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 function TabButton({ name, isActive, onPress }) {
   const { label, icon, unreadCount } = useTabAppearance(name, isActive);
   const color = isActive ? colors.gold : colors.inkOnDark;
@@ -17,11 +20,19 @@ function TabButton({ name, isActive, onPress }) {
       role="tab"
       aria-label={appendUnreadCount(label, unreadCount)}
       aria-selected={isActive}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       style={styles.tab}
       onPress={onPress}
     >
       <Icon name={icon} size={23} color={color} />
-      <AppText color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.tabLabel}>
+      <AppText
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.tabLabel}
+      >
         {label}
       </AppText>
       <CountBadge count={unreadCount} style={unreadStyles.iconCorner} />

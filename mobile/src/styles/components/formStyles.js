@@ -27,7 +27,7 @@ export default StyleSheet.create({
   },
   focusedInputBox: { borderColor: colors.boardLight, boxShadow: `0 0 0 1px ${colors.boardLight}` },
   invalidInputBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
-  roundInputBox: { borderRadius: 24 },
+  roundInputBox: { borderRadius: radii.control },
   input: {
     flex: 1,
     minWidth: 0,

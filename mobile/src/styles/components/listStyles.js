@@ -2,9 +2,16 @@ import { StyleSheet } from 'react-native';
 import { cardShadow, colors, radii, spacing } from '../theme';
 
 export default StyleSheet.create({
-  rowContainer: { flexDirection: 'row', alignItems: 'center' },
+  rowContainer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   row: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -12,7 +19,11 @@ export default StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  rowAction: { paddingRight: spacing.sm },
+  // Leaves room for an icon button, and moves a wider action to its own line.
+  largeTextRow: { flexBasis: '75%' },
+  trailing: { maxWidth: '45%' },
+  trailingBelow: { alignItems: 'flex-start', marginTop: spacing.xs },
+  rowAction: { maxWidth: '100%', paddingRight: spacing.sm },
   iconTile: {
     width: 40,
     height: 40,

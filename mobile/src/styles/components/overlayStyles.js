@@ -4,7 +4,7 @@ import { colors, radii, spacing } from '../theme';
 export default StyleSheet.create({
   dialog: { alignSelf: 'center' },
   dialogSection: { paddingHorizontal: 20, gap: spacing.md },
-  dialogContent: { paddingVertical: spacing.md },
+  dialogContent: { paddingBottom: spacing.md },
   dialogActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
