@@ -1,10 +1,8 @@
 import { Server } from 'socket.io';
-import { UnauthorizedError } from '../errors.js';
-import { readBearerToken } from '../middleware/authenticate.js';
 import { convertToRequestError } from '../middleware/errorHandler.js';
 import { getTokenRoom, getUserRoom } from '../services/broadcast.js';
 import { createRateLimit } from '../services/rateLimit.js';
-import { findUserByToken } from '../services/tokens.js';
+import { startSocketAuthentication } from './authentication.js';
 import { createClassroomChannel } from './classroom/index.js';
 
 const MAX_MESSAGE_BYTES = 64 * 1024;
@@ -28,19 +26,6 @@ export function createSocketServer({ settings }, httpServer, adapter) {
   });
 }
 
-async function authenticateSocket(context, socket, next) {
-  try {
-    const { auth, headers } = socket.handshake;
-    const token = auth.token ?? readBearerToken(headers);
-    socket.data.user = typeof token === 'string' && (await findUserByToken(context, token));
-    if (!socket.data.user) throw new UnauthorizedError();
-    next();
-  } catch (error) {
-    const requestError = convertToRequestError(error, context.logger);
-    next(Object.assign(requestError, { data: requestError.toJSON() }));
-  }
-}
-
 export async function startRealtime(context) {
   const channels = await Promise.all(channelFactories.map((factory) => factory(context)));
   const events = channels.flatMap((channel) => Object.entries(channel.events));
@@ -56,7 +41,7 @@ export async function startRealtime(context) {
     }
   }
 
-  context.io.use((socket, next) => authenticateSocket(context, socket, next));
+  const stopAuthentication = startSocketAuthentication(context);
   context.io.on('connection', (socket) => {
     const { id, tokenId } = socket.data.user;
     socket.join([getUserRoom(id), getTokenRoom(tokenId)]);
@@ -68,5 +53,10 @@ export async function startRealtime(context) {
     }
   });
 
-  return { close: () => Promise.all(channels.map((channel) => channel.close?.())) };
+  return {
+    async close() {
+      stopAuthentication();
+      await Promise.all(channels.map((channel) => channel.close?.()));
+    },
+  };
 }

@@ -43,6 +43,12 @@ export function findUserByTokenId(context, tokenId) {
   return findTokenUser(context, sql`auth_tokens.id = ${tokenId}`, 'findUserByTokenId');
 }
 
+export function filterRevokedTokenIds({ db }, tokenIds) {
+  return db.findValues(sql`
+    select token_id from unnest(${tokenIds}::uuid[]) as token_id
+    where not exists (select from auth_tokens where id = token_id)`);
+}
+
 async function revokeTokensWhere(context, condition) {
   const tokenIds = await context.db.findValues(
     sql`delete from auth_tokens where ${condition} returning id`,

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { sql } from '../../db/index.js';
 import {
   createBatchWithMembers,
   createLinkedParent,
@@ -199,6 +200,17 @@ describe('devices', () => {
     await disconnection;
     await user.api.get('/me').expect(401);
     await server.api.get(link.url.replace(server.url, '')).expect(401);
+  });
+
+  test("a node that missed a revocation's broadcast closes only that token's socket", async () => {
+    const user = await createUser(server, 'student');
+    const disconnection = waitForEvent(await connectSocket(server, user), 'disconnect');
+    const otherSocket = await connectSocket(server, await createUser(server, 'student'));
+
+    await server.db.execute(sql`delete from auth_tokens where user_id = ${user.id}`);
+
+    expect(await disconnection).toBe('io server disconnect');
+    expect(otherSocket.connected).toBe(true);
   });
 });
 
