@@ -8,7 +8,10 @@ import {
   assertRole,
   selectFollowedBatchIds,
 } from '../access/index.js';
+import { enqueueJob } from '../jobQueue.js';
 import { notifyBatchStudents, notifyRoles } from './notify.js';
+
+const getEventKey = (announcementId) => `announcement:${announcementId}`;
 
 function selectAnnouncements(user) {
   // Without a filter, an admin's list is read in order from announcements_created_index.
@@ -61,7 +64,7 @@ export async function postAnnouncement(context, user, input) {
     if (!isInserted) return announcement;
 
     const notification = {
-      eventKey: `announcement:${id}`,
+      eventKey: getEventKey(id),
       kind: 'announcements',
       title,
       body,
@@ -89,7 +92,12 @@ export async function editAnnouncement(context, user, announcementId, { title, b
   return getAnnouncement(context, user, announcementId);
 }
 
+/** Its notifications quote it, so they are deleted too. */
 export async function deleteAnnouncement(context, user, announcementId) {
   await assertCanEdit(context, user, announcementId);
-  await context.db.execute(sql`delete from announcements where id = ${announcementId}`);
+  await withTransaction(context, async (transaction) => {
+    await transaction.db.execute(sql`delete from announcements where id = ${announcementId}`);
+    const eventKey = getEventKey(announcementId);
+    await enqueueJob(transaction, 'deleteEventNotifications', { eventKey });
+  });
 }

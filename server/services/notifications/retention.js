@@ -8,3 +8,8 @@ export async function deleteOldNotifications({ db, clock }) {
   const cutoffTime = addMilliseconds(clock.now(), -NOTIFICATION_RETENTION_MS);
   await db.execute(sql`delete from notifications where created_at < ${cutoffTime}`);
 }
+
+/** Deletes the notifications of one event, which also cancels their pending e-mails. */
+export async function deleteEventNotifications({ db }, { eventKey }) {
+  await db.execute(sql`delete from notifications where event_key = ${eventKey}`);
+}

@@ -58,6 +58,14 @@ describe('for a batch', () => {
     expect((await student.api.delete(path)).status).toBe(403);
   });
 
+  test('deleting it removes its notification from the inbox', async () => {
+    await server.runJobs();
+
+    await teacher.api.delete(path).expect(204);
+
+    expect(await getNotificationTitles(server, student)).toEqual([]);
+  });
+
   test('once deleted, it is reported as gone', async () => {
     await teacher.api.delete(path).expect(204);
 
