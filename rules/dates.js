@@ -85,6 +85,16 @@ export function fromLocalDateTime(localDateTime, timeZone) {
   return new Date(wallClockMs - getOffsetMs(estimateMs));
 }
 
+/** The first instant of a YYYY-MM-DD date in `timeZone`. */
+export function getDayStart(localDate, timeZone) {
+  return fromLocalDateTime(`${localDate}T00:00`, timeZone);
+}
+
+/** "2027-01-07 19:30", which spreadsheets read as a time in every locale. */
+export function formatSpreadsheetTime(time, timeZone) {
+  return toLocalDateTime(time, timeZone).replace('T', ' ');
+}
+
 /** The calendar date in `timeZone`, as YYYY-MM-DD. */
 export function toLocalDate(time, timeZone) {
   return toLocalDateTime(time, timeZone).slice(0, 10);

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
 export { default as sql, empty, join, raw } from 'sql-template-tag';
-export { findConcatenatedPage, findPage } from './pagination.js';
+export { findConcatenatedPage, findPage, iterateAllPages } from './pagination.js';
 export { runAfterCommit, withTransaction } from './transaction.js';
 
 export function isUniqueViolation(error, constraintName) {

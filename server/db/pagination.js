@@ -2,6 +2,8 @@ import sql, { empty, join, raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { ValidationError } from '../errors.js';
 
+const ITERATION_PAGE_SIZE = 1000;
+
 function decodeCursor(cursor, valueSchemas) {
   try {
     return z.tuple(valueSchemas).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
@@ -67,4 +69,14 @@ export async function findConcatenatedPage(db, queries, { cursor, limit, ...opti
     }
   }
   return buildPage(rows, limit);
+}
+
+/** Yields every item of `listPage({ cursor, limit })`, holding one page in memory at a time. */
+export async function* iterateAllPages(listPage) {
+  let cursor;
+  do {
+    const page = await listPage({ cursor, limit: ITERATION_PAGE_SIZE });
+    yield* page.items;
+    cursor = page.nextCursor;
+  } while (cursor);
 }

@@ -1,7 +1,8 @@
 import { isStaff } from '@frontbench/rules/roles';
 import { sql } from '../db/index.js';
-import { ConflictError, ForbiddenError } from '../errors.js';
+import { ForbiddenError } from '../errors.js';
 import { getSession } from '../services/batches/sessions.js';
+import { createClassEndedError, createNotStartedError } from '../services/classroom/admission.js';
 import { selectRemovedUserIds, selectSpeakerIds } from '../services/classroom/mediaAccess.js';
 
 /** Returns those of `peers`, each `{ tokenId, role }`, that may not be connected to the class. */
@@ -36,7 +37,7 @@ export async function assertCanConnect(context, user, sessionId, role) {
   if (forbiddenPeers.length === 0) return;
 
   const { status } = await getSession(context, user, sessionId);
-  if (status === 'scheduled') throw new ConflictError('This class has not started.', 'not_started');
-  if (status !== 'live') throw new ConflictError('This class has ended.', 'class_ended');
+  if (status === 'scheduled') throw createNotStartedError();
+  if (status !== 'live') throw createClassEndedError();
   throw new ForbiddenError();
 }

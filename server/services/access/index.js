@@ -43,10 +43,15 @@ export async function assertBatchMember(context, user, batchId) {
   if (!(await isBatchMember(context, user, batchId))) throw new NotFoundError();
 }
 
+/** For a `user` who is known to be a member of the batch. */
+export function assertMemberTeaches(user) {
+  if (!isStaff(user)) throw new ForbiddenError('Only a teacher of this batch can do this.');
+}
+
 /** Passes for the batch's teachers and admins. */
 export async function assertBatchTeacher(context, user, batchId) {
   await assertBatchMember(context, user, batchId);
-  if (!isStaff(user)) throw new ForbiddenError('Only a teacher of this batch can do this.');
+  assertMemberTeaches(user);
 }
 
 export async function assertBatchStudent(context, user, batchId) {

@@ -1,7 +1,7 @@
 import { getErasureTime } from '@frontbench/rules/accounts';
 import { ANNOUNCEMENT_KIND_LABELS, announcementQuerySchema } from '@frontbench/rules/announcements';
 import { batchQuerySchema } from '@frontbench/rules/batches';
-import { toLocalDate, toLocalDateTime } from '@frontbench/rules/dates';
+import { formatSpreadsheetTime, toLocalDate } from '@frontbench/rules/dates';
 import { pageQuerySchema, searchQuerySchema } from '@frontbench/rules/fields';
 import { formatPhoneNumber } from '@frontbench/rules/institute';
 import {
@@ -12,6 +12,7 @@ import {
   peopleQuerySchema,
 } from '@frontbench/rules/office';
 import { ROLE_LABELS } from '@frontbench/rules/roles';
+import { iterateAllPages } from '../../db/index.js';
 import { listBatches } from '../batches/batches.js';
 import { listCourses } from '../batches/courses.js';
 import { getInstitute } from '../institute.js';
@@ -22,11 +23,8 @@ import { listConcerns } from './concerns.js';
 import { listDeletionRequests, listPeople } from './directory.js';
 import { listMarks } from './marks.js';
 
-const EXPORT_PAGE_SIZE = 500;
-
-// Excel reads these ISO forms as dates in every locale.
 const formatDateCell = (time, { timeZone }) => time && toLocalDate(time, timeZone);
-const formatTimeCell = (time, { timeZone }) => toLocalDateTime(time, timeZone).replace('T', ' ');
+const formatTimeCell = (time, { timeZone }) => formatSpreadsheetTime(time, timeZone);
 
 const CONTACT_COLUMNS = {
   Name: (person) => person.name,
@@ -134,12 +132,8 @@ export const LIST_EXPORTS = {
 export async function* generateExportRows(context, admin, { listPage, columns }, filters) {
   const institute = await getInstitute(context);
   const cellFormatters = Object.values(columns);
-  let cursor;
-  do {
-    const page = await listPage(context, { ...filters, cursor, limit: EXPORT_PAGE_SIZE }, admin);
-    for (const item of page.items) {
-      yield cellFormatters.map((formatCell) => formatCell(item, institute));
-    }
-    cursor = page.nextCursor;
-  } while (cursor);
+  const items = iterateAllPages((page) => listPage(context, { ...filters, ...page }, admin));
+  for await (const item of items) {
+    yield cellFormatters.map((formatCell) => formatCell(item, institute));
+  }
 }

@@ -1,4 +1,4 @@
-import { addDays, fromLocalDateTime, getWeekStart, toLocalDate } from '@frontbench/rules/dates';
+import { addDays, getDayStart, getWeekStart, toLocalDate } from '@frontbench/rules/dates';
 import { sql } from '../../db/index.js';
 import { getInstitute } from '../institute.js';
 
@@ -71,7 +71,7 @@ export async function getBatchTrends(context, batchId) {
   const weekStarts = Array.from({ length: TREND_WEEK_COUNT }, (_, index) =>
     addDays(currentMonday, 7 * (index + 1 - TREND_WEEK_COUNT)),
   );
-  const periodStart = fromLocalDateTime(`${weekStarts[0]}T00:00`, timeZone);
+  const periodStart = getDayStart(weekStarts[0], timeZone);
 
   const weeks = await context.db.findAll(sql`
     with weekly_attendance as (

@@ -1,5 +1,5 @@
 import { addMonths, ATTENDED_FRACTION } from '@frontbench/rules/attendance';
-import { fromLocalDateTime } from '@frontbench/rules/dates';
+import { getDayStart } from '@frontbench/rules/dates';
 import { empty, findPage, sql } from '../../db/index.js';
 import { assertCanViewStudent, selectVisibleBatchIds } from '../access/index.js';
 import { getInstitute } from '../institute.js';
@@ -7,7 +7,7 @@ import { getInstitute } from '../institute.js';
 async function buildMonthFilter(context, month) {
   if (!month) return empty;
   const { timeZone } = await getInstitute(context);
-  const getMonthStart = (yearMonth) => fromLocalDateTime(`${yearMonth}-01T00:00`, timeZone);
+  const getMonthStart = (yearMonth) => getDayStart(`${yearMonth}-01`, timeZone);
   return sql`and start_at >= ${getMonthStart(month)} and start_at < ${getMonthStart(addMonths(month, 1))}`;
 }
 

@@ -1,4 +1,4 @@
-import { addDays, fromLocalDateTime } from '@frontbench/rules/dates';
+import { addDays, getDayStart } from '@frontbench/rules/dates';
 import { findPage, sql } from '../../db/index.js';
 import { getInstitute } from '../institute.js';
 import { isActiveBatchOf } from './timetable.js';
@@ -27,9 +27,7 @@ export function selectTimetableEntries(user, start, end) {
 
 export async function listTimetableEntries(context, user, { date, dayCount, ...page }) {
   const { timeZone } = await getInstitute(context);
-  const [start, end] = [date, addDays(date, dayCount)].map((day) =>
-    fromLocalDateTime(`${day}T00:00`, timeZone),
-  );
+  const [start, end] = [date, addDays(date, dayCount)].map((day) => getDayStart(day, timeZone));
   return findPage(context.db, selectTimetableEntries(user, start, end), {
     ...page,
     orderBy: ['start_at', 'id'],

@@ -1,9 +1,8 @@
 import { hasSessionEnded } from '@frontbench/rules/attendance';
 import { REMOVAL_MESSAGE } from '@frontbench/rules/classroom';
-import { isStaff } from '@frontbench/rules/roles';
 import { sql } from '../../db/index.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../errors.js';
-import { selectVisibleBatchIds } from '../access/index.js';
+import { assertMemberTeaches, selectVisibleBatchIds } from '../access/index.js';
 import { getSession } from '../batches/sessions.js';
 
 export function assertNotCancelled(session) {
@@ -21,7 +20,7 @@ export function createNotStartedError() {
 /** Throws unless `user` teaches the session's batch or is an admin. */
 export async function getTaughtSession(context, user, sessionId) {
   const session = await getSession(context, user, sessionId);
-  if (!isStaff(user)) throw new ForbiddenError('Only a teacher of this batch can do this.');
+  assertMemberTeaches(user);
   return session;
 }
 

@@ -62,7 +62,7 @@ export async function lockSubmissionVersion(transaction, user, submissionId, ver
   return submission;
 }
 
-function formatMarks({ marks, maxMarks }) {
+function describeMarks({ marks, maxMarks }) {
   return marks === null ? 'no marks' : `${marks} / ${maxMarks}`;
 }
 
@@ -73,13 +73,13 @@ async function announceReview(context, submission) {
   await notifyUsers(context, [studentId], {
     ...alert,
     title: `${isGraded ? 'Graded' : 'Returned for another try'}: ${assignmentTitle}`,
-    body: joinDetails(isGraded && formatMarks(submission), comment),
+    body: joinDetails(isGraded && describeMarks(submission), comment),
     target: { type: 'assignment', id: assignmentId },
   });
   if (!isGraded) return;
   await notifyParents(context, studentId, {
     ...alert,
-    title: `${studentName} scored ${formatMarks(submission)}`,
+    title: `${studentName} scored ${describeMarks(submission)}`,
     body: assignmentTitle,
     target: { type: 'studentAssignments', id: studentId },
   });
@@ -95,7 +95,7 @@ async function saveReview(transaction, user, previous, { status, marks, comment 
   if (marks !== previous.marks) {
     await recordAuditEntry(transaction, user, {
       category: 'marks',
-      summary: `Assignment “${previous.assignmentTitle}”: from ${formatMarks(previous)} to ${formatMarks(submission)}`,
+      summary: `Assignment “${previous.assignmentTitle}”: from ${describeMarks(previous)} to ${describeMarks(submission)}`,
       subjectUserId: previous.studentId,
     });
   }

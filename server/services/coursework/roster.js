@@ -1,5 +1,5 @@
 import { WORK_STATUS_LABELS } from '@frontbench/rules/assignments';
-import { toLocalDate, toLocalDateTime } from '@frontbench/rules/dates';
+import { formatSpreadsheetTime, toLocalDate } from '@frontbench/rules/dates';
 import { isStaff } from '@frontbench/rules/roles';
 import { containsText, findPage, join, raw, sql } from '../../db/index.js';
 import { describeFiles } from '../files/records.js';
@@ -72,7 +72,7 @@ export async function exportMarks(context, user, assignmentId) {
   const rows = roster.map((row) => ({
     ...row,
     status: WORK_STATUS_LABELS[row.status] ?? 'Missing',
-    submittedAt: row.submittedAt && toLocalDateTime(row.submittedAt, timeZone).replace('T', ' '),
+    submittedAt: row.submittedAt && formatSpreadsheetTime(row.submittedAt, timeZone),
     late: row.late ? 'Yes' : '',
     maxMarks: assignment.maxMarks,
   }));

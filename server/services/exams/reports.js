@@ -1,5 +1,5 @@
 import { countMinutesLate } from '@frontbench/rules/attempts';
-import { formatDateTime } from '@frontbench/rules/dates';
+import { formatSpreadsheetTime } from '@frontbench/rules/dates';
 import { computeScore } from '@frontbench/rules/scoring';
 import { range, round } from 'es-toolkit/math';
 import { findPage, sql } from '../../db/index.js';
@@ -119,7 +119,7 @@ export async function exportRankList(context, user, testId) {
     ...attempt,
     maxScore: test.maxScore,
     percentile: attempt.percentile && round(attempt.percentile, 2),
-    submittedAt: formatDateTime(attempt.submittedAt, timeZone),
+    submittedAt: formatSpreadsheetTime(attempt.submittedAt, timeZone),
     minutesLate: attempt.lateArrivedAt && countMinutesLate(attempt),
   }));
   return { fileName: `${test.title} ranks.csv`, columns: RANK_LIST_COLUMNS, rows };

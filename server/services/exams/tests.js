@@ -1,7 +1,7 @@
 import { isStaff } from '@frontbench/rules/roles';
 import { empty, sql } from '../../db/index.js';
-import { ForbiddenError, NotFoundError } from '../../errors.js';
-import { selectVisibleBatchIds } from '../access/index.js';
+import { NotFoundError } from '../../errors.js';
+import { assertMemberTeaches, selectVisibleBatchIds } from '../access/index.js';
 
 export const TEST_COLUMNS = sql`
   tests.id, tests.batch_id, tests.title, opens_at, closes_at, duration_min, published_at,
@@ -25,7 +25,7 @@ export async function getVisibleTest({ db }, user, testId) {
 /** Passes for the teachers of the test's batch and admins. */
 export async function getManagedTest(context, user, testId) {
   const test = await getVisibleTest(context, user, testId);
-  if (!isStaff(user)) throw new ForbiddenError('Only a teacher of this batch can do this.');
+  assertMemberTeaches(user);
   return test;
 }
 

@@ -1,11 +1,10 @@
-import { addDays, fromLocalDateTime, toLocalDate } from '@frontbench/rules/dates';
+import { addDays, getDayStart, toLocalDate } from '@frontbench/rules/dates';
 import { PAYMENT_METHOD_LABELS } from '@frontbench/rules/invoices';
 import { toMajorUnits } from '@frontbench/rules/money';
-import { findPage, sql } from '../../db/index.js';
+import { findPage, iterateAllPages, sql } from '../../db/index.js';
 import { getInstitute } from '../institute.js';
 import { selectInvoicesWithNames } from './invoices.js';
 
-const EXPORT_PAGE_SIZE = 1000;
 const AMOUNT_COLUMNS = { discount: 'Discount', tax: 'Tax', amount: 'Amount', currency: 'Currency' };
 
 export const DUES_COLUMNS = {
@@ -47,13 +46,8 @@ export async function* streamDuesRows(context) {
       amount_minor, currency, due_date, greatest(${today}::date - due_date, 0) as days_overdue
     from (${selectInvoicesWithNames(sql`unpaid_invoices`)}) as invoices,
       lateral (select (due_at at time zone ${timeZone})::date as due_date) as local`;
-  let cursor;
-  do {
-    const options = { orderBy: ['due_at', 'id'], limit: EXPORT_PAGE_SIZE, cursor };
-    const page = await findPage(context.db, query, options);
-    yield* page.items.map(addMajorAmounts);
-    cursor = page.nextCursor;
-  } while (cursor);
+  const listPage = (page) => findPage(context.db, query, { ...page, orderBy: ['due_at', 'id'] });
+  for await (const invoice of iterateAllPages(listPage)) yield addMajorAmounts(invoice);
 }
 
 /** One row per payment and per refund. A refund is negative and carries its share of the tax. */
@@ -78,9 +72,9 @@ function listLedgerEntries({ db }, startTime, endTime) {
 /** Yields the ledger between two local dates, inclusive, reading one day at a time. */
 export async function* streamLedgerRows(context, { from, to }) {
   const { timeZone } = await getInstitute(context);
-  const getDayStart = (date) => fromLocalDateTime(`${date}T00:00`, timeZone);
   for (let date = from; date <= to; date = addDays(date, 1)) {
-    const rows = await listLedgerEntries(context, getDayStart(date), getDayStart(addDays(date, 1)));
+    const endTime = getDayStart(addDays(date, 1), timeZone);
+    const rows = await listLedgerEntries(context, getDayStart(date, timeZone), endTime);
     for (const row of rows) {
       yield { ...addMajorAmounts(row), date, method: PAYMENT_METHOD_LABELS[row.method] };
     }

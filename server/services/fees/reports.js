@@ -2,7 +2,7 @@ import {
   addDays,
   addMilliseconds,
   DAY_MS,
-  fromLocalDateTime,
+  getDayStart,
   toLocalDate,
 } from '@frontbench/rules/dates';
 import { AGE_BUCKETS } from '@frontbench/rules/invoices';
@@ -64,14 +64,14 @@ function summarizeCollections(rows) {
 /** Payments and refunds between two local dates, inclusive: in total, per day and per method. */
 export async function getCollectionsReport(context, { from, to }) {
   const { timeZone } = await getInstitute(context);
-  const getDayStart = (date) => fromLocalDateTime(`${date}T00:00`, timeZone);
   const rows = await context.db.findAll(sql`
     select paid_on as date, method, payment_count, amount_minor as collected_minor, 0 as refunded_minor
     from daily_collections where paid_on between ${from} and ${to} and payment_count > 0
     union all
     select (refunded_at at time zone ${timeZone})::date, method, 0, 0, sum(amount_minor)
     from refunds
-    where refunded_at >= ${getDayStart(from)} and refunded_at < ${getDayStart(addDays(to, 1))}
+    where refunded_at >= ${getDayStart(from, timeZone)}
+      and refunded_at < ${getDayStart(addDays(to, 1), timeZone)}
     group by 1, 2`);
 
   const rowsByDate = groupBy(rows, (row) => row.date);

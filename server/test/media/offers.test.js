@@ -76,7 +76,7 @@ describe('access', () => {
   });
 
   test.each([
-    ['scheduled', 'not_started'],
+    ['scheduled', 'class_not_started'],
     ['ended', 'class_ended'],
   ])('a class that is %s refuses viewers with %s', async (status, expectedCode) => {
     await server.db.execute(sql`update sessions set status = ${status} where id = ${session.id}`);

@@ -1,3 +1,4 @@
+import { convertIndicDigits } from '@frontbench/rules/digits';
 import { MARK_DECIMALS } from '@frontbench/rules/scoring';
 import { MAX_QUESTIONS, MIN_OPTIONS, OPTION_LETTERS } from '@frontbench/rules/tests';
 import { dropRightWhile } from 'es-toolkit/array';
@@ -52,7 +53,7 @@ export const TEMPLATE_ROWS = [
 
 /** Reads "4", "+4", "0.25", "0,25" or "1/3". Anything else is NaN, the ambiguous "1,250" included. */
 function parseMarks(cell) {
-  const text = cell.normalize('NFKC').replace(/[०-९]/g, (digit) => '०१२३४५६७८९'.indexOf(digit));
+  const text = convertIndicDigits(cell.normalize('NFKC'));
   const fraction = text.match(/^(\d+)\s*[/⁄]\s*([1-9]\d*)$/);
   if (fraction) return round(fraction[1] / fraction[2], MARK_DECIMALS);
   if (!/^\+?(\d*[.,])?\d+(e[+-]?\d+)?$/i.test(text) || /^[1-9]\d*,\d{3}$/.test(text)) return NaN;
