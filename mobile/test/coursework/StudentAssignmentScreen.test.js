@@ -81,6 +81,24 @@ test('refuses a sixth file by name', async () => {
   ).toBeVisible();
 });
 
+test('disables the camera while five files are attached', async () => {
+  await renderAssignment();
+  await attachDocuments(...[1, 2, 3, 4, 5].map((number) => ({ name: `${number}.pdf` })));
+  expect(await screen.findByRole('button', { name: 'Camera', disabled: true })).toBeVisible();
+});
+
+test('decodes no more gallery photos than can be attached', async () => {
+  await renderAssignment();
+  await attachDocuments(...[1, 2, 3].map((number) => ({ name: `${number}.pdf` })));
+  const assets = [1, 2, 3, 4].flatMap((number) => buildPickerResult(`${number}.jpg`).assets);
+  launchImageLibraryAsync.mockResolvedValue({ assets });
+
+  await pressButton('Gallery');
+
+  await screen.findByText('There was room for only 2 photos. The rest were not added.');
+  expect(manipulatorContext.renderAsync).toHaveBeenCalledTimes(2);
+});
+
 test('numbers camera photos', async () => {
   await renderAssignment();
   await pressButton('Camera');

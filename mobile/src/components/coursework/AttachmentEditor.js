@@ -13,8 +13,10 @@ import { usePhotoPicker } from '../photos/usePhotoPicker';
 /** Adds, previews, reorders and removes the items of `uploads` (from useUploads). */
 export default function AttachmentEditor({ uploads, recoveryTarget, isSubmitting }) {
   const { maxBytes } = getUploadLimits(useUser());
+  const isFull = uploads.remainingCount === 0;
   const picker = usePhotoPicker({
     allowsMultiple: true,
+    maxCount: uploads.remainingCount,
     maxGalleryBytes: maxBytes,
     recoveryTarget,
     onPicked: uploads.addFiles,
@@ -39,11 +41,12 @@ export default function AttachmentEditor({ uploads, recoveryTarget, isSubmitting
       <UploadList uploads={uploads} />
       <SourceTiles
         picker={picker}
-        isDisabled={isSubmitting}
+        isDisabled={isSubmitting || isFull}
         extraSources={[{ label: 'Files', icon: 'document-outline', onPress: addDocuments }]}
       />
       <AppText variant="caption">
         Up to {MAX_ASSIGNMENT_FILES} photos or PDFs, {maxBytes / MEGABYTE} MB each.
+        {isFull && ' Remove one to add another.'}
       </AppText>
     </View>
   );

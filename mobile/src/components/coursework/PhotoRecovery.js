@@ -12,7 +12,7 @@ import {
 import { usePickerStore } from '../../stores/pickerStore';
 import { updateSubmissionDraft, useSubmissionDraftStore } from '../../stores/submissionDraftStore';
 import { appendUploadItem, createUploadItem } from '../files/useUploads';
-import { preparePhotos } from '../photos/usePhotoPicker';
+import { preparePhotos } from '../photos/preparePhotos';
 import { showErrorToast } from '../toasts';
 
 async function addToDraft({ assignmentId }, images) {

@@ -82,6 +82,7 @@ export function useControlledUploads({ items, setItems, fileStore, maxCount, lim
     items: items.map((item) => ({ ...item, ...getUploadState(item) })),
     fileUrls: items.map((item) => item.url).filter(Boolean),
     isComplete: !isPreparing && items.every((item) => item.url),
+    remainingCount: Math.max(0, maxCount - items.length),
     setIsPreparing,
     problems,
     addProblems: (newProblems) => setProblems((list) => [...new Set([...list, ...newProblems])]),

@@ -1,25 +1,9 @@
-import { describeOversizedFile } from '@frontbench/rules/files';
 import { useState } from 'react';
 import { CameraPermissionError, captureImage, pickImages } from '../../device/photoPicker';
-import { preparePhoto } from '../../device/photos';
 import { usePickerStore } from '../../stores/pickerStore';
 import { confirmAction } from '../confirmAction';
 import { showErrorToast } from '../toasts';
-
-/** Converts one image at a time, because a decoded photo takes tens of megabytes. */
-export async function preparePhotos(images, { maxEdge, maxBytes = Infinity }) {
-  const photos = [];
-  const problems = [];
-  for (const image of images) {
-    try {
-      if (image.size > maxBytes) problems.push(describeOversizedFile(image.name, maxBytes));
-      else photos.push(await preparePhoto(image, maxEdge));
-    } catch {
-      problems.push(`“${image.name}” is empty or is not a photo that this device can open.`);
-    }
-  }
-  return { photos, problems };
-}
+import { preparePhotos } from './preparePhotos';
 
 /**
  * Calls `onPicked` with a non-empty array of upright local files within `maxEdge` (1600 px by
@@ -29,6 +13,7 @@ export function usePhotoPicker({
   onPicked,
   onProblems = ([firstProblem]) => showErrorToast(firstProblem),
   allowsMultiple = false,
+  maxCount,
   maxEdge,
   maxGalleryBytes,
   recoveryTarget = null,
@@ -40,7 +25,7 @@ export function usePhotoPicker({
       usePickerStore.setState({ recoveryTarget });
       const images = await launchPicker();
       setIsPreparing(true);
-      const { photos, problems } = await preparePhotos(images, { maxEdge, maxBytes });
+      const { photos, problems } = await preparePhotos(images, { maxEdge, maxBytes, maxCount });
       if (photos.length > 0) await onPicked(photos);
       if (problems.length > 0) onProblems(problems);
     } catch (error) {
