@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { mockPickedDocuments } from '../support/deviceMocks';
+import { getDocumentAsync } from 'expo-document-picker';
 import { failWith } from '../support/memoryServer';
 import { pressButton } from '../support/renderApp';
 import { buildQuestion, draftTest, renderEditor } from './support';
@@ -41,4 +42,14 @@ test('refuses more questions than the test has room for', async () => {
   await importFile({ questions: Array(298).fill(buildQuestion('Unit?')), problems: [] });
 
   expect(await screen.findByText('This test has room for 297 more questions.')).toBeVisible();
+});
+
+test('reports a file that the picker cannot read', async () => {
+  await renderEditor(draftTest);
+  getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document.'));
+
+  await pressButton('Import');
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText(/Could not open that file/)).toBeOnTheScreen();
 });

@@ -36,3 +36,12 @@ test('a teacher deletes a group after a confirmation', async () => {
   await pressButton('Delete');
   expect(server.getRequests('DELETE /groups/:id')).toHaveLength(1);
 });
+
+test('a batch without students cannot be split', async () => {
+  await renderApp({
+    user: teacher,
+    path: `batches/${batch.id}?section=groups`,
+    routes: { ...routes, 'GET /batches/:id': { ...batch, studentCount: 0 } },
+  });
+  expect(await screen.findByRole('button', { name: 'Split evenly' })).toBeDisabled();
+});

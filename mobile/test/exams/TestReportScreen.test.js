@@ -14,10 +14,10 @@ const report = {
   distribution: [0, 0, 0, 1, 0, 0, 0, 0, 0, 2],
 };
 
-function renderReport(overrides) {
+function renderReport(overrides, reportOverrides) {
   const routes = {
     'GET /tests/:id': { ...exam, ...overrides },
-    'GET /tests/:id/report': report,
+    'GET /tests/:id/report': { ...report, ...reportOverrides },
     'POST /tests/:id/close': exam,
     'POST /tests/:id/release-key': exam,
   };
@@ -49,4 +49,15 @@ test('releases the key of a closed test', async () => {
   await pressButton('Release answers');
   await pressButton('Release');
   expect(server.getRequests('POST /tests/:id/release-key')).toHaveLength(1);
+});
+
+test.each([
+  [0, 1],
+  [1, 0],
+])('with %i attempts, the menu has %i Delete action', async (runningCount, expectedCount) => {
+  await renderReport({}, { submittedCount: 0, runningCount });
+  await screen.findByText('Writing');
+  await pressButton('Options for Weekly mock');
+  await screen.findByText('Copy to a batch');
+  expect(screen.queryAllByText('Delete test')).toHaveLength(expectedCount);
 });

@@ -4,8 +4,8 @@ import { removeDraft } from '../../stores/testDraftStore';
 import ActionMenu from '../ActionMenu';
 import { confirmAction } from '../confirmAction';
 
-/** The header menu of a stored test. */
-export default function TestActions({ test }) {
+/** The header menu of a stored test. The server refuses to delete one that `hasAttempts`. */
+export default function TestActions({ test, hasAttempts }) {
   const navigation = useNavigation();
   const deletion = useDeleteTest(test.id);
 
@@ -31,7 +31,7 @@ export default function TestActions({ test }) {
       requiresNetwork: true,
       onPress: () => navigation.navigate('TestCopy', { testId: test.id }),
     },
-    {
+    !hasAttempts && {
       label: 'Delete test',
       icon: 'trash-outline',
       isDestructive: true,

@@ -117,7 +117,7 @@ export default function TestEditor({ title, params, draft, storedTest }) {
             isDisabled={questions.length === 0}
             onPress={() => navigation.navigate('TestPreview', params)}
           />
-          {storedTest && <TestActions test={storedTest} />}
+          {storedTest && <TestActions test={storedTest} hasAttempts={isLocked} />}
         </>
       }
       footer={

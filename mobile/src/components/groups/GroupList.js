@@ -22,6 +22,7 @@ function GroupTools({ batch, hasGroups }) {
         icon="shuffle-outline"
         label="Split evenly"
         requiresNetwork
+        isDisabled={batch.studentCount === 0}
         onPress={() => setIsSplitting(true)}
       />
       <Button

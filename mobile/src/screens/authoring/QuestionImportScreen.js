@@ -11,6 +11,7 @@ import QuestionCard from '../../components/exams/QuestionCard';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import StatTiles from '../../components/StatTiles';
+import { showErrorToast } from '../../components/toasts';
 import { pickDocuments } from '../../device/documentPicker';
 import { appendQuestions } from '../../stores/testDraftStore';
 import styles from '../../styles/authoring/editorStyles';
@@ -41,9 +42,13 @@ function QuestionImport({ draftKey, draft, returnToEditor }) {
     : fileImport.error?.message;
 
   async function chooseFile() {
-    // Phones report no type for .gift, and several different ones for .csv.
-    const [file] = await pickDocuments({ types: ['*/*'] });
-    if (file) fileImport.mutate(file);
+    try {
+      // Phones report no type for .gift, and several different ones for .csv.
+      const [file] = await pickDocuments({ types: ['*/*'] });
+      if (file) fileImport.mutate(file);
+    } catch {
+      showErrorToast('Could not open that file. Try again, or choose another.');
+    }
   }
 
   function addQuestions() {

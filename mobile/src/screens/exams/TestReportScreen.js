@@ -1,6 +1,6 @@
 import { getTestStatus, isKeyReleased } from '@frontbench/rules/tests';
 import { useNavigation } from '@react-navigation/native';
-import { useTest } from '../../api/exams';
+import { useTest, useTestReport } from '../../api/exams';
 import TestActions from '../../components/authoring/TestActions';
 import Button from '../../components/Button';
 import { CloseTestButton, ReleaseKeyButton } from '../../components/exams/TestControls';
@@ -50,6 +50,7 @@ function TestReport({ testQuery }) {
 
 function HeaderActions({ test }) {
   const navigation = useNavigation();
+  const { submittedCount = 0, runningCount = 0 } = useTestReport(test.id, false).data ?? {};
   return (
     <>
       <IconButton
@@ -59,7 +60,7 @@ function HeaderActions({ test }) {
         requiresNetwork
         onPress={() => navigation.navigate('TestEditor', { testId: test.id })}
       />
-      <TestActions test={test} />
+      <TestActions test={test} hasAttempts={submittedCount + runningCount > 0} />
     </>
   );
 }
