@@ -20,6 +20,11 @@ export function useStoredAttempt(testId) {
   return useAttemptStore((attempts) => attempts[testId]);
 }
 
+/** The paper of the attempt at `testId`. An attempt cannot be shown without it. */
+export function useStoredPaper(testId) {
+  return usePaperStore((papers) => papers[testId]);
+}
+
 /** The id of the test that was started last on this device and is not submitted yet, if any. */
 export function useUnsubmittedTestId() {
   return useAttemptStore((attempts) => Object.keys(attempts).pop());
@@ -40,6 +45,10 @@ export function getRemainingMs({ countdown }) {
 /** True once the answers can no longer change. */
 export function isFrozen(attempt) {
   return attempt.isFinished || getRemainingMs(attempt) === 0;
+}
+
+export function countAnswered({ answers }) {
+  return answers.filter((answer) => answer !== null).length;
 }
 
 export function hasUnsentAnswers() {

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useAreAttemptsLoaded, usePaperStore, useStoredAttempt } from '../../stores/attemptStore';
+import { useAreAttemptsLoaded, useStoredAttempt, useStoredPaper } from '../../stores/attemptStore';
 import LoadingState from '../LoadingState';
 import Screen from '../Screen';
 
@@ -9,8 +9,9 @@ export default function AttemptRedirect({ testId, children }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const areAttemptsLoaded = useAreAttemptsLoaded();
-  const hasPaper = usePaperStore((papers) => testId in papers);
-  const hasAttempt = Boolean(useStoredAttempt(testId)) && hasPaper;
+  const attempt = useStoredAttempt(testId);
+  const paper = useStoredPaper(testId);
+  const hasAttempt = Boolean(attempt && paper);
 
   useEffect(() => {
     if (hasAttempt && isFocused) navigation.replace('TestAttempt', { testId });

@@ -1,8 +1,5 @@
+import { countAnswered } from '../../stores/attemptStore';
 import StatTiles from '../StatTiles';
-
-export function countAnswered({ answers }) {
-  return answers.filter((answer) => answer !== null).length;
-}
 
 export default function AttemptTotals({ attempt }) {
   const answeredCount = countAnswered(attempt);

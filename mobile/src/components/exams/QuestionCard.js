@@ -57,7 +57,7 @@ export default function QuestionCard({
   title,
   question,
   formulae,
-  explanationFormulae,
+  explanationFormulae = formulae,
   answer = null,
   showsKey = false,
   onAnswer,

@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
+  countAnswered,
   invalidateAttempts,
   openQuestion,
   setAnswer,
@@ -15,7 +16,7 @@ import IconButton from '../IconButton';
 import ProgressBar from '../ProgressBar';
 import Screen from '../Screen';
 import AttemptTimer from './AttemptTimer';
-import AttemptTotals, { countAnswered } from './AttemptTotals';
+import AttemptTotals from './AttemptTotals';
 import LeaveAttemptGuard from './LeaveAttemptGuard';
 import QuestionCard from './QuestionCard';
 import QuestionGrid from './QuestionGrid';

@@ -1,9 +1,8 @@
 import { formatCount } from '@frontbench/rules/text';
-import { finishAttempt } from '../../stores/attemptStore';
+import { countAnswered, finishAttempt } from '../../stores/attemptStore';
 import AppText from '../AppText';
 import Button from '../Button';
 import Dialog from '../Dialog';
-import { countAnswered } from './AttemptTotals';
 
 /** Unlike confirmAction, this closes with the attempt if time runs out while it is open. */
 export default function SubmitDialog({ attempt, onDismiss }) {

@@ -10,12 +10,13 @@ import DraftLoader from '../../components/authoring/DraftLoader';
 import FormulaHelp from '../../components/authoring/FormulaHelp';
 import MarksFields from '../../components/authoring/MarksFields';
 import OptionFields from '../../components/authoring/OptionFields';
-import QuestionPicture, { usePictureUpload } from '../../components/authoring/QuestionPicture';
+import QuestionPicture from '../../components/authoring/QuestionPicture';
 import SuggestionField from '../../components/authoring/SuggestionField';
-import UploadList from '../../components/files/UploadList';
+import { usePictureUpload } from '../../components/authoring/usePictureUpload';
 import { useTextSelection } from '../../components/authoring/useTextSelection';
 import Button from '../../components/Button';
 import QuestionCard from '../../components/exams/QuestionCard';
+import UploadList from '../../components/files/UploadList';
 import TextField from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import Notice from '../../components/Notice';
@@ -37,7 +38,7 @@ function FormulaPreview({ question }) {
         title="Preview"
         question={question}
         formulae={formulae}
-        explanationFormulae={formulae}
+
         showsKey
       />
     </View>

@@ -101,7 +101,7 @@ function QuestionImport({ draftKey, draft, returnToEditor }) {
             question={item}
 
             formulae={formulae}
-            explanationFormulae={formulae}
+
             showsKey
           />
         )}

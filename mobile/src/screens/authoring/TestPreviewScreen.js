@@ -69,7 +69,7 @@ function PaperPreview({ title, questions = [] }) {
         title={`Question ${index + 1} of ${questions.length}`}
         question={questions[index]}
         formulae={formulae}
-        explanationFormulae={formulae}
+
         answer={answer}
         onAnswer={showsKey ? undefined : setAnswer}
         showsKey={showsKey}

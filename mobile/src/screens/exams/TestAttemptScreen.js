@@ -7,8 +7,8 @@ import Screen from '../../components/Screen';
 import {
   isFrozen,
   useAreAttemptsLoaded,
-  usePaperStore,
   useStoredAttempt,
+  useStoredPaper,
 } from '../../stores/attemptStore';
 
 export default function TestAttemptScreen({ navigation, route }) {
@@ -16,7 +16,7 @@ export default function TestAttemptScreen({ navigation, route }) {
   const areAttemptsLoaded = useAreAttemptsLoaded();
   const isFocused = useIsFocused();
   const attempt = useStoredAttempt(testId);
-  const paper = usePaperStore((papers) => papers[testId]);
+  const paper = useStoredPaper(testId);
   const hasAttempt = Boolean(attempt && paper);
   const hadAttemptRef = useRef(false);
 
