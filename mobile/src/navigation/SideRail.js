@@ -1,4 +1,3 @@
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useInstitute } from '../api/institute';
@@ -11,7 +10,8 @@ import { useIsWide } from '../hooks/useIsWide';
 import { useUser } from '../stores/authStore';
 import { layout } from '../styles/layout';
 import styles from '../styles/navigationStyles';
-import { colors } from '../styles/theme';
+import { colors, MAX_HEADER_FONT_SCALE } from '../styles/theme';
+import { getActiveTabName } from './activeTab';
 import { isImmersiveScreen } from './registry';
 import { TAB_NAMES_BY_ROLE, useTabAppearance } from './tabs';
 import { createOpenTabAction } from './useOpenScreen';
@@ -28,7 +28,12 @@ function RailItem({ name, isActive, onPress }) {
       onPress={onPress}
     >
       <Icon name={icon} size={22} color={color} />
-      <AppText variant="strong" color={color} style={layout.fill}>
+      <AppText
+        variant="strong"
+        color={color}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={layout.fill}
+      >
         {label}
       </AppText>
       <CountBadge count={unreadCount} />
@@ -43,18 +48,23 @@ export default function SideRail({ stackState, navigation }) {
   const isWide = useIsWide();
   if (!isWide || isImmersiveScreen(stackState.routes[stackState.index].name, role)) return null;
 
-  const tabNames = TAB_NAMES_BY_ROLE[role];
-  const activeTabName = getFocusedRouteNameFromRoute(stackState.routes[0]) ?? tabNames[0];
+  const activeTabName = getActiveTabName(stackState, role);
   return (
     <SafeAreaView edges={['top', 'left']} role="navigation" style={styles.rail}>
       <View style={styles.railBrand}>
         <InstituteLogo size={36} />
-        <AppText variant="strong" color={colors.goldOnDark} numberOfLines={2} style={layout.fill}>
+        <AppText
+          variant="strong"
+          color={colors.goldOnDark}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={layout.fill}
+        >
           {institute.name}
         </AppText>
       </View>
       <View role="tablist" style={layout.tightStack}>
-        {tabNames.map((name) => (
+        {TAB_NAMES_BY_ROLE[role].map((name) => (
           <RailItem
             key={name}
             name={name}
