@@ -6,7 +6,7 @@ import { hasContent } from '../stores/messageDraftStore';
 import styles from '../styles/components/composerStyles';
 import { layout } from '../styles/layout';
 import previewStyles from '../styles/photos/previewStyles';
-import { colors } from '../styles/theme';
+import { colors, MAX_FOOTER_FONT_SCALE } from '../styles/theme';
 import ActionSheet from './ActionSheet';
 import AppText from './AppText';
 import TextBox from './forms/TextBox';
@@ -93,7 +93,11 @@ export default function MessageComposer({
   return (
     <View style={styles.composer}>
       {attempt && !isSending && (
-        <Notice tone="danger" message={`Not sent. ${sendError?.message ?? 'Send it again.'}`} />
+        <Notice
+          tone="danger"
+          maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
+          message={`Not sent. ${sendError?.message ?? 'Send it again.'}`}
+        />
       )}
       {photo && (
         <View style={layout.row}>

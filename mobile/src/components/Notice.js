@@ -4,12 +4,14 @@ import { layout } from '../styles/layout';
 import { tones } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import { useScreenReaderAlert } from './useScreenReaderAlert';
 
 /** An inline message. Screen readers announce one whose tone is danger. */
-export default function Notice({ message, tone = 'warning', icon, action }) {
+export default function Notice({ message, tone = 'warning', icon, action, maxFontSizeMultiplier }) {
   const { background, foreground } = tones[tone];
   const isError = tone === 'danger';
   const defaultIcon = isError ? 'alert-circle-outline' : 'information-circle-outline';
+  useScreenReaderAlert(isError && message);
   return (
     <View
       role={isError ? 'alert' : undefined}
@@ -17,7 +19,11 @@ export default function Notice({ message, tone = 'warning', icon, action }) {
     >
       <View style={[layout.row, styles.noticeMessage]}>
         <Icon name={icon ?? defaultIcon} color={foreground} />
-        <AppText color={foreground} style={layout.fill}>
+        <AppText
+          color={foreground}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={layout.fill}
+        >
           {message}
         </AppText>
       </View>

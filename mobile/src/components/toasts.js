@@ -8,8 +8,10 @@ import { colors, spacing } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import { useScreenReaderAlert } from './useScreenReaderAlert';
 
 function ToastCard({ type, icon, color, text1, text2, onPress, isVisible }) {
+  useScreenReaderAlert(isVisible && text1);
   if (!isVisible) return null;
   return (
     <Touchable

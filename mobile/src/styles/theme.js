@@ -8,8 +8,10 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { sm: 12, md: 16, lg: 20, control: 24, header: 28, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
-// The header does not scroll, so its text must leave room for the content.
+// Headers and the side rail do not scroll, so their text must leave room for the content.
 export const MAX_HEADER_FONT_SCALE = 1.5;
+// A footer's error message must fit above the keyboard, with the button that retries.
+export const MAX_FOOTER_FONT_SCALE = 1.3;
 export const CONTENT_MAX_WIDTH = 840;
 export const cardShadow = { boxShadow: `0 1px 4px ${colors.shadow}` };
 

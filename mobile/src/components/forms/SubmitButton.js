@@ -1,3 +1,4 @@
+import { MAX_FOOTER_FONT_SCALE } from '../../styles/theme';
 import Button from '../Button';
 import Notice from '../Notice';
 
@@ -6,7 +7,13 @@ export default function SubmitButton({ form, label, ...buttonProps }) {
   const { submitError } = form;
   return (
     <>
-      {submitError && <Notice tone="danger" message={submitError.message} />}
+      {submitError && (
+        <Notice
+          tone="danger"
+          maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
+          message={submitError.message}
+        />
+      )}
       <Button
         label={submitError?.isRetryable ? 'Try again' : label}
         requiresNetwork
