@@ -1,7 +1,7 @@
 import { FlatList, View } from 'react-native';
 import styles from '../styles/components/listStyles';
 import { layout } from '../styles/layout';
-import Button from './Button';
+import { getPagingProps } from './getPagingProps';
 import QueryState, { hasUsableData } from './QueryState';
 import StaleDataNotice, { isShowingStaleData } from './StaleDataNotice';
 import { useRefreshControl } from './useRefreshControl';
@@ -29,10 +29,6 @@ export default function PagedList({
 }) {
   const items = hasUsableData(query) ? query.data.items : [];
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
-
   function renderRow({ item, index }) {
     const row = renderItem(item, index, items);
     if (!isGrouped) return <View style={styles.separateItem}>{row}</View>;
@@ -50,7 +46,6 @@ export default function PagedList({
       renderItem={renderRow}
       tabIndex={0}
       initialNumToRender={14}
-      onEndReached={query.isError ? undefined : loadNextPage}
       refreshControl={useRefreshControl()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, styles.listContent]}
@@ -61,18 +56,7 @@ export default function PagedList({
         </View>
       }
       ListEmptyComponent={<QueryState query={query}>{() => emptyState}</QueryState>}
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <Button
-            variant="text"
-            label="Show more"
-            requiresNetwork
-            isLoading={query.isFetchingNextPage}
-            onPress={loadNextPage}
-            style={styles.listFooter}
-          />
-        ) : null
-      }
+      {...getPagingProps(query, 'Show more')}
     />
   );
 }

@@ -6,8 +6,8 @@ import { useUser } from '../../stores/authStore';
 import styles from '../../styles/chat/chatStyles';
 import { layout } from '../../styles/layout';
 import AppText from '../AppText';
-import Button from '../Button';
 import ChatBubble from '../ChatBubble';
+import { getPagingProps } from '../getPagingProps';
 import PhotoPreview from '../photos/PhotoPreview';
 
 const MessageItem = memo(function MessageItem({ message, previousSentAt }) {
@@ -38,11 +38,6 @@ const MessageItem = memo(function MessageItem({ message, previousSentAt }) {
 /** Shows the newest message at the bottom, and loads earlier pages on scrolling up. */
 export default function MessageList({ query }) {
   const messages = query.data.items;
-
-  function loadEarlierPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
-
   return (
     <FlatList
       inverted
@@ -52,20 +47,9 @@ export default function MessageList({ query }) {
       renderItem={({ item, index }) => (
         <MessageItem message={item} previousSentAt={messages[index + 1]?.sentAt} />
       )}
-      onEndReached={query.isError ? undefined : loadEarlierPage}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, styles.messageList]}
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <Button
-            variant="text"
-            label="Show earlier messages"
-            requiresNetwork
-            isLoading={query.isFetchingNextPage}
-            onPress={loadEarlierPage}
-          />
-        ) : null
-      }
+      {...getPagingProps(query, 'Show earlier messages')}
     />
   );
 }
