@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { student, TEST_NOW } from '../support/records';
 import { pressButton, renderApp } from '../support/renderApp';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const FEED = { createdAt: TEST_NOW, url: 'https://institute.test/calendar/secret.ics' };
 
@@ -19,6 +22,16 @@ test('shows a newly made link', async () => {
   await pressButton('Make my link');
 
   expect(await screen.findByText(FEED.url)).toBeVisible();
+});
+
+test('reports a copy that the clipboard refused', async () => {
+  setStringAsync.mockResolvedValue(false);
+  await renderFeed(null);
+  await pressButton('Make my link');
+
+  await pressButton('Copy link');
+
+  expect(await screen.findByText(/^Could not copy the link/)).toBeOnTheScreen();
 });
 
 test('revokes the link after a confirmation', async () => {

@@ -11,9 +11,12 @@ import { showErrorToast, showSuccessToast } from '../../components/toasts';
 import { useDateFormat } from '../../hooks/useDateFormat';
 
 function FeedLinkCard({ url }) {
+  // Android has no built-in handler for the webcal scheme.
+  const canSubscribe = Platform.OS === 'ios';
+
   async function copyLink() {
-    await setStringAsync(url);
-    showSuccessToast('Link copied');
+    if (await setStringAsync(url)) showSuccessToast('Link copied');
+    else showErrorToast('Could not copy the link. Select it and copy it yourself.');
   }
 
   async function subscribeInCalendar() {
@@ -34,9 +37,13 @@ function FeedLinkCard({ url }) {
         In your calendar, add a calendar “from URL” and paste this link. For Google Calendar, do it
         on the website. The link is shown only now, and anyone who has it can see your timetable.
       </AppText>
-      {/* Android has no built-in handler for the webcal scheme. */}
-      {Platform.OS === 'ios' && <Button label="Add to Calendar" onPress={subscribeInCalendar} />}
-      <Button icon="copy-outline" label="Copy link" onPress={copyLink} />
+      {canSubscribe && <Button label="Add to Calendar" onPress={subscribeInCalendar} />}
+      <Button
+        variant={canSubscribe ? 'secondary' : 'primary'}
+        icon="copy-outline"
+        label="Copy link"
+        onPress={copyLink}
+      />
     </Card>
   );
 }
@@ -69,12 +76,14 @@ export default function CalendarFeedScreen() {
                 variant="secondary"
                 label="Make a new link"
                 requiresNetwork
+                isLoading={createFeed.isPending}
                 onPress={() => endCurrentLink('Replace link', createFeed)}
               />
               <Button
                 variant="dangerText"
                 label="Turn the link off"
                 requiresNetwork
+                isLoading={revokeFeed.isPending}
                 onPress={() => endCurrentLink('Turn off', revokeFeed)}
               />
             </Card>
