@@ -20,6 +20,7 @@ export default function ActionSheet({ title, actions, onDismiss }) {
             key={action.label}
             icon={action.icon}
             iconTone={action.isDestructive ? 'danger' : 'success'}
+            keepsIcon
             title={action.label}
             hasChevron={false}
             isDisabled={action.requiresNetwork && !isOnline}

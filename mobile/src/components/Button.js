@@ -6,6 +6,8 @@ import { colors } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
+// 12% opacity, as the last two digits of a hexadecimal colour.
+const RIPPLE_ALPHA = '1F';
 const FILLED = { inactiveStyle: styles.inactiveFilled };
 
 const VARIANTS = {
@@ -45,7 +47,7 @@ export default function Button({
       role="button"
       accessibilityLabel={label}
       disabled={isInactive}
-      rippleColor={`${activeColor}1F`}
+      rippleColor={activeColor + RIPPLE_ALPHA}
       style={[
         styles.button,
         styles[variant],

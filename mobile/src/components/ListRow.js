@@ -10,11 +10,13 @@ import { useHasLargeText } from './useHasLargeText';
 /**
  * `leading` replaces the icon tile and `trailing` is a badge or a value. `action` is a separate
  * control beside the pressable area. `children` go below the subtitle.
- * With large text, the row omits its icon tile, truncates nothing and puts `trailing` below.
+ * With large text, the row truncates nothing, puts `trailing` below, and omits its icon tile
+ * unless `keepsIcon` is set.
  */
 export default function ListRow({
   icon,
   iconTone = 'success',
+  keepsIcon = false,
   leading,
   title,
   titleLineCount = 2,
@@ -36,7 +38,7 @@ export default function ListRow({
         {...(onPress && { onPress, disabled: isDisabled })}
       >
         {leading}
-        {icon && !hasLargeText && (
+        {icon && (keepsIcon || !hasLargeText) && (
           <View style={[styles.iconTile, { backgroundColor: background }]}>
             <Icon name={icon} color={foreground} />
           </View>

@@ -6,7 +6,7 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { TabContext } from '../navigation/TabContext';
 import styles from '../styles/components/screenStyles';
 import { layout } from '../styles/layout';
-import QueryState from './QueryState';
+import QueryState, { hasUsableData } from './QueryState';
 import ScreenHeader from './ScreenHeader';
 import StaleDataNotice from './StaleDataNotice';
 import { useRefreshControl } from './useRefreshControl';
@@ -42,6 +42,7 @@ export default function Screen({
   const bottomInset = { paddingBottom: isInTab || isKeyboardVisible ? 0 : insets.bottom };
   const column = !isFullWidth && layout.column;
   const content = query ? <QueryState query={query}>{children}</QueryState> : children;
+  const showsQueryState = query && !hasUsableData(query);
 
   return (
     // Edge-to-edge Android does not resize for the keyboard, so both platforms need padding.
@@ -56,7 +57,7 @@ export default function Screen({
         />
       )}
       <View style={[layout.fill, sideInsets, !footer && bottomInset]}>
-        {isScrollable ? (
+        {isScrollable || showsQueryState ? (
           <ScrollView
             ref={scrollRef}
             tabIndex={0}

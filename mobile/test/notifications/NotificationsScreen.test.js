@@ -33,6 +33,12 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
+test('labels an unread notification as new', async () => {
+  await renderInbox();
+
+  expect(await screen.findByText('New')).toBeVisible();
+});
+
 test('opening a notification marks it read', async () => {
   const { server } = await renderInbox();
 

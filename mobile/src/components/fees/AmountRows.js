@@ -9,7 +9,7 @@ export default function AmountRows({ rows }) {
       {rows.map(({ label, value }, index) => {
         const variant = index === rows.length - 1 ? 'strong' : 'body';
         return (
-          <View key={index} style={styles.amountRow} accessible>
+          <View key={index} style={styles.row} accessible>
             <AppText variant={variant} style={styles.amountLabel}>
               {label}
             </AppText>

@@ -8,8 +8,10 @@ export default function DetailRows({ details }) {
   return (
     <View style={styles.rows}>
       {details.map(({ label, value }) => (
-        <View key={label} style={styles.detailRow} accessible>
-          <AppText variant="caption">{label}</AppText>
+        <View key={label} style={styles.row} accessible>
+          <AppText variant="caption" style={styles.detailLabel}>
+            {label}
+          </AppText>
           <AppText variant="caption" color={colors.ink} selectable style={styles.detailValue}>
             {value}
           </AppText>

@@ -38,8 +38,8 @@ export default function DueInvoiceCard({ invoice }) {
   return (
     <Card tone="cream">
       <View>
-        <View style={layout.row}>
-          <AppText variant="caption" style={layout.fill}>
+        <View style={layout.spreadRow}>
+          <AppText variant="caption" style={layout.shrink}>
             {invoice.description}
           </AppText>
           <InvoiceBadge invoice={invoice} />

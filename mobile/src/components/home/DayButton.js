@@ -1,12 +1,9 @@
 import { formatLongDate } from '@frontbench/rules/dates';
 import { View } from 'react-native';
-import styles from '../../styles/home/calendarStyles';
+import styles, { MAX_CALENDAR_FONT_SCALE } from '../../styles/home/calendarStyles';
 import { colors } from '../../styles/theme';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
-
-// Seven days must fit one row at any text size.
-const MAX_FONT_SCALE = 1.4;
 
 /** One YYYY-MM-DD `date`. With `weekdayLabel` it is drawn for the header's week strip. */
 export default function DayButton({ date, weekdayLabel, isSelected, isBusy, onPress }) {
@@ -26,7 +23,7 @@ export default function DayButton({ date, weekdayLabel, isSelected, isBusy, onPr
         <AppText
           variant="caption"
           color={isSelected ? colors.board : colors.inkOnDark}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
         >
           {weekdayLabel}
         </AppText>
@@ -34,7 +31,7 @@ export default function DayButton({ date, weekdayLabel, isSelected, isBusy, onPr
       <AppText
         variant={weekdayLabel ? 'heading' : 'body'}
         color={color}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
       >
         {Number(date.slice(-2))}
       </AppText>

@@ -1,6 +1,6 @@
 import { WEEKDAY_LABELS } from '@frontbench/rules/dates';
 import { View } from 'react-native';
-import styles from '../../styles/home/calendarStyles';
+import styles, { MAX_CALENDAR_FONT_SCALE } from '../../styles/home/calendarStyles';
 import { layout } from '../../styles/layout';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
@@ -11,7 +11,12 @@ export default function MonthHeader({ month, addMonth }) {
     <>
       <View style={layout.row}>
         <IconButton icon="chevron-back" label="Previous month" onPress={() => addMonth(-1)} />
-        <AppText variant="heading" isCentered style={layout.fill}>
+        <AppText
+          variant="heading"
+          isCentered
+          maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+          style={layout.fill}
+        >
           {month.toString('MMMM yyyy')}
         </AppText>
         <IconButton icon="chevron-forward" label="Next month" onPress={() => addMonth(1)} />
@@ -22,7 +27,7 @@ export default function MonthHeader({ month, addMonth }) {
             key={label}
             variant="caption"
             isCentered
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
             style={layout.fill}
           >
             {label}

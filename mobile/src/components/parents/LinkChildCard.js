@@ -28,7 +28,9 @@ export default function LinkChildCard({ inviteCode = '', onClaimed }) {
       {STEPS.map((step, index) => (
         <View key={step} style={styles.step}>
           <View style={styles.stepNumber}>
-            <AppText variant="label">{index + 1}</AppText>
+            <AppText variant="label" allowFontScaling={false}>
+              {index + 1}
+            </AppText>
           </View>
           <AppText style={layout.fill}>{step}</AppText>
         </View>

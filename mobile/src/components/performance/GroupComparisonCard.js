@@ -8,21 +8,34 @@ import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
 import ProgressBar from '../ProgressBar';
+import { useHasLargeText } from '../useHasLargeText';
 
 function ScoreBar({ label, score, maxScore, color }) {
-  const fraction = computePercentage(score, maxScore) / 100;
-  // Columns that grow with the text keep the three bars on one scale.
+  const hasLargeText = useHasLargeText();
   const { fontScale } = useWindowDimensions();
-  const scaleColumn = (style) => [style, { minWidth: style.minWidth * fontScale }];
+  // Columns that grow with the text keep the three bars on one scale.
+  const labelColumn = [styles.barLabel, { width: styles.barLabel.minWidth * fontScale }];
+  const valueColumn = [styles.barValue, { minWidth: styles.barValue.minWidth * fontScale }];
+  const bar = (
+    <ProgressBar
+      label={label}
+      fraction={computePercentage(score, maxScore) / 100}
+      color={color}
+      style={!hasLargeText && styles.bar}
+    />
+  );
   return (
-    <View accessible role="group" aria-label={`${label} ${formatMarks(score)}`} style={layout.row}>
-      <AppText numberOfLines={1} style={scaleColumn(styles.barLabel)}>
-        {label}
-      </AppText>
-      <ProgressBar label={label} fraction={fraction} color={color} style={styles.bar} />
-      <AppText variant="strong" style={scaleColumn(styles.barValue)}>
-        {formatMarks(score)}
-      </AppText>
+    <View accessible role="group" aria-label={`${label} ${formatMarks(score)}`}>
+      <View style={layout.row}>
+        <AppText numberOfLines={1} style={hasLargeText ? layout.fill : labelColumn}>
+          {label}
+        </AppText>
+        {!hasLargeText && bar}
+        <AppText variant="strong" style={valueColumn}>
+          {formatMarks(score)}
+        </AppText>
+      </View>
+      {hasLargeText && bar}
     </View>
   );
 }

@@ -27,6 +27,7 @@ export default function ResultRow({ result }) {
   return (
     <ListRow
       icon={isMissed ? 'timer-outline' : 'ribbon-outline'}
+      iconTone={isMissed ? 'neutral' : 'success'}
       title={result.title}
       subtitle={joinDetails(result.courseTitle, formatDay(result.submittedAt ?? result.endedAt))}
       trailing={

@@ -17,10 +17,12 @@ function getGroupPercentage({ groups, maxScore }) {
 
 function LegendEntry({ label, color }) {
   return (
-    <>
+    <View style={[layout.row, layout.shrink]}>
       <View style={[styles.legendLine, { backgroundColor: color }]} />
-      <AppText variant="caption">{label}</AppText>
-    </>
+      <AppText variant="caption" numberOfLines={1} style={layout.shrink}>
+        {label}
+      </AppText>
+    </View>
   );
 }
 
@@ -51,7 +53,7 @@ export default function ScoreTrendCard({ results, studentLabel = 'You' }) {
         <AppText variant="strong" role="heading" aria-level={2}>
           Score trend
         </AppText>
-        <View style={layout.row}>
+        <View style={[layout.wrappingRow, layout.shrink]}>
           <LegendEntry label={studentLabel} color={ownSeries.color} />
           {hasGroupSeries && <LegendEntry label="Group" color={groupSeries.color} />}
         </View>

@@ -17,6 +17,7 @@ export default function ChangeContactScreen({ navigation, route }) {
   const { channel } = route.params;
   const { title, schema, Field } = CHANNELS[channel];
   const user = useUser();
+  const currentAddress = channel === 'phone' ? (user.formattedPhone ?? user.phone) : user.email;
   const codeRequest = useCodeRequest({
     schema,
     defaultValues: { [channel]: '', currentPassword: '' },
@@ -36,7 +37,7 @@ export default function ChangeContactScreen({ navigation, route }) {
         />
       ) : (
         <FormStep
-          title={user[channel] ?? 'Not added yet'}
+          title={currentAddress ?? 'Not added yet'}
           description="You can sign in with it. Only you and the office can see it."
         >
           <Field

@@ -1,41 +1,22 @@
-import { FAMILY_ROLES, MEMBER_ROLES, ROLE_LABELS } from '@frontbench/rules/roles';
-import { joinDetails } from '@frontbench/rules/text';
-import { ActivityIndicator, View } from 'react-native';
+import { FAMILY_ROLES, MEMBER_ROLES } from '@frontbench/rules/roles';
+import { ActivityIndicator } from 'react-native';
 import { useFileExport } from '../../api/files';
 import { useIsOnline } from '../../api/hooks';
 import { useInstitute } from '../../api/institute';
 import DeletionRow from '../../components/accounts/DeletionRow';
+import IdentityCard from '../../components/accounts/IdentityCard';
 import SignOutButton from '../../components/accounts/SignOutButton';
-import AppText from '../../components/AppText';
-import Avatar from '../../components/Avatar';
-import Card from '../../components/Card';
-import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useUser } from '../../stores/authStore';
-import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
 
 function ScreenRow({ screen, params, ...rowProps }) {
   const openScreen = useOpenScreen();
   return <ListRow onPress={() => openScreen(screen, params)} {...rowProps} />;
-}
-
-function IdentityCard({ user, onEdit }) {
-  const institute = useInstitute();
-  return (
-    <Card tone="cream" style={[layout.row, layout.stack]}>
-      <Avatar name={user.name} photoUrl={user.photoUrl} size={60} />
-      <View style={layout.fill}>
-        <AppText variant="title">{user.name}</AppText>
-        <AppText variant="caption">{joinDetails(ROLE_LABELS[user.role], institute.name)}</AppText>
-      </View>
-      <IconButton icon="create-outline" label="Edit name and photo" onPress={onEdit} />
-    </Card>
-  );
 }
 
 function ShortcutRows({ user: { id, role } }) {

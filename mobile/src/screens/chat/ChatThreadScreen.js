@@ -29,13 +29,14 @@ export default function ChatThreadScreen({ route }) {
   const threadQuery = useThread(threadId);
   const messagesQuery = useMessages(threadId);
   const thread = hasUsableData(threadQuery) ? threadQuery.data : null;
+  const hasMessages = hasUsableData(messagesQuery) && messagesQuery.data.items.length > 0;
   const newestUnread = messagesQuery.data?.items.find(
     ({ senderId, readAt }) => senderId !== user.id && !readAt,
   );
   useReadMark(threadId, newestUnread?.id);
 
-  function renderMessages({ items }) {
-    if (items.length > 0) return <MessageList query={messagesQuery} />;
+  function renderMessages() {
+    if (hasMessages) return <MessageList query={messagesQuery} />;
     return (
       <EmptyState
         icon="chatbubble-outline"
@@ -50,7 +51,7 @@ export default function ChatThreadScreen({ route }) {
       title={thread?.contactName ?? 'Chat'}
       subtitle={thread && describeContact(thread, user)}
       query={threadQuery}
-      isScrollable={false}
+      isScrollable={!hasMessages}
       footer={
         thread && (
           <>

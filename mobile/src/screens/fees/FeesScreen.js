@@ -25,7 +25,7 @@ function ChildFeesScreen({ navigation }) {
   return (
     <Screen
       title="Fees"
-      isScrollable={false}
+      isScrollable={!studentId}
       query={selection.linksQuery}
       headerContent={studentId && <ChildSwitcher selection={selection} />}
     >

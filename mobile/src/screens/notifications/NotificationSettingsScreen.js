@@ -6,20 +6,24 @@ import AppText from '../../components/AppText';
 import Toggle from '../../components/forms/Toggle';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { useUser } from '../../stores/authStore';
 import { layout } from '../../styles/layout';
 import styles from '../../styles/notifications/settingsStyles';
 
 const CHANNEL_LABELS = { inApp: 'In app', email: 'E-mail' };
+// A column is as wide as its switch at any text size.
+const MAX_COLUMN_LABEL_FONT_SCALE = 1.3;
 
 function SettingRow({ setting }) {
   const { label, isEmailOnly } = NOTIFICATION_KINDS[setting.kind];
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const updateSetting = useUpdateNotificationSetting(setting.kind);
   const values = { ...setting, ...(updateSetting.isPending && updateSetting.variables) };
   return (
     <View style={styles.row}>
-      <AppText variant="strong" style={layout.fill}>
+      <AppText variant="strong" style={hasLargeText ? styles.fullWidthLabel : layout.fill}>
         {label}
       </AppText>
       {Object.entries(CHANNEL_LABELS).map(([channel, channelLabel]) => (
@@ -51,10 +55,11 @@ export default function NotificationSettingsScreen() {
           </AppText>
           <RowGroup>
             <View style={styles.row}>
-              <View style={layout.fill} />
               {Object.values(CHANNEL_LABELS).map((channelLabel) => (
                 <View key={channelLabel} style={styles.channelColumn}>
-                  <AppText variant="caption">{channelLabel}</AppText>
+                  <AppText variant="caption" maxFontSizeMultiplier={MAX_COLUMN_LABEL_FONT_SCALE}>
+                    {channelLabel}
+                  </AppText>
                 </View>
               ))}
             </View>

@@ -5,6 +5,7 @@ import {
   useUnreadCount,
 } from '../../api/notifications';
 import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
@@ -12,7 +13,7 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useOpenNotification } from '../../notifications/useOpenNotification';
-import styles from '../../styles/notifications/unreadStyles';
+import { layout } from '../../styles/layout';
 
 const KIND_ICONS = {
   classes: 'videocam-outline',
@@ -57,14 +58,13 @@ export default function NotificationsScreen() {
             icon={KIND_ICONS[notification.kind]}
             title={notification.title}
             subtitle={notification.body}
-            trailing={
-              !notification.readAt && (
-                <View role="img" aria-label="Unread" style={styles.unreadDot} />
-              )
-            }
+            hasChevron={false}
             onPress={() => openNotification(notification)}
           >
-            <AppText variant="caption">{formatTimeAgo(notification.createdAt)}</AppText>
+            <View style={layout.spreadRow}>
+              <AppText variant="caption">{formatTimeAgo(notification.createdAt)}</AppText>
+              {!notification.readAt && <Badge tone="gold" label="New" />}
+            </View>
           </ListRow>
         )}
         emptyState={

@@ -1,4 +1,4 @@
-import { joinDetails, getGivenName } from '@frontbench/rules/text';
+import { getGivenName, joinDetails } from '@frontbench/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { usePerformance } from '../../api/exams';
 import Button from '../../components/Button';

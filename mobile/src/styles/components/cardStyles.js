@@ -38,7 +38,7 @@ export default StyleSheet.create({
     padding: spacing.md,
   },
   // The action moves to its own line when it would leave the message less than this width.
-  noticeMessage: { flexGrow: 1, flexBasis: 180 },
+  noticeMessage: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   progressTrack: {
     height: 8,
     borderRadius: radii.pill,

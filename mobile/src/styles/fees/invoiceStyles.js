@@ -3,16 +3,16 @@ import { colors, radii, spacing } from '../theme';
 
 export default StyleSheet.create({
   rows: { gap: spacing.sm },
-  detailRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg },
-  // With large text, the amount moves to its own line instead of overflowing the card.
-  amountRow: {
+  // A value that does not fit beside its label moves to its own line.
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: spacing.lg,
   },
   amountLabel: { flexGrow: 1, flexBasis: '45%' },
-  detailValue: { flex: 1, minWidth: 0, textAlign: 'right' },
+  detailLabel: { flexGrow: 1 },
+  detailValue: { maxWidth: '100%', textAlign: 'right' },
   divider: { height: 1, backgroundColor: colors.border },
   receiptSummary: { alignItems: 'center', gap: 2 },
   receiptIcon: {
@@ -22,5 +22,5 @@ export default StyleSheet.create({
     backgroundColor: colors.boardLight,
   },
   receiptButton: { flexGrow: 1, flexBasis: 130 },
-  rowFooter: { marginTop: 2, flexWrap: 'wrap' },
+  rowFooter: { marginTop: 2 },
 });

@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 
+// Seven days must fit one row at any text size.
+export const MAX_CALENDAR_FONT_SCALE = 1.4;
+
 export const calendarTheme = {
   weekVerticalMargin: 0,
 };

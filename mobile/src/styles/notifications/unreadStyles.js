@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 
 export default StyleSheet.create({
-  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.goldDeep },
   iconCorner: { position: 'absolute', top: 2, left: '54%' },
   count: {
     minWidth: 18,
