@@ -2,44 +2,14 @@ import { canMarkAsHeld } from '@frontbench/rules/attendance';
 import { LATE_CHUNK_WINDOW_MS } from '@frontbench/rules/recordings';
 import { isStaff } from '@frontbench/rules/roles';
 import { canStartSession } from '@frontbench/rules/sessions';
-import { formatClockDuration } from '@frontbench/rules/text';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useNow } from '../../hooks/useNow';
 import { useUser } from '../../stores/authStore';
-import AppText from '../AppText';
 import Button from '../Button';
-import Card from '../Card';
 import Notice from '../Notice';
-import ProgressBar from '../ProgressBar';
+import RecordingCard from '../recordings/RecordingCard';
 import HeldSessionRows from './HeldSessionRows';
 import PendingChunksNotice from './PendingChunksNotice';
-
-function RecordingCard({ session }) {
-  const navigation = useNavigation();
-  const { id: sessionId, recordingSeconds } = session;
-  const watchedSeconds = Math.min(session.watchedSeconds ?? 0, recordingSeconds);
-  return (
-    <Card>
-      <AppText variant="caption">
-        {formatClockDuration(watchedSeconds)} of {formatClockDuration(recordingSeconds)} watched
-      </AppText>
-      <ProgressBar label="Watched" fraction={watchedSeconds / recordingSeconds} />
-      <Button
-        label="Watch recording"
-        icon="play"
-        requiresNetwork
-        onPress={() => navigation.navigate('Recording', { sessionId })}
-      />
-      <Button
-        variant="secondary"
-        label="Listen only"
-        icon="headset-outline"
-        requiresNetwork
-        onPress={() => navigation.navigate('Recording', { sessionId, mode: 'listen' })}
-      />
-    </Card>
-  );
-}
 
 function MainAction({ session, isTeacher, now }) {
   const navigation = useNavigation();

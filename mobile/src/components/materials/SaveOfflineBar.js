@@ -9,8 +9,9 @@ import AppText from '../AppText';
 import Button from '../Button';
 import Icon from '../Icon';
 import ProgressBar from '../ProgressBar';
-import { confirmDownloadRemoval, sumSizes } from './confirmDownloadRemoval';
+import { confirmDownloadRemoval } from './confirmDownloadRemoval';
 import { MATERIAL_TYPES } from './materialTypes';
+import { sumSizes } from './sumSizes';
 
 const BarButton = (buttonProps) => <Button variant="text" isCompact {...buttonProps} />;
 

@@ -1,8 +1,7 @@
 import { formatFileSize } from '@frontbench/rules/text';
 import { removeDownload } from '../../stores/downloadStore';
 import { confirmAction } from '../confirmAction';
-
-export const sumSizes = (entries) => entries.reduce((sum, { size }) => sum + size, 0);
+import { sumSizes } from './sumSizes';
 
 export async function confirmDownloadRemoval(entries) {
   const subject = entries.length === 1 ? `“${entries[0].title}”` : 'your downloads';

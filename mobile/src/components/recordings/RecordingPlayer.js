@@ -1,8 +1,5 @@
 import { joinDetails } from '@frontbench/rules/text';
-import { focusManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useIsOnline } from '../../api/hooks';
 import { useFullScreen } from '../../device/useFullScreen';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import styles from '../../styles/classroom/playerStyles';
@@ -14,47 +11,9 @@ import Card from '../Card';
 import FullScreenButton from '../classroom/FullScreenButton';
 import SwitchRow from '../forms/SwitchRow';
 import Screen from '../Screen';
-import AudioSurface from './AudioSurface';
 import PlaybackControls from './PlaybackControls';
-import StageMessage from './StageMessage';
+import PlayerStage from './PlayerStage';
 import { usePlayback } from './usePlayback';
-import VideoSurface from './VideoSurface';
-
-function PlayerStage({ session, linksQuery, playback, isListening }) {
-  const isOnline = useIsOnline();
-  const isInBackground = useSyncExternalStore(
-    focusManager.subscribe,
-    () => !focusManager.isFocused(),
-  );
-  // A phone cannot restart sound from the background, so the buffer has to bridge a short drop.
-  if (!isOnline && !(isListening && isInBackground)) {
-    return (
-      <StageMessage
-        icon="cloud-offline-outline"
-        message="Recordings play only while you are online."
-      />
-    );
-  }
-  if (playback.hasFailed) {
-    return (
-      <StageMessage
-        icon="alert-circle-outline"
-        message="The recording could not be played."
-        action={<Button variant="gold" isCompact label="Try again" onPress={playback.renewLinks} />}
-      />
-    );
-  }
-  const Surface = isListening ? AudioSurface : VideoSurface;
-  const { audioUrl, videoUrl } = linksQuery.data;
-  return (
-    <Surface
-      key={linksQuery.dataUpdatedAt}
-      {...playback.surfaceProps}
-      session={session}
-      url={isListening ? audioUrl : videoUrl}
-    />
-  );
-}
 
 export default function RecordingPlayer({ session, linksQuery, savedSeconds, mode, onModeChange }) {
   const playback = usePlayback(session.id, linksQuery, savedSeconds);

@@ -2,11 +2,9 @@ import { formatCount, formatFileSize, joinDetails } from '@frontbench/rules/text
 import { useMaterialRevisions } from '../../api/materials';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import {
-  confirmDownloadRemoval,
-  sumSizes,
-} from '../../components/materials/confirmDownloadRemoval';
+import { confirmDownloadRemoval } from '../../components/materials/confirmDownloadRemoval';
 import DownloadRow from '../../components/materials/DownloadRow';
+import { sumSizes } from '../../components/materials/sumSizes';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { useIsHydrated } from '../../stores/createUserStore';

@@ -7,11 +7,10 @@ import TextField from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import ChapterField from '../../components/materials/ChapterField';
-import MaterialFilesField, {
-  useMaterialUploads,
-} from '../../components/materials/MaterialFilesField';
+import MaterialFilesField from '../../components/materials/MaterialFilesField';
 import { MATERIAL_TYPES } from '../../components/materials/materialTypes';
 import NoteEditor from '../../components/materials/NoteEditor';
+import { useMaterialUploads } from '../../components/materials/useMaterialUploads';
 import { useNoteDraft } from '../../components/materials/useNoteDraft';
 import Screen from '../../components/Screen';
 
