@@ -72,6 +72,14 @@ describe('a student', () => {
     expect(getLastPostToPage('setMicrophone')).toMatchObject({ isOn });
   });
 
+  test('is told that the class is being recorded', async () => {
+    await enterClass(student);
+
+    await postFromPage({ type: 'state', isTeacherLive: true });
+
+    expect(screen.getByLabelText('Recording')).toBeVisible();
+  });
+
   test('is told when the teacher drops', async () => {
     const { socket } = await enterClass(student);
 

@@ -32,13 +32,12 @@ export default function ClassLayout({ session, liveClass, room }) {
       isScrollable={false}
       isFullWidth
       isHeaderHidden={isFullScreen}
-      headerActions={<ClassHeaderActions session={session} liveClass={liveClass} />}
+      headerActions={<ClassHeaderActions session={session} liveClass={liveClass} room={room} />}
     >
       <KeepAwake />
       <View style={isSideBySide ? styles.sideBySide : styles.stacked}>
         <View style={fillsHeight && styles.stacked}>
           <ClassStage
-            session={session}
             liveClass={liveClass}
             room={room}
             fillsHeight={fillsHeight}

@@ -3,12 +3,12 @@ import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import styles, { VIDEO_ASPECT_RATIO } from '../../styles/classroom/stageStyles';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
-import Badge from '../Badge';
 import Button from '../Button';
 import FullScreenButton from './FullScreenButton';
 import HandButton from './HandButton';
 import MediaFrame from './MediaFrame';
 
+// The height of .board-toolbar in the room page.
 const BOARD_TOOLBAR_HEIGHT = 52;
 const COLLAPSED_HEIGHT = 120;
 
@@ -19,7 +19,6 @@ function describeHiddenActivity({ hands, poll }) {
 }
 
 export default function ClassStage({
-  session,
   liveClass,
   room,
   fillsHeight,
@@ -29,12 +28,9 @@ export default function ClassStage({
 }) {
   const { width } = useWindowDimensions();
   const isDrawing = room.isPresenting && room.source === 'board';
-  const naturalHeight = width / VIDEO_ASPECT_RATIO + (isDrawing ? BOARD_TOOLBAR_HEIGHT : 0);
-  const height = isCollapsed ? COLLAPSED_HEIGHT : naturalHeight;
+  const toolbarHeight = isDrawing ? BOARD_TOOLBAR_HEIGHT : 0;
+  const height = isCollapsed ? COLLAPSED_HEIGHT : width / VIDEO_ASPECT_RATIO + toolbarHeight;
   const activityLabel = describeHiddenActivity(liveClass);
-  const isRecording = room.isPresenting
-    ? room.recorder.isRecording
-    : session.isRecordingEnabled && Boolean(room.isTeacherLive);
 
   return (
     <View style={[styles.surface, fillsHeight ? layout.fill : { height }]}>
@@ -53,12 +49,7 @@ export default function ClassStage({
           style={styles.spinner}
         />
       )}
-      {isRecording && !isFullScreen && (
-        <View style={styles.badgeOverlay}>
-          <Badge label="Recording" tone="live" icon="ellipse" />
-        </View>
-      )}
-      <View style={styles.actionsOverlay}>
+      <View style={[styles.actionsOverlay, { bottom: toolbarHeight }]}>
         {isFullScreen && activityLabel !== null && (
           <Button
             variant="gold"

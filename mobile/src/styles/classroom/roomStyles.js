@@ -6,11 +6,12 @@ export default StyleSheet.create({
   sideBySide: { flex: 1, flexDirection: 'row' },
   sidePanel: { width: '30%', minWidth: 348, maxWidth: 420 },
   hidden: { display: 'none' },
-  participantCount: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+  indicators: { alignItems: 'center', paddingHorizontal: spacing.sm },
+  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  recordingIndicator: {
+    paddingHorizontal: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.danger,
   },
   banner: {
     flexDirection: 'row',

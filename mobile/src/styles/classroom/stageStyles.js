@@ -7,11 +7,11 @@ export default StyleSheet.create({
   surface: { backgroundColor: colors.stage },
   pageSurface: { backgroundColor: colors.page },
   spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  badgeOverlay: { position: 'absolute', top: spacing.md, left: spacing.md, pointerEvents: 'none' },
+  // In the bottom right corner, which writing on the board reaches last.
   actionsOverlay: {
     position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
+    right: 0,
+    margin: spacing.xs,
     flexDirection: 'row',
     gap: spacing.sm,
   },

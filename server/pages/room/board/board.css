@@ -39,8 +39,9 @@
 
 .board-scroll {
   position: absolute;
-  right: 6px;
-  bottom: 6px;
+  right: 4px;
+  /* Above the app's full screen button. */
+  bottom: 54px;
   display: grid;
   gap: 6px;
 }
