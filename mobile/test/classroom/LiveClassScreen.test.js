@@ -88,6 +88,16 @@ describe('a student', () => {
     expect(screen.getByText(/teacher’s connection dropped/)).toBeVisible();
   });
 
+  test('still sees that their microphone is on after the teacher drops', async () => {
+    const { socket } = await enterClass(student);
+    await socket.emitFromServer('hand:state', { sessionId, hand: { state: 'allowed' } });
+    await postFromPage({ type: 'state', microphone: 'on' });
+
+    await socket.emitFromServer('class:state', { ...classState, isTeacherPresent: false });
+
+    expect(screen.getByText(/Your microphone is on/)).toBeVisible();
+  });
+
   test('sees "Reconnecting…" for 30 s, then "Left the class"', async () => {
     const { socket } = await enterClass(student);
 

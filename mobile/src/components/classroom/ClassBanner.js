@@ -24,22 +24,23 @@ function findTeacherBanner({ isPresenting, recorder }) {
 }
 
 function findStudentBanner({ ownHand, isTeacherPresent, hasTeacherJoined }, { microphone }) {
+  // The class hears an allowed student even while the teacher is away.
+  if (ownHand?.state === 'allowed') {
+    const message =
+      microphone === 'on'
+        ? 'Your microphone is on. Ask your question.'
+        : 'Turning your microphone on…';
+    return { icon: 'mic', tone: 'success', message };
+  }
   if (!isTeacherPresent) {
     const message = hasTeacherJoined
-      ? 'The teacher’s connection dropped. Stay here: the class continues when they are back.'
-      : 'The teacher is not connected. Stay here: the class continues when they join.';
+      ? 'The teacher’s connection dropped. Stay here: the class will continue.'
+      : 'The teacher is not connected. Stay here until they join.';
     return { icon: 'hourglass', message };
   }
   if (!ownHand) return null;
-  if (ownHand.state === 'raised') {
-    const message = `Your hand is up. You are ${formatOrdinal(ownHand.position)} in line.`;
-    return { icon: 'hand-right', message };
-  }
-  const message =
-    microphone === 'on'
-      ? 'Your microphone is on. Ask your question.'
-      : 'Turning your microphone on…';
-  return { icon: 'mic', tone: 'success', message };
+  const message = `Your hand is up. You are ${formatOrdinal(ownHand.position)} in line.`;
+  return { icon: 'hand-right', message };
 }
 
 function findBanner(user, liveClass, room) {
@@ -62,7 +63,13 @@ export default function ClassBanner({ liveClass, room }) {
         {banner.message}
       </AppText>
       {banner.onRetry && (
-        <Button variant="text" isCompact label="Try again" onPress={banner.onRetry} />
+        <Button
+          variant="text"
+          isCompact
+          label="Try again"
+          maxFontSizeMultiplier={1.2}
+          onPress={banner.onRetry}
+        />
       )}
     </View>
   );

@@ -7,10 +7,11 @@ import { showErrorToast } from '../toasts';
 
 const INITIAL_PAGE_STATE = { connection: 'connecting', isPresenting: false, microphone: 'off' };
 const INITIAL_RECORDER_STATE = { isSupported: true, isRecording: false, pendingCount: 0 };
+// The page's `problem` message carries the advice, which differs between phones and browsers.
 const MICROPHONE_PROBLEMS = {
-  denied: 'The microphone is blocked. Allow it in your device settings to be heard.',
+  denied: 'The microphone is blocked.',
   missing: 'No microphone was found. Use the chat instead.',
-  busy: 'Another app is using the microphone. Close it to be heard.',
+  busy: 'Another app is using the microphone.',
 };
 
 /** Keeps the room page, which holds the media and the recorder, in step with `liveClass`. */
