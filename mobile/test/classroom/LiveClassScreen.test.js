@@ -141,11 +141,19 @@ describe('a student', () => {
     expect(screen.getByRole('radio', { name: 'B, 75%' })).toBeChecked();
   });
 
+  test('has the current data saver choice marked for screen readers', async () => {
+    await enterClass(student);
+
+    await pressButton('Data saver');
+
+    expect(screen.getByRole('radio', { name: /Best picture/ })).toBeChecked();
+  });
+
   test('chooses sound only in the data saver', async () => {
     await enterClass(student);
 
     await pressButton('Data saver');
-    await pressButton(/Sound only/);
+    await pressButton(/Sound only/, 'radio');
 
     expect(getLastPostToPage('setQuality')).toMatchObject({ quality: 'audio' });
   });

@@ -55,9 +55,11 @@ export default function ClassChat({ liveClass }) {
     <>
       {messages.length === 0 ? (
         <View style={[layout.fill, layout.centered]}>
-          <AppText variant="caption">
-            {isJoined ? 'Messages to the class appear here.' : ''}
-          </AppText>
+          {isJoined && (
+            <AppText variant="caption" isCentered>
+              Messages to the class appear here.
+            </AppText>
+          )}
         </View>
       ) : (
         <FlatList
@@ -71,7 +73,11 @@ export default function ClassChat({ liveClass }) {
         />
       )}
       <View style={styles.composer}>
-        {chatMode !== 'open' && <AppText variant="caption">{CHAT_MODE_NOTES[chatMode]}</AppText>}
+        {chatMode !== 'open' && (
+          <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+            {CHAT_MODE_NOTES[chatMode]}
+          </AppText>
+        )}
         <MessageComposer
           placeholder="Message the class"
           maxLength={MAX_CLASS_MESSAGE_LENGTH}

@@ -56,7 +56,11 @@ export default function ClassLayout({ session, liveClass, room }) {
           style={[isSideBySide ? styles.sidePanel : styles.stacked, isFullScreen && styles.hidden]}
         >
           {hasActivity && !isKeyboardVisible && (
-            <ScrollView style={styles.activity} contentContainerStyle={styles.activityContent}>
+            <ScrollView
+              tabIndex={0}
+              style={styles.activity}
+              contentContainerStyle={styles.activityContent}
+            >
               {liveClass.poll && <PollCard liveClass={liveClass} isTeacher={isTeacher} />}
               {liveClass.hands.length > 0 && <HandQueue liveClass={liveClass} />}
             </ScrollView>

@@ -18,7 +18,7 @@ function HandRow({ hand, caption, sendCommand }) {
   const isSpeaking = hand.state === 'allowed';
   return (
     <View style={styles.handRow}>
-      <View style={layout.fill}>
+      <View style={styles.handDetails}>
         <AppText variant="strong" numberOfLines={1}>
           {studentName}
         </AppText>
@@ -30,6 +30,7 @@ function HandRow({ hand, caption, sendCommand }) {
         variant={isSpeaking ? 'gold' : 'primary'}
         isCompact
         label={isSpeaking ? 'Mute' : 'Allow'}
+        maxFontSizeMultiplier={1.2}
         onPress={() => sendCommand(isSpeaking ? 'hand:mute' : 'hand:allow', { studentId })}
       />
       <IconButton

@@ -22,7 +22,11 @@ function PollOption({ letter, percent, isSelected, isDisabled, onPress }) {
     >
       <View style={[styles.resultBar, { height: `${percent ?? 0}%` }]} />
       <AppText variant="heading">{letter}</AppText>
-      {percent !== null && <AppText variant="label">{percent}%</AppText>}
+      {percent !== null && (
+        <AppText variant="label" maxFontSizeMultiplier={1.5}>
+          {percent}%
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -40,7 +44,10 @@ export default function PollCard({ liveClass, isTeacher }) {
     <Card tone="cream" style={styles.card}>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <AppText variant="strong">{poll.question || 'Quick poll'}</AppText>
+          {/* The teacher wrote the question, and needs the space for the raised hands below. */}
+          <AppText variant="strong" numberOfLines={isTeacher ? 1 : undefined}>
+            {poll.question || 'Quick poll'}
+          </AppText>
           <AppText variant="caption">
             {showsResults
               ? joinDetails(formatCount(voteCount, 'answer'), !isOpen && 'Closed')
@@ -52,6 +59,7 @@ export default function PollCard({ liveClass, isTeacher }) {
             variant="text"
             isCompact
             label={isOpen ? 'Close poll' : 'Hide poll'}
+            maxFontSizeMultiplier={1.2}
             isDisabled={!isJoined}
             onPress={() => sendCommand(isOpen ? 'poll:close' : 'poll:hide', { pollId: poll.id })}
           />

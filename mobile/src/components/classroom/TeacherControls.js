@@ -16,13 +16,13 @@ const CHAT_MODE_LABELS = {
   closed: 'Closed to students',
 };
 
-function ControlButton({ icon, label, isSelected = false, onPress }) {
+function ControlButton({ icon, label, isSelected = false, ...touchableProps }) {
   const color = isSelected ? colors.board : colors.goldOnDark;
   return (
     <Touchable
       accessibilityState={{ selected: isSelected }}
       style={[styles.control, isSelected && styles.selectedControl]}
-      onPress={onPress}
+      {...touchableProps}
     >
       <Icon name={icon} color={color} />
       <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
@@ -55,6 +55,8 @@ function listPresenterControls(room, openDialog) {
     icon,
     label,
     isSelected: room.source === source,
+    // react-native-web ignores accessibilityState.
+    'aria-pressed': room.source === source,
     onPress: () => room.postMessage({ type: 'setSource', source }),
   });
   return [

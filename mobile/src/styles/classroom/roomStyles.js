@@ -35,6 +35,12 @@ export default StyleSheet.create({
     borderRadius: radii.sm,
   },
   selectedControl: { backgroundColor: colors.gold },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   activity: { flexGrow: 0, maxHeight: '60%', borderBottomWidth: 1, borderColor: colors.border },
   activityContent: { padding: spacing.md, gap: spacing.md },
   handRow: {
@@ -43,6 +49,7 @@ export default StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  handDetails: { flex: 1, marginRight: spacing.sm },
   messages: { padding: spacing.md, gap: spacing.sm },
   messageRow: { flexDirection: 'row', alignItems: 'center' },
   ownMessageRow: { flexDirection: 'row-reverse' },
