@@ -109,6 +109,17 @@ test('students carry on without rejoining when the teacher returns', async ({ op
   await expectPictureAndSound(page);
 });
 
+test('a status keeps its icon when the page is offline', async ({ openApp }) => {
+  const page = await openRoomPage(openApp, student);
+  await expectStatus(page, 'Waiting for the teacher');
+  await page.context().setOffline(true);
+
+  await student.api.post('/auth/signout');
+
+  await expectStatus(page, 'Restoring the video…');
+  await expect(page.locator('#status use:visible')).toHaveCount(1);
+});
+
 test("the teacher's second device watches until it takes over", async ({ server, openApp }) => {
   const firstPage = await openApp(teacher, path);
   await expect(getButton(firstPage, 'Board')).toBeVisible();

@@ -60,8 +60,9 @@ export function createRecorder() {
 
   function restartSegment() {
     for (const recorder of activeRecorders) recorder.stop();
-    if (isSupported && uploadTarget && videoTrack?.readyState === 'live')
+    if (isSupported && uploadTarget && videoTrack?.readyState === 'live') {
       startSegment(uploadTarget);
+    }
     reportState();
   }
 

@@ -24,6 +24,7 @@ export function writeValue(name, value) {
 }
 
 for (const key of Object.keys(localStorage)) {
-  if (key.startsWith(KEY_PREFIX) && !key.startsWith(SESSION_KEY_PREFIX))
+  if (key.startsWith(KEY_PREFIX) && !key.startsWith(SESSION_KEY_PREFIX)) {
     localStorage.removeItem(key);
+  }
 }

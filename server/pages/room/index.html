@@ -15,7 +15,13 @@
       <video id="picture" aria-label="Class video" autoplay muted playsinline hidden></video>
 
       <div id="status" class="status" role="status">
-        <svg class="status-icon" aria-hidden="true"><use href="icons.svg#signal" /></svg>
+        <!-- Changing an href would fetch icons.svg again, which fails when the network is down. -->
+        <svg class="status-icon" aria-hidden="true">
+          <use data-icon="signal" href="icons.svg#signal" />
+          <use data-icon="person" href="icons.svg#person" hidden />
+          <use data-icon="sound" href="icons.svg#sound" hidden />
+          <use data-icon="camera-off" href="icons.svg#camera-off" hidden />
+        </svg>
         <p class="status-title">Connecting…</p>
         <p class="status-detail"></p>
       </div>

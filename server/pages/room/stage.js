@@ -26,7 +26,9 @@ export function renderStage(state) {
   const description = describeStatus(state);
   status.hidden = !description;
   if (description) {
-    status.querySelector('use').setAttribute('href', `icons.svg#${description.icon}`);
+    for (const icon of status.querySelectorAll('use')) {
+      icon.toggleAttribute('hidden', icon.dataset.icon !== description.icon);
+    }
     status.querySelector('.status-title').textContent = description.title;
     status.querySelector('.status-detail').textContent = description.detail;
   }
