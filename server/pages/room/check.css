@@ -4,16 +4,32 @@ body {
 }
 
 .check {
-  display: flex;
-  flex-direction: column;
+  display: grid;
   gap: 12px;
-  min-height: 100%;
+  max-width: 640px;
+  margin: auto;
+  padding: 16px;
 }
 
 .check .stage {
-  flex: 1;
-  min-height: 128px;
+  height: auto;
+  aspect-ratio: 16 / 9;
   border-radius: 20px;
+}
+
+.check-settings {
+  display: grid;
+  gap: 12px;
+}
+
+/* A phone on its side. */
+@media (min-width: 560px) and (max-height: 320px) {
+  .check {
+    grid-template-columns: 240px minmax(0, 1fr);
+    align-items: start;
+    max-width: none;
+    padding-block: 8px;
+  }
 }
 
 .check label {

@@ -21,22 +21,24 @@
         </div>
       </div>
 
-      <div class="check-problem" role="alert" hidden>
-        <p></p>
-        <button class="button">Try again</button>
-      </div>
+      <div class="check-settings">
+        <div class="check-problem" role="alert" hidden>
+          <p></p>
+          <button class="button">Try again</button>
+        </div>
 
-      <div class="check-fields">
-        <label
-          >Camera
-          <select name="camera" disabled></select
-        ></label>
-        <label
-          >Microphone
-          <select name="microphone" disabled></select
-        ></label>
+        <div class="check-fields">
+          <label
+            >Camera
+            <select name="camera" disabled></select
+          ></label>
+          <label
+            >Microphone
+            <select name="microphone" disabled></select
+          ></label>
+        </div>
+        <label class="check-level">Speak to test <progress max="1" value="0"></progress></label>
       </div>
-      <label class="check-level">Speak to test <progress max="1" value="0"></progress></label>
     </main>
   </body>
 </html>

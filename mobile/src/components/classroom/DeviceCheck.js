@@ -1,20 +1,13 @@
 import { canStartSession, EARLY_START_MIN } from '@frontbench/rules/sessions';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 import { resolveServerUrl } from '../../api/client';
 import WebFrame from '../../device/WebFrame';
 import { useNow } from '../../hooks/useNow';
-import styles, { VIDEO_ASPECT_RATIO } from '../../styles/classroom/stageStyles';
-import { spacing } from '../../styles/theme';
+import styles from '../../styles/classroom/stageStyles';
 import AppText from '../AppText';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';
-
-// The device choices, the level meter and the advice below the preview.
-const SETTINGS_HEIGHT = 190;
-// Keeps the level meter in view on a laptop.
-const MAX_PREVIEW_HEIGHT = 280;
 
 function describeStart(session, canStart) {
   if (!canStart) return `You can start this class ${EARLY_START_MIN} minutes before its time.`;
@@ -26,8 +19,6 @@ function describeStart(session, canStart) {
 
 function DevicePreview() {
   const [hasFailed, setHasFailed] = useState(false);
-  const columnWidth = useWindowDimensions().width - 2 * spacing.lg;
-  const previewHeight = Math.min(columnWidth / VIDEO_ASPECT_RATIO, MAX_PREVIEW_HEIGHT);
   if (hasFailed) {
     return (
       <EmptyState
@@ -41,14 +32,12 @@ function DevicePreview() {
     );
   }
   return (
-    <View style={{ height: previewHeight + SETTINGS_HEIGHT }}>
-      <WebFrame
-        url={resolveServerUrl('/pages/room/check.html')}
-        title="Camera and microphone check"
-        style={styles.pageSurface}
-        onError={() => setHasFailed(true)}
-      />
-    </View>
+    <WebFrame
+      url={resolveServerUrl('/pages/room/check.html')}
+      title="Camera and microphone check"
+      style={styles.pageSurface}
+      onError={() => setHasFailed(true)}
+    />
   );
 }
 
@@ -59,9 +48,10 @@ export default function DeviceCheck({ session, startSession }) {
     <Screen
       title={session.title}
       subtitle="Check your camera and microphone"
+      isScrollable={false}
       footer={
         <>
-          <AppText variant="caption" isCentered>
+          <AppText variant="caption" isCentered maxFontSizeMultiplier={1.4}>
             {describeStart(session, canStart)}
           </AppText>
           <Button
