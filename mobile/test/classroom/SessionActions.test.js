@@ -1,6 +1,7 @@
 import { MAX_VIDEO_BYTES } from '@frontbench/rules/recordings';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import KeepAwake from '../../src/components/classroom/KeepAwake';
 import { session, student, teacher } from '../support/records';
 import { pressButton, renderApp, setOnline } from '../support/renderApp';
 
@@ -37,6 +38,30 @@ test('a teacher uploads a video', async () => {
   await chooseVideo(1000);
 
   expect(await screen.findByText('Video uploaded')).toBeOnTheScreen();
+});
+
+describe('during an upload', () => {
+  let failUpload;
+
+  beforeEach(async () => {
+    const { server } = await renderSession(teacher, { status: 'ended' });
+    server.routes['POST /sessions/:id/recording'] = () =>
+      new Promise((resolve, reject) => (failUpload = reject));
+    await chooseVideo(1000);
+    await screen.findByLabelText('Uploading the video');
+  });
+
+  test('the screen stays awake', () => {
+    expect(screen.UNSAFE_queryByType(KeepAwake)).not.toBeNull();
+  });
+
+  test('a failure is reported to a teacher who has left the screen', async () => {
+    await pressButton('Back');
+
+    await act(async () => failUpload(new Error('Network Error')));
+
+    expect(await screen.findByText(/The video was not uploaded/)).toBeOnTheScreen();
+  });
 });
 
 test('an oversized video is refused before it is sent', async () => {

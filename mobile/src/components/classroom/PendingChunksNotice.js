@@ -4,6 +4,7 @@ import { resolveServerUrl } from '../../api/client';
 import { useIsOnline } from '../../api/hooks';
 import styles from '../../styles/classroom/stageStyles';
 import Notice from '../Notice';
+import KeepAwake from './KeepAwake';
 import MediaFrame from './MediaFrame';
 
 /** Uploads any part of a recording that is still on this device, in an invisible page. */
@@ -12,6 +13,7 @@ export default function PendingChunksNotice() {
   const [pendingCount, setPendingCount] = useState(0);
   return (
     <>
+      {pendingCount > 0 && <KeepAwake />}
       {pendingCount > 0 && (
         <Notice
           icon="cloud-upload-outline"

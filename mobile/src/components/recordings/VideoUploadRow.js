@@ -1,5 +1,6 @@
 import { describeOversizedFile } from '@frontbench/rules/files';
 import { MAX_VIDEO_BYTES, VIDEO_TYPES } from '@frontbench/rules/recordings';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { uploadRecording } from '../../api/classroom';
 import { useApiMutation, useIsOnline } from '../../api/hooks';
@@ -8,10 +9,12 @@ import { removeTemporaryFile } from '../../device/temporaryFiles';
 import uploadStyles from '../../styles/files/uploadStyles';
 import { colors } from '../../styles/theme';
 import AppText from '../AppText';
+import KeepAwake from '../classroom/KeepAwake';
 import { confirmAction } from '../confirmAction';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import ProgressBar from '../ProgressBar';
+import { showErrorToast } from '../toasts';
 
 function confirmReplacement(file) {
   return confirmAction({
@@ -24,6 +27,7 @@ function confirmReplacement(file) {
 
 /** Lets a teacher make a video file the session's recording. The upload outlives the screen. */
 export default function VideoUploadRow({ session }) {
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [progress, setProgress] = useState(0);
   const controllerRef = useRef(null);
@@ -31,8 +35,9 @@ export default function VideoUploadRow({ session }) {
 
   const upload = useApiMutation(
     async (file) => {
-      if (file.size > MAX_VIDEO_BYTES)
+      if (file.size > MAX_VIDEO_BYTES) {
         throw new Error(describeOversizedFile(file.name, MAX_VIDEO_BYTES));
+      }
       controllerRef.current = new AbortController();
       const { signal } = controllerRef.current;
       setProgress(0);
@@ -41,12 +46,16 @@ export default function VideoUploadRow({ session }) {
     { successMessage: 'Video uploaded', showsErrorToast: false },
   );
 
+  function reportFailure(error) {
+    // While the screen is open, the row shows the error.
+    if (!navigation.isFocused()) showErrorToast(`The video was not uploaded. ${error.message}`);
+  }
+
   async function chooseVideo() {
     const [file] = await pickDocuments({ types: VIDEO_TYPES });
     if (!file) return;
     const isConfirmed = !isReplacement || (await confirmReplacement(file));
-    // The row shows upload.error.
-    if (isConfirmed) await upload.mutateAsync(file).catch(() => {});
+    if (isConfirmed) await upload.mutateAsync(file).catch(reportFailure);
     // On a phone, the picker made a copy of the whole video.
     removeTemporaryFile(file.uri);
   }
@@ -69,6 +78,7 @@ export default function VideoUploadRow({ session }) {
           )
         }
       >
+        <KeepAwake />
         <ProgressBar
           label="Uploading the video"
           fraction={progress}
