@@ -4,7 +4,7 @@ import { useUser } from '../../stores/authStore';
 import Badge from '../Badge';
 import ListRow from '../ListRow';
 
-export default function BatchRow({ batch }) {
+export default function BatchRow({ batch, showsCourse = true }) {
   const navigation = useNavigation();
   const isStudent = useUser().role === 'student';
   const people = isStudent
@@ -13,8 +13,8 @@ export default function BatchRow({ batch }) {
   return (
     <ListRow
       icon="library-outline"
-      title={batch.courseTitle}
-      subtitle={joinDetails(batch.name, people)}
+      title={showsCourse ? batch.courseTitle : batch.name}
+      subtitle={joinDetails(showsCourse && batch.name, people)}
       trailing={batch.isArchived && <Badge label="Finished" />}
       onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
     />

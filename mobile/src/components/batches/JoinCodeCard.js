@@ -22,8 +22,9 @@ export default function JoinCodeCard({ batch }) {
   function createCodeAction(label, icon, mutation) {
     const message = `${batch.joinCode} will stop working. Students who have joined stay in the batch.`;
     async function onPress() {
-      if (await confirmAction({ title: `${label}?`, message, confirmLabel: label }))
+      if (await confirmAction({ title: `${label}?`, message, confirmLabel: label })) {
         mutation.mutate();
+      }
     }
     return { label, icon, requiresNetwork: true, onPress };
   }
@@ -47,7 +48,7 @@ export default function JoinCodeCard({ batch }) {
     <Card tone="cream" style={layout.row}>
       <View style={layout.fill}>
         <AppText variant="caption">Students join with this code</AppText>
-        <AppText variant="display" selectable>
+        <AppText variant="display" selectable numberOfLines={1} adjustsFontSizeToFit>
           {batch.joinCode}
         </AppText>
       </View>

@@ -72,7 +72,7 @@ export default function StudentsSection({ batch }) {
       emptyState={
         <EmptyState
           icon="people-outline"
-          title={search ? 'No student by that name' : 'No students yet'}
+          title={search ? 'No student has that name' : 'No students yet'}
           message={search ? 'Check the spelling.' : 'Share the code, and they will appear here.'}
         />
       }

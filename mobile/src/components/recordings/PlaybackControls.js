@@ -40,6 +40,7 @@ export default function PlaybackControls({ playback, isInline, children }) {
           icon={isPlaying ? 'pause' : 'play'}
           label={isPlaying ? 'Pause' : 'Play'}
           requiresNetwork
+          isDisabled={playback.hasFailed}
           style={styles.playButton}
           onPress={playback.togglePlaying}
         />

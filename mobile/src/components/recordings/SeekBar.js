@@ -19,7 +19,12 @@ const STEP_COUNTS = {
 
 function TimeLabel({ seconds }) {
   return (
-    <AppText variant="caption" color={colors.inkOnDark} style={styles.time}>
+    <AppText
+      variant="caption"
+      color={colors.inkOnDark}
+      maxFontSizeMultiplier={1.3}
+      style={styles.time}
+    >
       {formatClockDuration(seconds)}
     </AppText>
   );

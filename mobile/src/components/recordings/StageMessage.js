@@ -8,7 +8,7 @@ export default function StageMessage({ icon, message, action }) {
   return (
     <View style={styles.message}>
       <Icon name={icon} size={40} color={colors.gold} />
-      <AppText color={colors.inkOnDark} isCentered>
+      <AppText color={colors.inkOnDark} isCentered maxFontSizeMultiplier={1.3}>
         {message}
       </AppText>
       {action}

@@ -27,7 +27,7 @@ function CourseBatches({ courseId }) {
           ) : (
             <RowGroup>
               {items.map((batch) => (
-                <BatchRow key={batch.id} batch={batch} />
+                <BatchRow key={batch.id} batch={batch} showsCourse={false} />
               ))}
             </RowGroup>
           )
@@ -68,7 +68,9 @@ export default function CourseDetailScreen({ navigation, route }) {
               label={canCreateBatch ? 'New batch' : getJoinLabel(course)}
               requiresNetwork
               onPress={() =>
-                navigation.navigate(canCreateBatch ? 'BatchForm' : 'JoinBatch', { courseId })
+                canCreateBatch
+                  ? navigation.navigate('BatchForm', { courseId })
+                  : navigation.navigate('JoinBatch')
               }
             />
           </Card>

@@ -37,8 +37,8 @@ export default function AttendanceScreen({ route, navigation }) {
         title={entry.title}
         subtitle={joinDetails(
           formatDayAndTime(entry.startAt),
-          entry.courseTitle,
           canCatchUp && 'Recording available',
+          entry.courseTitle,
         )}
         trailing={<Badge {...getAttendanceMark(entry)} />}
         onPress={user.role === 'parent' ? undefined : openSession}

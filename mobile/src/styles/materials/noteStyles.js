@@ -28,5 +28,5 @@ export default StyleSheet.create({
   tableRow: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
   tableHeader: { backgroundColor: colors.selected },
   tableCell: { flexGrow: 1, width: 130, justifyContent: 'center', padding: spacing.sm },
-  input: { minHeight: 260 },
+  input: { minHeight: 200 },
 });
