@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toPage } from '../support/memoryServer';
 import { session, student, teacher, TEST_NOW } from '../support/records';
 import { pressButton, renderApp, typeInto } from '../support/renderApp';
-import { getLastPostToPage, postFromPage } from './webViewMessages';
+import { getLastPostToPage, postFromPage } from '../support/webViewMessages';
 
 const sessionId = session.id;
 const classState = {

@@ -5,7 +5,7 @@ import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation
 import KeepAwake from '../../src/components/classroom/KeepAwake';
 import { session, student } from '../support/records';
 import { pressButton, renderApp, setOnline } from '../support/renderApp';
-import { getLastPostToPage, postFromPage } from './webViewMessages';
+import { getLastPostToPage, postFromPage } from '../support/webViewMessages';
 
 jest.mock('expo-audio', () => ({ useAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-screen-orientation', () => ({

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { mockDownloads, note, pdf, postFromPage } from './support';
+import { mockDownloads, note, pdf } from './support';
 import { buildFormulae } from '../authoring/support';
 import { dropConnection } from '../support/memoryServer';
 import { student } from '../support/records';
 import { pressButton, renderApp, setOnline } from '../support/renderApp';
+import { postFromPage } from '../support/webViewMessages';
 
 async function renderViewer(material) {
   const { server } = await renderApp({

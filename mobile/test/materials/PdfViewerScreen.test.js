@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getLastMessageToPage, mockDownloads, pdf, PDF_CONTENT, postFromPage } from './support';
+import { mockDownloads, pdf, PDF_CONTENT } from './support';
 import { student } from '../support/records';
 import { pressButton, renderApp, typeInto } from '../support/renderApp';
+import { getLastPostToPage, postFromPage } from '../support/webViewMessages';
 
 async function renderViewer(firstMessage) {
   mockDownloads(pdf);
@@ -12,7 +13,7 @@ async function renderViewer(firstMessage) {
 test('sends the page only the byte range that it asks for', async () => {
   await renderViewer({ type: 'readRange', requestId: 7, begin: 1, end: 4 });
 
-  expect(getLastMessageToPage()).toEqual({ type: 'range', requestId: 7, base64: btoa('PDF') });
+  expect(getLastPostToPage('range')).toEqual({ type: 'range', requestId: 7, base64: btoa('PDF') });
 });
 
 test('limits a typed page number to the last page', async () => {
@@ -21,7 +22,7 @@ test('limits a typed page number to the last page', async () => {
   await typeInto('Page number', '999');
   fireEvent(screen.getByLabelText('Page number'), 'blur');
 
-  expect(getLastMessageToPage()).toEqual({ type: 'goToPage', pageNumber: 300 });
+  expect(getLastPostToPage('goToPage')).toEqual({ type: 'goToPage', pageNumber: 300 });
 });
 
 test('returns to the same page after the web view restarts', async () => {
@@ -29,7 +30,7 @@ test('returns to the same page after the web view restarts', async () => {
 
   await postFromPage({ type: 'ready' });
 
-  expect(getLastMessageToPage()).toEqual({
+  expect(getLastPostToPage('open')).toEqual({
     type: 'open',
     size: PDF_CONTENT.length,
     pageNumber: 42,
@@ -42,7 +43,7 @@ test('asks for the password of a protected PDF', async () => {
   await typeInto('PDF password', 'kota');
   await pressButton('Open');
 
-  expect(getLastMessageToPage()).toEqual({ type: 'password', password: 'kota' });
+  expect(getLastPostToPage('password')).toEqual({ type: 'password', password: 'kota' });
 });
 
 test('says when a PDF is damaged', async () => {

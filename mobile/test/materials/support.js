@@ -1,8 +1,6 @@
 // Import this module before the app, so that its jest.mock call applies to the app's imports.
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { batch } from '../support/records';
-import { postToWebView } from '../support/webViewMock';
 
 // The page is generated when Metro starts, so it does not exist in a fresh clone.
 jest.mock('../../src/device/pdfViewerPage', () => ({
@@ -51,14 +49,4 @@ export function mockDownloads(material) {
     file.write(url.includes('/materials/') ? JSON.stringify(material) : PDF_CONTENT);
     return file;
   });
-}
-
-export async function postFromPage(message) {
-  const webView = await screen.findByTestId('web-view');
-  const event = { nativeEvent: { data: JSON.stringify(message) } };
-  await act(async () => fireEvent(webView, 'message', event));
-}
-
-export function getLastMessageToPage() {
-  return JSON.parse(postToWebView.mock.lastCall[0]);
 }

@@ -1,5 +1,4 @@
 import { joinDetails } from '@frontbench/rules/text';
-import { useWindowDimensions } from 'react-native';
 import styles from '../../styles/classroom/attendanceStyles';
 import { tones } from '../../styles/theme';
 import AppText from '../AppText';
@@ -7,10 +6,8 @@ import Avatar from '../Avatar';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import Touchable from '../Touchable';
+import { useHasLargeText } from '../useHasLargeText';
 import { getAttendanceMark } from './attendanceMarks';
-
-// With larger text, the name needs the avatar's width.
-const MAX_AVATAR_FONT_SCALE = 1.3;
 
 function describeTimeInClass(seconds) {
   if (seconds === 0) return 'Did not join';
@@ -24,7 +21,8 @@ function describeConnection({ connectedSeconds, markedAt }) {
 }
 
 export default function RegisterRow({ entry, isPresent, onChange }) {
-  const showsAvatar = useWindowDimensions().fontScale <= MAX_AVATAR_FONT_SCALE;
+  // With large text, the name needs the avatar's width.
+  const showsAvatar = !useHasLargeText();
   const { label, tone, icon } = getAttendanceMark({ isPresent });
   const { background, foreground } = tones[tone];
   return (

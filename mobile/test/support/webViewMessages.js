@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { postToWebView } from '../support/webViewMock';
+import { postToWebView } from './webViewMock';
 
 export async function postFromPage(message) {
   const { props } = await screen.findByTestId('web-view');
