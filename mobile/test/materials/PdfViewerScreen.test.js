@@ -46,6 +46,15 @@ test('asks for the password of a protected PDF', async () => {
   expect(getLastPostToPage('password')).toEqual({ type: 'password', password: 'kota' });
 });
 
+test('asks for the password again after the web view restarts', async () => {
+  await renderViewer({ type: 'page', pageNumber: 42, pageCount: 300 });
+
+  await postFromPage({ type: 'ready' });
+  await postFromPage({ type: 'passwordRequired', isRetry: false });
+
+  expect(screen.getByLabelText('PDF password')).toBeVisible();
+});
+
 test('says when a PDF is damaged', async () => {
   await renderViewer({ type: 'failed' });
 

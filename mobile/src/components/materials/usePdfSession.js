@@ -39,6 +39,7 @@ export function usePdfSession(fileUrl, size) {
   const messageHandlers = {
     ready() {
       loadCountRef.current += 1;
+      setPosition(null);
       postToPage('open', { size: source.reader.size, pageNumber: getLastPageNumber(fileUrl) });
     },
     async readRange({ requestId, begin, end }) {
