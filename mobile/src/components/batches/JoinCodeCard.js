@@ -48,7 +48,7 @@ export default function JoinCodeCard({ batch }) {
     <Card tone="cream" style={layout.row}>
       <View style={layout.fill}>
         <AppText variant="caption">Students join with this code</AppText>
-        <AppText variant="display" selectable numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="display" selectable maxFontSizeMultiplier={1.1}>
           {batch.joinCode}
         </AppText>
       </View>

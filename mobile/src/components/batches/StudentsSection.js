@@ -9,15 +9,17 @@ import EmptyState from '../EmptyState';
 import ListRow from '../ListRow';
 import PagedList from '../PagedList';
 import SearchField from '../SearchField';
+import { useHasLargeText } from '../useHasLargeText';
 import JoinCodeCard from './JoinCodeCard';
 
 function StudentRow({ student, onRemove }) {
   const navigation = useNavigation();
   const { formatDate } = useDateFormat();
+  const hasLargeText = useHasLargeText();
   const params = { studentId: student.id };
   return (
     <ListRow
-      leading={<Avatar name={student.name} photoUrl={student.photoUrl} />}
+      leading={!hasLargeText && <Avatar name={student.name} photoUrl={student.photoUrl} />}
       title={student.name}
       subtitle={`Joined ${formatDate(student.joinedAt)}`}
       onPress={() => navigation.navigate('StudentPerformance', params)}

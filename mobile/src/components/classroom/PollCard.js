@@ -45,7 +45,11 @@ export default function PollCard({ liveClass, isTeacher }) {
       <View style={layout.row}>
         <View style={layout.fill}>
           {/* The teacher wrote the question, and needs the space for the raised hands below. */}
-          <AppText variant="strong" numberOfLines={isTeacher ? 1 : undefined}>
+          <AppText
+            variant="strong"
+            numberOfLines={isTeacher ? 1 : undefined}
+            maxFontSizeMultiplier={1.4}
+          >
             {poll.question || 'Quick poll'}
           </AppText>
           <AppText variant="caption">

@@ -1,5 +1,6 @@
 import { isStaff } from '@frontbench/rules/roles';
 import { useCourses } from '../../api/courses';
+import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -33,10 +34,16 @@ export default function CoursesScreen({ navigation }) {
           <ListRow
             icon="book-outline"
             title={course.title}
-            subtitle={course.description}
             trailing={!canCreate && course.hasOwnBatch && <Badge label="Joined" tone="success" />}
             onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
-          />
+          >
+            {/* A subtitle is shown whole with large text, and a description can fill screens. */}
+            {course.description !== '' && (
+              <AppText variant="caption" numberOfLines={3}>
+                {course.description}
+              </AppText>
+            )}
+          </ListRow>
         )}
         emptyState={
           <EmptyState

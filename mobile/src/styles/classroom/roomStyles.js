@@ -40,6 +40,7 @@ export default StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
   },
   activity: { flexGrow: 0, maxHeight: '60%', borderBottomWidth: 1, borderColor: colors.border },
   activityContent: { padding: spacing.md, gap: spacing.md },

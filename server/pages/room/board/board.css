@@ -46,6 +46,12 @@
   gap: 6px;
 }
 
+@media (max-height: 200px) {
+  .board-scroll {
+    grid-auto-flow: column;
+  }
+}
+
 .board-toolbar {
   display: flex;
   align-items: center;
