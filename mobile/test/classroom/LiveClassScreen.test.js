@@ -141,6 +141,17 @@ describe('a student', () => {
     expect(screen.getByRole('radio', { name: 'B, 75%' })).toBeChecked();
   });
 
+  test("does not see an empty chat's hint over a poll", async () => {
+    const { socket } = await enterClass(student);
+    await socket.emitFromServer('class:message-deleted', { sessionId, messageId: message.id });
+    expect(screen.getByText('Messages to the class appear here.')).toBeVisible();
+    const poll = { id: 'poll-1', question: '', status: 'open', voteCounts: [0, 0, 0, 0] };
+
+    await socket.emitFromServer('class:state', { ...classState, poll });
+
+    expect(screen.queryByText('Messages to the class appear here.')).toBeNull();
+  });
+
   test('has the current data saver choice marked for screen readers', async () => {
     await enterClass(student);
 

@@ -48,15 +48,15 @@ const MessageRow = memo(function MessageRow({ message, sendCommand }) {
   );
 });
 
-export default function ClassChat({ liveClass }) {
+export default function ClassChat({ liveClass, showsEmptyHint }) {
   const { messages, chatMode, isJoined, sendCommand, sendMessage } = liveClass;
   const isTeacher = isStaff(useUser());
   return (
     <>
       {messages.length === 0 ? (
         <View style={[layout.fill, layout.centered]}>
-          {isJoined && (
-            <AppText variant="caption" isCentered>
+          {showsEmptyHint && (
+            <AppText variant="caption" isCentered maxFontSizeMultiplier={1.4}>
               Messages to the class appear here.
             </AppText>
           )}

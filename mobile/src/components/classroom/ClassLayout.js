@@ -65,7 +65,7 @@ export default function ClassLayout({ session, liveClass, room }) {
               {liveClass.hands.length > 0 && <HandQueue liveClass={liveClass} />}
             </ScrollView>
           )}
-          <ClassChat liveClass={liveClass} />
+          <ClassChat liveClass={liveClass} showsEmptyHint={liveClass.isJoined && !hasActivity} />
         </View>
       </View>
     </Screen>
