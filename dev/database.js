@@ -1,4 +1,5 @@
 import { userInfo } from 'node:os';
+import { fileURLToPath } from 'node:url';
 import dotenv from 'dotenv';
 import pg from 'pg';
 import { createConnectionError } from '../server/db/connection.js';
@@ -8,7 +9,7 @@ import { parseDatabaseSettings } from '../server/settings.js';
 const DEFAULT_DATABASE_URL = 'postgres://localhost/frontbench_dev';
 const UNDEFINED_DATABASE_CODE = '3D000';
 
-dotenv.config({ path: new URL('../.env', import.meta.url).pathname, quiet: true });
+dotenv.config({ path: fileURLToPath(new URL('../.env', import.meta.url)), quiet: true });
 
 /** DATABASE_URL or the local default, optionally pointed at `databaseName` on the same server. */
 export function getDatabaseUrl(databaseName) {

@@ -1,11 +1,11 @@
 import { addDays, fromLocalDateTime, toLocalDate } from '@frontbench/rules/dates';
 import { mapKeys } from 'es-toolkit/object';
 import { snakeCase } from 'es-toolkit/string';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { raw, sql } from '../../server/db/index.js';
 import { storeUpload } from '../../server/services/files/uploads.js';
+import { withTemporaryDirectory } from '../../server/services/recordings/temporaryDirectory.js';
 
 export const DEMO_TIME_ZONE = 'Asia/Kolkata';
 
@@ -36,13 +36,10 @@ export function insertRows({ db }, tableName, rows) {
 }
 
 /** Stores `buffer` as an upload of `owner` and returns the file, with its `url`. */
-export async function storeBuffer(context, owner, name, buffer) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'frontbench-'));
-  const filePath = path.join(directory, 'upload');
-  try {
+export function storeBuffer(context, owner, name, buffer) {
+  return withTemporaryDirectory(async (directory) => {
+    const filePath = path.join(directory, 'upload');
     await writeFile(filePath, buffer);
-    return await storeUpload(context, owner, { path: filePath, name, size: buffer.length });
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+    return storeUpload(context, owner, { path: filePath, name, size: buffer.length });
+  });
 }
