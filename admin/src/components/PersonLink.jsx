@@ -1,5 +1,9 @@
 import { Link } from 'react-router';
 
 export function PersonLink({ id, name }) {
-  return <Link to={`/people/${id}`}>{name}</Link>;
+  return (
+    <Link className="person-link" to={`/people/${id}`}>
+      {name}
+    </Link>
+  );
 }

@@ -38,7 +38,7 @@ h3 {
 }
 
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 10vw);
 }
 h2 {
   font-size: 1.125rem;
@@ -102,6 +102,10 @@ svg {
   flex-wrap: wrap;
   align-items: center;
   gap: 8px;
+}
+
+.actions:empty {
+  display: none;
 }
 
 .logo {

@@ -5,7 +5,7 @@
   justify-content: center;
   min-height: 44px;
   border: 1px solid var(--transparent);
-  border-radius: 22px;
+  border-radius: 1.375rem;
   background: none;
   cursor: pointer;
   transition: background-color 120ms;
@@ -13,7 +13,7 @@
 
 .button {
   gap: 8px;
-  padding: 0 18px;
+  padding: 0.3em 18px;
   font-weight: 600;
 }
 

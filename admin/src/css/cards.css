@@ -4,6 +4,7 @@
   flex-direction: column;
   gap: 14px;
   min-width: 0;
+  scroll-margin-top: 16px;
   padding: var(--cardPadding);
   border-radius: 18px;
   background: var(--white);
@@ -41,12 +42,15 @@
 }
 
 .stat-tiles {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 9.5rem), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 12px;
 }
 
+/* A tile grows to fit a large amount, which would otherwise break between its digits. */
 .stat-tiles > div {
+  flex: 1 1 9.5rem;
+  max-width: 100%;
   padding: 14px 16px;
   border-radius: 16px;
 }
@@ -69,7 +73,7 @@
 }
 
 .chart {
-  height: 240px;
+  height: 15rem;
 }
 
 .chart-tooltip {

@@ -23,3 +23,13 @@ dialog h2 {
 dialog h2 + p {
   margin-top: 6px;
 }
+
+@media (width < 30rem) {
+  dialog[open] {
+    padding: 20px 16px;
+  }
+
+  dialog .form-actions .button {
+    flex: 1 1 auto;
+  }
+}

@@ -1,7 +1,7 @@
 .price-list > div {
   display: flex;
-  justify-content: space-between;
-  gap: 16px;
+  flex-wrap: wrap;
+  gap: 0 16px;
   padding: 8px 0;
 }
 
@@ -9,7 +9,13 @@
   border-top: 1px solid var(--border);
 }
 
+.price-list dt {
+  flex: 1 1 6rem;
+  min-width: 0;
+}
+
 .price-list dd {
+  margin-left: auto;
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
 }

@@ -46,6 +46,18 @@
   text-overflow: ellipsis;
 }
 
+/* The browser's own arrow ignores padding and touches the border. */
+select.input {
+  padding-right: 2rem;
+  appearance: none;
+  background:
+    linear-gradient(45deg, var(--transparent) 50%, var(--inkMuted) 50%) right 1.25rem center,
+    linear-gradient(-45deg, var(--transparent) 50%, var(--inkMuted) 50%) right 0.875rem center,
+    var(--white);
+  background-size: 0.375rem 0.375rem;
+  background-repeat: no-repeat;
+}
+
 textarea.input {
   resize: vertical;
 }
@@ -85,15 +97,21 @@ textarea.input {
 .filter-date {
   display: flex;
   flex: 0 1 20rem;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 8px;
-  padding-left: 4px;
+  gap: 0 8px;
+  min-width: 0;
   color: var(--inkMuted);
 }
 
+.filter-date span {
+  min-width: 2.5rem;
+  text-align: right;
+}
+
 .filter-date .input {
-  width: calc(100% - 3rem);
-  margin-left: auto;
+  flex: 1 1 9rem;
+  min-width: 0;
 }
 
 .search-box {
@@ -109,10 +127,11 @@ textarea.input {
 }
 
 .search-box .input {
-  padding-left: 2.4rem;
+  padding-left: calc(1em + 22px);
 }
 
 .picker-options {
+  container-type: inline-size;
   height: 13rem;
   overflow-y: auto;
   border: 1px solid var(--border);
@@ -156,4 +175,19 @@ textarea.input {
   max-width: 50%;
   margin-left: auto;
   text-align: right;
+}
+
+@container (width < 14rem) {
+  .picker-option {
+    display: grid;
+    grid-template-columns: auto 1fr;
+    row-gap: 0;
+  }
+
+  .picker-option .detail {
+    grid-column: 2;
+    max-width: none;
+    margin: 0;
+    text-align: left;
+  }
 }

@@ -8,8 +8,10 @@
   outline: none;
 }
 
-.site > main > .notice {
-  margin: 24px;
+/* The failure to load the institute, without which no page can render. */
+#root > .notice {
+  max-width: min(32rem, 100% - 32px);
+  margin: 30dvh auto 0;
 }
 
 .skip-link {
@@ -149,19 +151,19 @@
   margin: -16px 0 -4px -4px;
 }
 
-@media (width > 860px) {
+@media (width > 54rem) {
   .side-bar-brand .icon-button {
     display: none;
   }
 }
 
-@media (pointer: coarse), (width <= 860px) {
+@media (pointer: coarse), (width <= 54rem) {
   .side-bar nav a {
     min-height: 44px;
   }
 }
 
-@media (width <= 860px) {
+@media (width <= 54rem) {
   html {
     scroll-padding-top: 72px;
   }
@@ -191,5 +193,15 @@
   .page {
     gap: 16px;
     padding: 20px 16px 72px;
+  }
+}
+
+@media (width < 30rem) {
+  .page-header .actions {
+    width: 100%;
+  }
+
+  .page-header .button {
+    flex: 1 1 auto;
   }
 }

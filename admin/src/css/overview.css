@@ -50,5 +50,5 @@
 }
 
 .trend-grid .chart {
-  height: 200px;
+  height: 12.5rem;
 }

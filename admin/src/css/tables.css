@@ -62,6 +62,12 @@ td a:not(.button) {
   display: inline-block;
   margin-block: -11px;
   padding-block: 11px;
+  baseline-source: first;
+}
+
+/* Keeps one long name from squeezing the other columns of every row. */
+td .person-link {
+  max-width: max(9rem, 26cqw);
 }
 
 @container (width < 28rem) {
@@ -87,15 +93,20 @@ td a:not(.button) {
 
     td {
       display: flex;
+      flex-wrap: wrap;
       align-items: baseline;
-      justify-content: space-between;
-      gap: 16px;
+      gap: 0 16px;
       padding: 2px 0;
     }
 
+    /* A value that does not fit beside its label moves below it. */
     td > div {
-      min-width: 0;
-      max-width: none;
+      flex: 1 1 4rem;
+      max-width: 100%;
+    }
+
+    td a:not(.button) {
+      max-width: 100%;
     }
 
     td .actions {
@@ -114,7 +125,6 @@ td a:not(.button) {
 
     td:not(:first-child, [data-kind='actions'])::before {
       content: attr(data-label);
-      flex: none;
       color: var(--inkMuted);
       font-size: 0.8125rem;
     }
@@ -122,6 +132,7 @@ td a:not(.button) {
     td[data-kind='actions'] > div {
       flex: 1;
       flex-wrap: wrap;
+      max-width: none;
       margin-bottom: -8px;
     }
   }
@@ -134,4 +145,26 @@ td a:not(.button) {
   gap: 4px;
   margin: -8px;
   color: var(--board);
+}
+
+/* A phone with large text has no room even for two columns. */
+@container (width < 14rem) {
+  table:not(:has(th:nth-child(3))) {
+    thead {
+      display: none;
+    }
+
+    td {
+      display: block;
+      padding: 4px var(--cardPadding, 0);
+    }
+
+    td > div {
+      max-width: none;
+    }
+  }
+
+  td :is(time, .badge) {
+    white-space: normal;
+  }
 }

@@ -7,10 +7,11 @@ const SERIES_STYLES = [
   { color: colors.goldDeep, dashPattern: '6 4' },
   { color: colors.danger, dashPattern: '2 4' },
 ];
+const ZERO_DECIMALS_PATTERN = /\.0+$/;
 const AXIS_PROPS = {
   axisLine: false,
   tickLine: false,
-  tick: { fill: colors.inkMuted, fontSize: 12 },
+  tick: { fill: colors.inkMuted, fontSize: '0.75rem' },
 };
 
 function renderLine({ key, name }, index) {
@@ -64,11 +65,11 @@ export default function ChartPlot({
       margin={{ top: 8, right: 8 }}
     >
       <CartesianGrid vertical={false} stroke={colors.border} />
-      <XAxis dataKey="label" scale="band" tickMargin={8} {...AXIS_PROPS} />
+      <XAxis dataKey="label" scale="band" height="auto" tickMargin={8} {...AXIS_PROPS} />
       <YAxis
         width="auto"
         domain={[0, maxValue]}
-        tickFormatter={(value) => formatValue(value)}
+        tickFormatter={(value) => formatValue(value).replace(ZERO_DECIMALS_PATTERN, '')}
         {...AXIS_PROPS}
       />
       <Tooltip
