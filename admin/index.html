@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
+    <title>Office</title>
     <link rel="icon" href="data:," />
   </head>
   <body>

@@ -6,7 +6,11 @@ import { BatchPage } from './pages/batches/BatchPage';
 import { CoursesPage } from './pages/courses/CoursesPage';
 import { CrashPage } from './pages/CrashPage';
 import { DeletionRequestsPage } from './pages/DeletionRequestsPage';
-import * as fees from './pages/fees';
+import { FeePlansPage } from './pages/fees/FeePlansPage';
+import { FeeReportsPage } from './pages/fees/FeeReportsPage';
+import { InvoicePage } from './pages/fees/InvoicePage';
+import { InvoicesPage } from './pages/fees/InvoicesPage';
+import { PaymentsPage } from './pages/fees/PaymentsPage';
 import { NotFoundPage } from './pages/NotFoundPage';
 import { OverviewPage } from './pages/overview/OverviewPage';
 import { PeoplePage } from './pages/people/PeoplePage';
@@ -27,10 +31,14 @@ export const routes = [
       { path: 'batches', Component: BatchesPage },
       { path: 'batches/:batchId', Component: BatchPage },
       { path: 'announcements', Component: AnnouncementsPage },
+      { path: 'fees/invoices', Component: InvoicesPage },
+      { path: 'fees/invoices/:invoiceId', Component: InvoicePage },
+      { path: 'fees/payments', Component: PaymentsPage },
+      { path: 'fees/plans', Component: FeePlansPage },
+      { path: 'fees/reports', Component: FeeReportsPage },
       { path: 'deletion-requests', Component: DeletionRequestsPage },
       { path: 'audit-log', Component: AuditLogPage },
       { path: 'settings', Component: SettingsPage },
-      ...fees.routes,
       { path: '*', Component: NotFoundPage },
     ],
   },

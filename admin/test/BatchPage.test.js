@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react';
+import { fireEvent, screen, waitFor } from '@testing-library/react';
 import { clickButton, expectRequest } from './support/actions';
 import { batch, student } from './support/records';
-import { createId, failWith, renderSite, toPage } from './support/renderSite';
+import { createId, dropConnection, failWith, renderSite, toPage } from './support/renderSite';
 
 function renderBatch(routes) {
   return renderSite(`/batches/${batch.id}`, {
@@ -78,4 +78,29 @@ test('a refused archiving is explained in its dialog', async () => {
   await clickButton(user, 'Archive batch');
 
   expect(screen.getByRole('dialog')).toContainElement(await screen.findByText('A class is live.'));
+});
+
+test('scheduling a class again after a lost reply repeats its id', async () => {
+  const { user, server } = renderBatch({ 'POST /batches/:id/sessions': dropConnection });
+  await clickButton(user, 'Schedule a class');
+  fireEvent.change(screen.getByLabelText('Starts'), { target: { value: '2027-02-01T18:00' } });
+  await user.type(screen.getByLabelText('Topic'), 'Optics{Enter}');
+  await screen.findByText(/Could not reach the server/);
+
+  await clickButton(user, 'Schedule');
+
+  await waitFor(() => expect(server.getRequests('POST /batches/:id/sessions')).toHaveLength(2));
+  const [firstRequest, secondRequest] = server.getRequests('POST /batches/:id/sessions');
+  expect(firstRequest.body.id).toBeDefined();
+  expect(secondRequest.body.id).toBe(firstRequest.body.id);
+});
+
+test("removing a student names the batch's course", async () => {
+  const { user } = renderBatch();
+
+  await clickButton(user, /Remove Asha Verma/);
+
+  expect(screen.getByRole('dialog')).toHaveAccessibleName(
+    'Remove Asha Verma from Physics, Evening batch?',
+  );
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react';
+import { screen, within } from '@testing-library/react';
 import { clickButton, expectRequest } from './support/actions';
 import { batch, student } from './support/records';
 import { createId, failWith, institute, renderSite, toPage } from './support/renderSite';
@@ -95,4 +95,33 @@ test('shows an issued invite code', async () => {
   await clickButton(user, 'Invite code');
 
   expect(await screen.findByText('K7MQ2XPA')).toBeVisible();
+});
+
+describe('a person who does not exist', () => {
+  beforeEach(async () => {
+    renderStudent({ 'GET /users/:id': failWith(404, 'Person not found.') });
+    await screen.findByText('Person not found.');
+  });
+
+  test('links back to the list', () => {
+    expect(within(screen.getByRole('main')).getByRole('link', { name: 'People' })).toBeVisible();
+  });
+
+  test('offers no retry', () => {
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+});
+
+test('names the chosen parent after a search has hidden them', async () => {
+  const parent = { id: createId(11), name: 'Sunita Verma' };
+  const { user } = renderStudent({
+    'GET /users': ({ query }) => toPage(query.search ? [] : [parent]),
+  });
+  await clickButton(user, 'Link a parent');
+  await user.click(await screen.findByRole('radio', { name: 'Sunita Verma' }));
+
+  await user.type(screen.getByRole('searchbox'), 'Imran{Enter}');
+  await screen.findByText('Nothing matches this search.');
+
+  expect(screen.getByText('Selected: Sunita Verma')).toBeVisible();
 });

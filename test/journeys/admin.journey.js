@@ -7,6 +7,7 @@ import {
   createBatchWithMembers,
   createLinkedParent,
   createUser,
+  insertRows,
 } from '../../server/test/support/factories.js';
 import { createImage } from '../../server/test/support/files.js';
 import { test } from '../support/adminSite.js';
@@ -149,7 +150,7 @@ test('a student is found and moved with the keyboard alone', async ({ server, op
   const { course, teacher } = await createBatchWithMembers(server);
   await teacher.api.post('/batches').send({ courseId: course.id, name: 'Morning batch' });
   const page = await openAdminSite(await createUser(server, 'admin'));
-  const moveButton = getButton(page, 'Move Asha Verma from Evening batch');
+  const moveButton = getButton(page, 'Move Asha Verma from Physics, Evening batch');
 
   await activateByKeyboard(page, getLink(page, 'People'));
   await pressTabUntilFocused(page, getField(page, 'Search by name, phone or e-mail'));
@@ -247,6 +248,28 @@ for (const viewport of [LAPTOP_VIEWPORT, PHONE_VIEWPORT]) {
     await expectAccessiblePage();
   });
 }
+
+test('the fee reports fit a phone with text at 200%', async ({ server, openAdminSite }) => {
+  const admin = await createUser(server, 'admin');
+  const page = await openAdminSite(admin, 'fees/reports', { viewport: PHONE_VIEWPORT });
+  await getField(page, 'From').waitFor();
+
+  await page.evaluate(() => document.documentElement.style.setProperty('font-size', '200%'));
+
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(
+    PHONE_VIEWPORT.width,
+  );
+});
+
+test('the next page of a long list is shown from its top', async ({ server, openAdminSite }) => {
+  const students = Array.from({ length: 60 }, () => ({ role: 'student', name: 'Asha Verma' }));
+  await insertRows(server, 'users', students);
+  const page = await openAdminSite(await createUser(server, 'admin'), 'people');
+
+  await getButton(page, 'Next page').click();
+
+  await expect(page.getByRole('columnheader', { name: 'Name' })).toBeInViewport();
+});
 
 test('adding a student again after a lost reply makes one account', async ({
   server,

@@ -12,7 +12,7 @@ export function LoadingState() {
 /** Renders `children(data)`. Loaded data stays on the page when a later refetch fails. */
 export function QueryState({ query, children }) {
   if (query.isPending) return <LoadingState />;
-  const retryButton = (
+  const retryButton = query.error?.isRetryable && (
     <Button variant="text-danger" isBusy={query.isFetching} onClick={() => query.refetch()}>
       Try again
     </Button>

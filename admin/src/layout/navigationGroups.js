@@ -1,5 +1,7 @@
 import {
+  IoCalendarNumberOutline,
   IoCloudUploadOutline,
+  IoDocumentTextOutline,
   IoGridOutline,
   IoLibraryOutline,
   IoMegaphoneOutline,
@@ -8,8 +10,9 @@ import {
   IoSettingsOutline,
   IoTimeOutline,
   IoTrashOutline,
+  IoTrendingUpOutline,
+  IoWalletOutline,
 } from 'react-icons/io5';
-import * as fees from '../pages/fees';
 
 export const navigationGroups = [
   {
@@ -23,7 +26,15 @@ export const navigationGroups = [
       { to: '/announcements', label: 'Announcements', icon: IoMegaphoneOutline },
     ],
   },
-  { title: 'Fees', links: fees.navigationLinks },
+  {
+    title: 'Fees',
+    links: [
+      { to: '/fees/invoices', label: 'Invoices', icon: IoDocumentTextOutline },
+      { to: '/fees/payments', label: 'Payments', icon: IoWalletOutline },
+      { to: '/fees/plans', label: 'Fee plans', icon: IoCalendarNumberOutline },
+      { to: '/fees/reports', label: 'Fee reports', icon: IoTrendingUpOutline },
+    ],
+  },
   {
     title: 'Records',
     links: [

@@ -18,6 +18,7 @@ export function Form({
   onSaved,
   onDirtyChange,
   submitLabel = 'Save',
+  isDestructive = false,
   secondaryAction,
   children,
 }) {
@@ -57,7 +58,11 @@ export function Form({
         {errors.root && <Notice tone="danger">{errors.root.message}</Notice>}
         <div className="form-actions">
           {secondaryAction}
-          <Button type="submit" variant="primary" isBusy={isSubmitting}>
+          <Button
+            type="submit"
+            variant={isDestructive ? 'danger' : 'primary'}
+            isBusy={isSubmitting}
+          >
             {submitLabel}
           </Button>
         </div>

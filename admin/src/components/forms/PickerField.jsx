@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useApiQuery } from '../../api/hooks';
 import { QueryState } from '../QueryState';
-import { SearchBox } from '../tables/Filters';
 import { FieldMessage, useFieldError } from './Field';
+import { SearchBox } from './SearchBox';
 
 /**
  * Chooses from the searchable list at `path`. The field's value is an id, or an array of ids if
@@ -29,8 +29,14 @@ export function PickerField({
   });
   const isMultiple = Array.isArray(field.value);
   const selectedIds = [field.value].flat();
+  // Names the choice, which a later search can remove from the list.
+  const [chosenItem, setChosenItem] = useState(null);
+  const hint = isMultiple
+    ? `${selectedIds.length} selected`
+    : chosenItem?.id === field.value && `Selected: ${describeItem(chosenItem).title}`;
 
   function handleChange({ target: { value: id, checked } }) {
+    setChosenItem(query.data.items.find((item) => item.id === id));
     if (!isMultiple) field.onChange(id);
     else if (checked) field.onChange([...selectedIds, id]);
     else field.onChange(selectedIds.filter((selectedId) => selectedId !== id));
@@ -72,10 +78,7 @@ export function PickerField({
           )}
         </QueryState>
       </div>
-      <FieldMessage
-        error={useFieldError(name)}
-        hint={isMultiple && `${selectedIds.length} selected`}
-      />
+      <FieldMessage error={useFieldError(name)} hint={hint} />
     </fieldset>
   );
 }

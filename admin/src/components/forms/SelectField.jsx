@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
-import { SelectOptions } from '../tables/Filters';
 import { Field } from './Field';
+import { SelectOptions } from './SelectOptions';
 
 /** `options` maps each value to its label. */
 export function SelectField({ name, label, hint, options }) {

@@ -1,60 +1,9 @@
-import { dateField, MAX_NAME_LENGTH } from '@frontbench/rules/fields';
-import { useEffect, useState } from 'react';
-import { IoSearch } from 'react-icons/io5';
-import { useDebouncedCallback } from 'use-debounce';
+import { dateField } from '@frontbench/rules/fields';
 import '../../css/forms.css';
-
-const SEARCH_DELAY_MS = 250;
+import { SelectOptions } from '../forms/SelectOptions';
 
 export function FilterBar({ children }) {
   return <div className="filter-bar">{children}</div>;
-}
-
-/** Calls `onChange` when typing pauses, or on Enter. */
-export function SearchBox({ label, value = '', onChange }) {
-  const [text, setText] = useState(value);
-  const reportChange = useDebouncedCallback(onChange, SEARCH_DELAY_MS);
-
-  useEffect(() => {
-    if (!reportChange.isPending()) setText(value);
-  }, [value, reportChange]);
-
-  function handleChange(event) {
-    setText(event.target.value);
-    reportChange(event.target.value);
-  }
-
-  function handleKeyDown(event) {
-    if (event.key !== 'Enter') return;
-    // Enter must not submit an enclosing form.
-    event.preventDefault();
-    reportChange.flush();
-  }
-
-  return (
-    <div className="search-box">
-      <IoSearch aria-hidden />
-      <input
-        type="search"
-        className="input"
-        aria-label={label}
-        placeholder={label}
-        maxLength={MAX_NAME_LENGTH}
-        value={text}
-        onChange={handleChange}
-        onKeyDown={handleKeyDown}
-      />
-    </div>
-  );
-}
-
-/** `options` maps each value to its label. */
-export function SelectOptions({ options }) {
-  return Object.entries(options).map(([value, label]) => (
-    <option key={value} value={value}>
-      {label}
-    </option>
-  ));
 }
 
 export function FilterSelect({ label, options, value = '', onChange }) {
@@ -78,7 +27,7 @@ export function FilterDate({ label, value = '', onChange }) {
 
   return (
     <label className="filter-date">
-      {label}
+      <span>{label}</span>
       <input type="date" className="input" defaultValue={value} onChange={handleChange} />
     </label>
   );

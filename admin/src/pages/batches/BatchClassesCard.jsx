@@ -1,6 +1,8 @@
 import { formatDayAndTime } from '@frontbench/rules/dates';
 import { newSessionSchema } from '@frontbench/rules/sessions';
+import { useState } from 'react';
 import { IoAdd, IoVideocamOutline } from 'react-icons/io5';
+import { v4 as generateId } from 'uuid';
 import { scheduleSession } from '../../api/batches';
 import { AppLink } from '../../components/AppLink';
 import { Badge } from '../../components/Badge';
@@ -29,6 +31,7 @@ const columns = [
 ];
 
 function NewSessionDialog({ batch, onClose }) {
+  const [id] = useState(generateId);
   return (
     <FormDialog
       title="Schedule a class"
@@ -40,7 +43,7 @@ function NewSessionDialog({ batch, onClose }) {
         </>
       }
       schema={newSessionSchema}
-      defaultValues={{ title: '', startAt: '', durationMin: 60 }}
+      defaultValues={{ id, title: '', startAt: '', durationMin: 60 }}
       save={(values) => scheduleSession(batch.id, values)}
       submitLabel="Schedule"
       successMessage="Class scheduled"

@@ -53,46 +53,55 @@ function buildArchiveConfirmation({ id, name, isArchived }) {
   };
 }
 
+function BatchActions({ batch }) {
+  return (
+    <>
+      <DialogButton renderDialog={(onClose) => <RenameDialog batch={batch} onClose={onClose} />}>
+        Rename
+      </DialogButton>
+      <ConfirmButton confirmation={buildArchiveConfirmation(batch)}>
+        {batch.isArchived ? 'Restore' : 'Archive'}
+      </ConfirmButton>
+    </>
+  );
+}
+
+function BatchCards({ batch }) {
+  return (
+    <>
+      {batch.isArchived && (
+        <Notice>
+          This batch was archived on <LocalTime time={batch.archivedAt} />.
+        </Notice>
+      )}
+      <div className="card-grid">
+        <BatchTeachersCard batch={batch} />
+        {!batch.isArchived && <BatchClassesCard batch={batch} />}
+      </div>
+      <BatchStudentsCard batch={batch} />
+      <Card title="Attendance and scores" subtitle="Week by week">
+        <BatchTrendChart batch={batch} />
+      </Card>
+    </>
+  );
+}
+
+function formatSubtitle({ courseTitle, isArchived, joinCode }) {
+  return joinDetails(courseTitle, !isArchived && joinCode && `Join code ${joinCode}`);
+}
+
 export function BatchPage() {
   const { batchId } = useParams();
+  const query = useApiQuery(`/batches/${encodeURIComponent(batchId)}`);
+  const batch = query.data;
   return (
-    <QueryState query={useApiQuery(`/batches/${encodeURIComponent(batchId)}`)}>
-      {(batch) => (
-        <Page
-          title={batch.name}
-          subtitle={joinDetails(
-            batch.courseTitle,
-            !batch.isArchived && batch.joinCode && `Join code ${batch.joinCode}`,
-          )}
-          parent={{ to: '/batches', label: 'Batches' }}
-          actions={
-            <>
-              <DialogButton
-                renderDialog={(onClose) => <RenameDialog batch={batch} onClose={onClose} />}
-              >
-                Rename
-              </DialogButton>
-              <ConfirmButton confirmation={buildArchiveConfirmation(batch)}>
-                {batch.isArchived ? 'Restore' : 'Archive'}
-              </ConfirmButton>
-            </>
-          }
-        >
-          {batch.isArchived && (
-            <Notice>
-              This batch was archived on <LocalTime time={batch.archivedAt} />.
-            </Notice>
-          )}
-          <div className="card-grid">
-            <BatchTeachersCard batch={batch} />
-            {!batch.isArchived && <BatchClassesCard batch={batch} />}
-          </div>
-          <BatchStudentsCard batch={batch} />
-          <Card title="Attendance and scores" subtitle="Week by week">
-            <BatchTrendChart batch={batch} />
-          </Card>
-        </Page>
-      )}
-    </QueryState>
+    <Page
+      title={batch?.name ?? 'Batch'}
+      subtitle={batch && formatSubtitle(batch)}
+      parent={{ to: '/batches', label: 'Batches' }}
+      actions={batch && <BatchActions batch={batch} />}
+    >
+      <QueryState query={query}>{() => <BatchCards batch={batch} />}</QueryState>
+    </Page>
   );
 }

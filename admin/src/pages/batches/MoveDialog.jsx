@@ -8,6 +8,7 @@ import { SelectField } from '../../components/forms/SelectField';
 import { QueryState } from '../../components/QueryState';
 import { PriceList } from '../fees/components/PriceList';
 import { useFormatMoney } from '../fees/components/useFormatMoney';
+import { formatBatchName } from './formatBatchName';
 
 function FeeChoice({ batch, totals: { billedMinor, newFeeMinor, creditMinor } }) {
   const formatMoney = useFormatMoney();
@@ -51,7 +52,7 @@ export function MoveDialog({ batch, student, onClose }) {
   return (
     <FormDialog
       title={`Move ${student.name}`}
-      description={`Marks, attendance and invoices from ${batch.name} are kept.`}
+      description={`Marks, attendance and invoices from ${formatBatchName(batch)} are kept.`}
       schema={moveSchema}
       defaultValues={{ batchId: '', fees: 'credit' }}
       save={(values) => moveStudent(batch.id, student.id, values)}

@@ -15,14 +15,14 @@ import { NewFeePlanDialog } from './dialogs/NewFeePlanDialog';
 function PlanActions({ plan }) {
   const stopConfirmation = {
     title: `Stop ${plan.name}?`,
-    message: 'It raises no more invoices. Those already raised stay due.',
+    message: `It raises no more invoices for ${plan.batchName}. Those already raised stay due.`,
     confirmLabel: 'Stop plan',
     action: () => stopFeePlan(plan.id, { voidsUnpaid: false }),
     successMessage: 'Plan stopped',
   };
   const withdrawConfirmation = {
     title: `Withdraw ${plan.name}?`,
-    message: 'The plan stops and all its unpaid invoices are voided. This cannot be undone.',
+    message: `The plan stops and all its unpaid invoices in ${plan.batchName} are voided. This cannot be undone.`,
     confirmLabel: 'Withdraw plan',
     action: () => stopFeePlan(plan.id, { voidsUnpaid: true }),
     successMessage: 'Plan withdrawn',

@@ -65,7 +65,7 @@ function InvoiceDetails({ invoice }) {
 export function InvoicePage() {
   const { invoiceId } = useParams();
   const [{ receipt: receiptPaymentId }, setFilter] = useFilters();
-  const query = useApiQuery(`/invoices/${invoiceId}`);
+  const query = useApiQuery(`/invoices/${encodeURIComponent(invoiceId)}`);
   return (
     <Page
       title={query.data?.description ?? 'Invoice'}

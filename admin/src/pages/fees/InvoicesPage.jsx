@@ -3,10 +3,12 @@ import { useApiQuery } from '../../api/hooks';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DialogButton } from '../../components/dialogs/DialogButton';
+import { SearchBox } from '../../components/forms/SearchBox';
 import { Page } from '../../components/Page';
-import { FilterBar, FilterSelect, SearchBox } from '../../components/tables/Filters';
+import { FilterBar, FilterSelect } from '../../components/tables/Filters';
 import { PagedTable } from '../../components/tables/PagedTable';
 import { useFilters } from '../../hooks/useFilters';
+import { formatBatchName } from '../batches/formatBatchName';
 import { INVOICE_COLUMNS, STUDENT_COLUMN } from './components/invoiceColumns';
 import { NewInvoiceDialog } from './dialogs/NewInvoiceDialog';
 
@@ -21,10 +23,10 @@ const STATUS_OPTIONS = {
 };
 
 function BatchFilter({ batchId, onClear }) {
-  const { data: batch } = useApiQuery(`/batches/${batchId}`);
+  const { data: batch } = useApiQuery(`/batches/${encodeURIComponent(batchId)}`);
   return (
     <Button icon={IoClose} title="Show every batch" onClick={onClear}>
-      {batch ? `${batch.courseTitle}, ${batch.name}` : 'One batch'}
+      {batch ? formatBatchName(batch) : 'One batch'}
     </Button>
   );
 }

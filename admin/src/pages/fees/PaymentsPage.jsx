@@ -1,9 +1,10 @@
 import { IoWalletOutline } from 'react-icons/io5';
 import { usePagedQuery } from '../../api/hooks';
 import { Card } from '../../components/Card';
+import { SearchBox } from '../../components/forms/SearchBox';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
-import { FilterBar, SearchBox } from '../../components/tables/Filters';
+import { FilterBar } from '../../components/tables/Filters';
 import { PagedTable } from '../../components/tables/PagedTable';
 import { Pager } from '../../components/tables/Pager';
 import { Table } from '../../components/tables/Table';

@@ -1,9 +1,9 @@
 import { formatDateTime } from '@frontbench/rules/dates';
 import { joinDetails } from '@frontbench/rules/text';
 import { IoCheckmarkDoneOutline, IoRefresh } from 'react-icons/io5';
-import { client } from '../../api/client';
 import { useApiMutation } from '../../api/hooks';
 import { useInstitute } from '../../api/institute';
+import { refreshConcerns } from '../../api/overview';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -42,7 +42,7 @@ const columns = [
 /** `refreshedAt` is part of the list's parameters, so that a refresh returns to its first page. */
 export function ConcernsCard({ refreshedAt }) {
   const { timeZone } = useInstitute();
-  const refresh = useApiMutation(() => client.post('/office/concerns/refresh'));
+  const refresh = useApiMutation(refreshConcerns);
   return (
     <Card
       title="Needs attention"

@@ -3,8 +3,8 @@ import { usePagedQuery } from '../../api/hooks';
 import { BatchLink } from '../../components/BatchLink';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { SearchBox } from '../../components/forms/SearchBox';
 import { QueryState } from '../../components/QueryState';
-import { SearchBox } from '../../components/tables/Filters';
 import { Pager } from '../../components/tables/Pager';
 import { BatchTrendChart } from '../batches/BatchTrendChart';
 

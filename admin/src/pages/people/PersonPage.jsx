@@ -6,15 +6,13 @@ import { ConfirmButton } from '../../components/dialogs/ConfirmButton';
 import { DialogButton } from '../../components/dialogs/DialogButton';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
-import * as fees from '../fees';
+import { StudentFeesCard } from '../fees/StudentFeesCard';
 import { AccountCard } from './AccountCard';
 import { AttendanceCard } from './AttendanceCard';
 import { FamilyCard } from './FamilyCard';
 import { MarksCard } from './MarksCard';
 import { PersonBatchesCard } from './PersonBatchesCard';
 import { ChangeRoleDialog, EditPersonDialog } from './PersonDialogs';
-
-const studentCards = [MarksCard, AttendanceCard, ...fees.studentCards];
 
 function buildSuspensionConfirmation({ id, name, suspendedAt }) {
   if (suspendedAt) {
@@ -57,24 +55,35 @@ function PersonActions({ person }) {
   );
 }
 
+function PersonCards({ person }) {
+  return (
+    <>
+      <AccountCard person={person} />
+      {person.role !== 'parent' && <PersonBatchesCard person={person} />}
+      {!isStaff(person) && <FamilyCard person={person} />}
+      {person.role === 'student' && (
+        <>
+          <MarksCard student={person} />
+          <AttendanceCard student={person} />
+          <StudentFeesCard student={person} />
+        </>
+      )}
+    </>
+  );
+}
+
 export function PersonPage() {
   const { personId } = useParams();
+  const query = useApiQuery(`/users/${encodeURIComponent(personId)}`);
+  const person = query.data;
   return (
-    <QueryState query={useApiQuery(`/users/${encodeURIComponent(personId)}`)}>
-      {(person) => (
-        <Page
-          title={person.name}
-          subtitle={ROLE_LABELS[person.role]}
-          parent={{ to: '/people', label: 'People' }}
-          actions={<PersonActions person={person} />}
-        >
-          <AccountCard person={person} />
-          {person.role !== 'parent' && <PersonBatchesCard person={person} />}
-          {!isStaff(person) && <FamilyCard person={person} />}
-          {person.role === 'student' &&
-            studentCards.map((StudentCard, index) => <StudentCard key={index} student={person} />)}
-        </Page>
-      )}
-    </QueryState>
+    <Page
+      title={person?.name ?? 'Person'}
+      subtitle={person && ROLE_LABELS[person.role]}
+      parent={{ to: '/people', label: 'People' }}
+      actions={person && <PersonActions person={person} />}
+    >
+      <QueryState query={query}>{() => <PersonCards person={person} />}</QueryState>
+    </Page>
   );
 }

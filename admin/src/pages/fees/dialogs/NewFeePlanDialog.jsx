@@ -19,8 +19,8 @@ import { Button } from '../../../components/Button';
 import { FormDialog } from '../../../components/dialogs/FormDialog';
 import { BatchPicker } from '../../../components/forms/BatchPicker';
 import { Field, FieldRow } from '../../../components/forms/Field';
+import { SelectOptions } from '../../../components/forms/SelectOptions';
 import { TextField } from '../../../components/forms/TextField';
-import { SelectOptions } from '../../../components/tables/Filters';
 import { MoneyField, RateField } from '../components/fields';
 import { PriceList } from '../components/PriceList';
 

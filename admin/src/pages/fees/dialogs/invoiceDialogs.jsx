@@ -56,6 +56,7 @@ export function VoidDialog({ invoice, onClose }) {
       defaultValues={{ reason: '' }}
       save={(values) => voidInvoice(invoice.id, values)}
       submitLabel="Void invoice"
+      isDestructive
       successMessage="Invoice voided"
       onClose={onClose}
     >

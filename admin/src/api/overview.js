@@ -1,0 +1,3 @@
+import { client } from './client';
+
+export const refreshConcerns = () => client.post('/office/concerns/refresh');
