@@ -35,6 +35,16 @@ test('shows what is missing beside each field', async () => {
   expect(screen.getByText('Choose the correct option.')).toBeVisible();
 });
 
+test('names the first problem above the buttons', async () => {
+  await openNewQuestion();
+  await typeInto('Question', 'Unit of tension?');
+  await typeInto('Option A', 'Joule');
+
+  await pressButton('Done');
+
+  expect(await screen.findByText('Option B is empty.')).toBeVisible();
+});
+
 test('keeps the key on its option when an earlier option is removed', async () => {
   await openNewQuestion();
   await pressButton('Add option');

@@ -9,6 +9,7 @@ import { getDraftKey, removeDraft } from '../../stores/testDraftStore';
 import styles from '../../styles/authoring/editorStyles';
 import { layout } from '../../styles/layout';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import { confirmAction } from '../confirmAction';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
@@ -29,13 +30,12 @@ function SaveButtons({ form, isPublished, onSave }) {
     isDisabled: isSubmitting,
     isLoading: isSubmitting && form.getValues('isDraft') === isDraft,
     onPress: () => onSave(isDraft),
-    style: styles.pairedButton,
   });
   return (
-    <View style={layout.wrappingRow}>
+    <ButtonRow>
       {!isPublished && <Button variant="secondary" label="Save draft" {...getButtonProps(true)} />}
       <Button label={isPublished ? 'Save changes' : 'Publish'} {...getButtonProps(false)} />
-    </View>
+    </ButtonRow>
   );
 }
 
@@ -83,22 +83,20 @@ export default function TestEditor({ title, params, draft, storedTest }) {
       <TestDetailsCard form={form} isLocked={isLocked} />
       <QuestionListHeader draftKey={draftKey} questions={questions} />
       {!isLocked && questions.length < MAX_QUESTIONS && (
-        <View style={layout.wrappingRow}>
+        <ButtonRow>
           <Button
             variant="gold"
             icon="add"
             label="Add question"
-            style={styles.pairedButton}
             onPress={() => openQuestion(questions.length + 1)}
           />
           <Button
             variant="secondary"
             icon="document-attach-outline"
             label="Import"
-            style={styles.pairedButton}
             onPress={() => navigation.navigate('QuestionImport', params)}
           />
-        </View>
+        </ButtonRow>
       )}
     </View>
   );
@@ -106,7 +104,7 @@ export default function TestEditor({ title, params, draft, storedTest }) {
   return (
     <Screen
       title={title}
-      subtitle={joinDetails(batch?.courseTitle, draft.hasChanges ? 'Not saved yet' : batch?.name)}
+      subtitle={joinDetails(draft.hasChanges && 'Not saved yet', batch?.courseTitle, batch?.name)}
       isScrollable={false}
       headerActions={
         <>

@@ -4,6 +4,7 @@ import styles, { getMarksFieldStyle } from '../../styles/coursework/reviewStyles
 import { layout } from '../../styles/layout';
 import AppText from '../AppText';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import NumberField from '../forms/NumberField';
 import TextField from '../forms/TextField';
 import Notice from '../Notice';
@@ -42,16 +43,15 @@ export default function GradePanel({ form, submission, isWide, onReturn }) {
         />
       </View>
       {form.submitError && <Notice tone="danger" message={form.submitError.message} />}
-      <View style={layout.row}>
+      <ButtonRow>
         <Button variant="secondary" label="Return" requiresNetwork onPress={onReturn} />
         <Button
           label={nextSubmissionId ? 'Save and next' : 'Save'}
           requiresNetwork
           isLoading={form.formState.isSubmitting}
-          style={layout.fill}
           onPress={form.submit}
         />
-      </View>
+      </ButtonRow>
       {isWide && remainingCount > 0 && (
         <AppText
           variant="caption"

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-import { layout } from '../../styles/layout';
 import AppText from '../AppText';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import { confirmAction } from '../confirmAction';
 import Notice from '../Notice';
 
@@ -56,17 +55,16 @@ export default function SubmitFooter({ draft, submission }) {
         />
       )}
       <UploadHint items={uploads.items} />
-      <View style={layout.row}>
+      <ButtonRow>
         {submission && <Button variant="text" label="Cancel" onPress={handleCancel} />}
         <Button
           label="Submit"
           requiresNetwork
           isDisabled={uploads.items.length === 0 || !uploads.isComplete}
           isLoading={draft.isSubmitting}
-          style={layout.fill}
           onPress={draft.submit}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

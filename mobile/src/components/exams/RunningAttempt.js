@@ -12,6 +12,7 @@ import styles from '../../styles/exams/attemptStyles';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import IconButton from '../IconButton';
 import ProgressBar from '../ProgressBar';
 import Screen from '../Screen';
@@ -80,16 +81,11 @@ function QuestionFooter({ attempt: { testId, currentIndex, answers }, onOpenSumm
 function SummaryFooter({ attempt, onCloseSummary }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <View style={layout.wrappingRow}>
-      <Button
-        variant="secondary"
-        label="Keep going"
-        style={styles.rowButton}
-        onPress={onCloseSummary}
-      />
-      <Button label="Submit test" style={styles.rowButton} onPress={() => setIsConfirming(true)} />
+    <ButtonRow>
+      <Button variant="secondary" label="Keep going" onPress={onCloseSummary} />
+      <Button label="Submit test" onPress={() => setIsConfirming(true)} />
       {isConfirming && <SubmitDialog attempt={attempt} onDismiss={() => setIsConfirming(false)} />}
-    </View>
+    </ButtonRow>
   );
 }
 

@@ -20,6 +20,7 @@ export function CloseTestButton({ test }) {
 
   return (
     <Button
+      variant="secondary"
       label="Close now"
       requiresNetwork
       isLoading={closeTest.isPending}

@@ -54,7 +54,7 @@ export default function GroupList({ batch }) {
         canManage &&
         groups.data && <GroupTools batch={batch} hasGroups={groups.data.items.length > 0} />
       }
-      renderItem={(group) => <GroupRow group={group} canManage={canManage} />}
+      renderItem={(group) => <GroupRow group={group} showsCourse={!batch} canManage={canManage} />}
       emptyState={
         <EmptyState
           icon="people-outline"

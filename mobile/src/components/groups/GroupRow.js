@@ -41,13 +41,16 @@ function GroupMenu({ group: { id: groupId, batchId, name } }) {
   );
 }
 
-export default function GroupRow({ group, canManage }) {
+export default function GroupRow({ group, showsCourse, canManage }) {
   const navigation = useNavigation();
   return (
     <ListRow
       icon="people-outline"
       title={group.name}
-      subtitle={joinDetails(group.courseTitle, formatCount(group.studentIds.length, 'student'))}
+      subtitle={joinDetails(
+        showsCourse && group.courseTitle,
+        formatCount(group.studentIds.length, 'student'),
+      )}
       action={canManage && <GroupMenu group={group} />}
       onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
     />

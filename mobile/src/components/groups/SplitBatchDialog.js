@@ -5,7 +5,6 @@ import AppText from '../AppText';
 import Button from '../Button';
 import Dialog from '../Dialog';
 import NumberField from '../forms/NumberField';
-import SubmitButton from '../forms/SubmitButton';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import Notice from '../Notice';
 
@@ -22,7 +21,18 @@ export default function SplitBatchDialog({ batch, hasGroups, onDismiss }) {
     <Dialog
       title="Split the batch evenly"
       onDismiss={onDismiss}
-      actions={<Button variant="text" label="Cancel" onPress={onDismiss} />}
+      actions={
+        <>
+          <Button variant="text" label="Cancel" onPress={onDismiss} />
+          <Button
+            variant={hasGroups ? 'danger' : 'primary'}
+            label={hasGroups ? 'Replace groups' : 'Create groups'}
+            requiresNetwork
+            isLoading={form.formState.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
     >
       <AppText>
         {formatCount(batch.studentCount, 'student')} will be placed at random in groups of equal
@@ -35,11 +45,7 @@ export default function SplitBatchDialog({ batch, hasGroups, onDismiss }) {
         hint={`A group needs ${MIN_PEER_ATTEMPTS} students for a leaderboard.`}
       />
       {hasGroups && <Notice message="This replaces the batch’s current groups." />}
-      <SubmitButton
-        form={form}
-        variant={hasGroups ? 'danger' : 'primary'}
-        label={hasGroups ? 'Replace groups' : 'Create groups'}
-      />
+      {form.submitError && <Notice tone="danger" message={form.submitError.message} />}
     </Dialog>
   );
 }

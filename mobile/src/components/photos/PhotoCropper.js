@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useLocalUri } from '../../api/files';
 import { cropPhoto } from '../../device/photos';
-import { layout } from '../../styles/layout';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Notice from '../Notice';
 import Screen from '../Screen';
 import { FULL_CROP, rotateCrop, rotateSize, toPixelRectangle } from './cropGeometry';
@@ -44,16 +43,15 @@ export default function PhotoCropper({ photo, onCropped, onCancel }) {
               message="Could not save this photo. Try again, or take another."
             />
           )}
-          <View style={layout.row}>
+          <ButtonRow>
             <Button variant="secondary" icon="refresh" label="Rotate" onPress={handleRotate} />
             <Button
               label="Use photo"
               isDisabled={!localPhoto.uri}
               isLoading={cropMutation.isPending}
-              style={layout.fill}
               onPress={() => cropMutation.mutate()}
             />
-          </View>
+          </ButtonRow>
         </>
       }
     >

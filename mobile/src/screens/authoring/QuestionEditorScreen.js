@@ -1,4 +1,4 @@
-import { listQuestionTexts } from '@frontbench/rules/authoring';
+import { describeQuestionIssue, listQuestionTexts } from '@frontbench/rules/authoring';
 import { findFormulae } from '@frontbench/rules/formulae';
 import { MAX_QUESTIONS, questionSchema } from '@frontbench/rules/tests';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -15,6 +15,7 @@ import SuggestionField from '../../components/authoring/SuggestionField';
 import { usePictureUpload } from '../../components/authoring/usePictureUpload';
 import { useTextSelection } from '../../components/authoring/useTextSelection';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import QuestionCard from '../../components/exams/QuestionCard';
 import UploadList from '../../components/files/UploadList';
 import TextField from '../../components/forms/TextField';
@@ -23,7 +24,6 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { buildEmptyQuestion, storeQuestion } from '../../stores/testDraftStore';
 import styles from '../../styles/authoring/editorStyles';
-import { layout } from '../../styles/layout';
 
 function FormulaPreview({ question }) {
   const texts = listQuestionTexts(question);
@@ -68,28 +68,32 @@ function QuestionForm({ draftKey, draft, number, returnToEditor, onOpenNext }) {
   const isUntouched = number > questions.length;
   const hasNext = number < questions.length;
   const canAdd = !isLocked && number < MAX_QUESTIONS;
-  const buttonProps = { isDisabled: !uploads.isComplete, style: styles.pairedButton };
+  // The field at fault may be scrolled out of view, so the footer names it too.
+  const issue = form.formState.isSubmitted && questionSchema.safeParse(question).error?.issues[0];
   return (
     <Screen
       title={`Question ${number}`}
       subtitle={draft.details.title}
       onBack={returnToEditor}
       footer={
-        <View style={layout.wrappingRow}>
-          {(hasNext || canAdd) && (
+        <>
+          {issue && <Notice tone="danger" message={describeQuestionIssue(issue)} />}
+          <ButtonRow>
+            {(hasNext || canAdd) && (
+              <Button
+                variant="secondary"
+                label={hasNext ? 'Next question' : 'Add another'}
+                onPress={() => form.handleSubmit(onOpenNext)()}
+                isDisabled={!uploads.isComplete}
+              />
+            )}
             <Button
-              variant="secondary"
-              label={hasNext ? 'Next question' : 'Add another'}
-              onPress={() => form.handleSubmit(onOpenNext)()}
-              {...buttonProps}
+              label="Done"
+              onPress={() => (isUntouched ? returnToEditor() : form.handleSubmit(returnToEditor)())}
+              isDisabled={!uploads.isComplete}
             />
-          )}
-          <Button
-            label="Done"
-            onPress={() => (isUntouched ? returnToEditor() : form.handleSubmit(returnToEditor)())}
-            {...buttonProps}
-          />
-        </View>
+          </ButtonRow>
+        </>
       }
     >
       <View>

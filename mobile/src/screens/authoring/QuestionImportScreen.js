@@ -7,6 +7,7 @@ import DraftLoader from '../../components/authoring/DraftLoader';
 import ImportGuide from '../../components/authoring/ImportGuide';
 import ImportProblems from '../../components/authoring/ImportProblems';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import QuestionCard from '../../components/exams/QuestionCard';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -65,23 +66,21 @@ function QuestionImport({ draftKey, draft, returnToEditor }) {
       footer={
         <>
           {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
-          <View style={layout.wrappingRow}>
+          <ButtonRow>
             <Button
               variant={canAdd ? 'secondary' : 'primary'}
               label={canAdd ? 'Change file' : 'Choose a file'}
               requiresNetwork
               isLoading={fileImport.isPending}
-              style={styles.pairedButton}
               onPress={chooseFile}
             />
             {canAdd && (
               <Button
                 label={`Add ${formatCount(questions.length, 'question')}`}
-                style={styles.pairedButton}
                 onPress={addQuestions}
               />
             )}
-          </View>
+          </ButtonRow>
         </>
       }
     >

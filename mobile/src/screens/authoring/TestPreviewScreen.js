@@ -1,14 +1,13 @@
 import { listQuestionTexts } from '@frontbench/rules/authoring';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { useFormulaPreview, useTestSource } from '../../api/authoring';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import EmptyState from '../../components/EmptyState';
 import QuestionCard from '../../components/exams/QuestionCard';
 import RecordLoader from '../../components/forms/RecordLoader';
 import Screen from '../../components/Screen';
 import { getDraftKey, useTestDraft } from '../../stores/testDraftStore';
-import { layout } from '../../styles/layout';
 
 function PaperPreview({ title, questions = [] }) {
   const scrollRef = useRef(null);
@@ -47,21 +46,19 @@ function PaperPreview({ title, questions = [] }) {
         />
       }
       footer={
-        <View style={layout.row}>
+        <ButtonRow>
           <Button
             variant="secondary"
             label="Previous"
             isDisabled={index === 0}
-            style={layout.fill}
             onPress={() => showQuestion(index - 1)}
           />
           <Button
             label="Next"
             isDisabled={index === questions.length - 1}
-            style={layout.fill}
             onPress={() => showQuestion(index + 1)}
           />
-        </View>
+        </ButtonRow>
       }
     >
       <QuestionCard

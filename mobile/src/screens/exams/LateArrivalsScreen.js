@@ -5,12 +5,12 @@ import { useDecideLateSubmission, useRankList, useTest } from '../../api/exams';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import { confirmAction } from '../../components/confirmAction';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
-import styles from '../../styles/exams/attemptStyles';
 import { layout } from '../../styles/layout';
 
 const STATUS_BADGES = {
@@ -24,7 +24,6 @@ function DecisionControls({ testId, attempt }) {
   const buttonProps = {
     requiresNetwork: true,
     isDisabled: decide.isPending,
-    style: styles.rowButton,
   };
 
   async function handleDecision(status, verb, score) {
@@ -42,7 +41,7 @@ function DecisionControls({ testId, attempt }) {
         These answers would score {formatMarks(attempt.lateScore)}. They came after the student
         could see their result or the key.
       </AppText>
-      <View style={layout.wrappingRow}>
+      <ButtonRow>
         <Button
           variant="secondary"
           label="Decline"
@@ -54,7 +53,7 @@ function DecisionControls({ testId, attempt }) {
           onPress={() => handleDecision('accepted', 'Accept', attempt.lateScore)}
           {...buttonProps}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

@@ -44,7 +44,7 @@ export default function RankListScreen({ navigation, route }) {
   return (
     <Screen
       title="Rank list"
-      subtitle={test && `${test.title} · Out of ${test.maxScore}`}
+      subtitle={test && `Out of ${test.maxScore} · ${test.title}`}
       isScrollable={false}
       headerActions={
         test && (

@@ -1,6 +1,7 @@
 import { groupSchema } from '@frontbench/rules/groups';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { useBatchStudents } from '../../api/batches';
 import { useGroup, useSaveGroup } from '../../api/groups';
 import AppText from '../../components/AppText';
@@ -22,9 +23,9 @@ function StudentCheckbox({ student, isChecked, onToggle }) {
   return (
     <Touchable role="checkbox" aria-checked={isChecked} style={listStyles.row} onPress={onToggle}>
       <Avatar name={student.name} photoUrl={student.photoUrl} />
-      <AppText variant="strong" style={layout.fill}>
-        {student.name}
-      </AppText>
+      <View style={layout.fill}>
+        <AppText variant="strong">{student.name}</AppText>
+      </View>
       <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={24} />
     </Touchable>
   );

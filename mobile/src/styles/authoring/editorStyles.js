@@ -11,7 +11,6 @@ export default StyleSheet.create({
   fieldPair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   pairedField: { flexGrow: 1, flexBasis: 120 },
   dateField: { flexGrow: 1, flexBasis: 240 },
-  pairedButton: { flexGrow: 1 },
   inlineButton: { alignSelf: 'flex-start' },
   toolRow: {
     flexDirection: 'row',
