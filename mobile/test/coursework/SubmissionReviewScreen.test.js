@@ -1,5 +1,6 @@
 import '../support/deviceMocks';
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { failWith } from '../support/memoryServer';
 import { teacher } from '../support/records';
 import { pressButton, renderApp, typeInto } from '../support/renderApp';
@@ -8,7 +9,8 @@ import { submission } from './records';
 const GRADE_ROUTE = 'POST /submissions/:id/grade';
 const firstSubmission = { ...submission, nextSubmissionId: 'submission-2' };
 
-function renderReview() {
+function renderReview(fontScale = 1) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
   return renderApp({
     user: teacher,
     path: 'submissions/submission-1',
@@ -66,4 +68,14 @@ test('requires a comment to return work', async () => {
   await pressButton('Return');
   await pressButton('Return work');
   expect(await screen.findByText('Say what the student should change.')).toBeOnTheScreen();
+});
+
+test('with large text, the marks are entered in a dialog', async () => {
+  const { server } = await renderReview(2);
+
+  await pressButton('Grade');
+  await typeInto('Marks', '12');
+  await pressButton('Save and next');
+
+  expect(server.getRequests(GRADE_ROUTE)).toMatchObject([{ body: { marks: 12 } }]);
 });

@@ -9,27 +9,27 @@ import NumberField from '../forms/NumberField';
 import TextField from '../forms/TextField';
 import Notice from '../Notice';
 
-/** The marks form: a column beside the pages when `isWide`, otherwise two compact rows. */
-export default function GradePanel({ form, submission, isWide, onReturn }) {
+/** The marks form: a column when `isStacked`, otherwise two compact rows for a phone's footer. */
+export default function GradePanel({ form, submission, isStacked, onReturn }) {
   const { previousComment, maxMarks, nextSubmissionId, remainingCount } = submission;
   const { fontScale } = useWindowDimensions();
   return (
     <>
       {Boolean(previousComment) && (
-        <AppText variant="caption" numberOfLines={isWide ? undefined : 2}>
+        <AppText variant="caption" numberOfLines={isStacked ? undefined : 2}>
           {`Returned earlier with: “${previousComment}”`}
         </AppText>
       )}
-      <View style={isWide ? layout.stack : styles.fieldRow}>
+      <View style={isStacked ? layout.stack : styles.fieldRow}>
         <NumberField
           form={form}
           name="marks"
           label="Marks"
           allowsDecimals
-          autoFocus={isWide}
+          autoFocus={isStacked}
           trailing={<AppText style={styles.maxMarks}>{`/ ${maxMarks}`}</AppText>}
-          style={getMarksFieldStyle(fontScale)}
-          inputStyle={!isWide && styles.footerInput}
+          style={!isStacked && getMarksFieldStyle(fontScale)}
+          inputStyle={!isStacked && styles.footerInput}
           onSubmitEditing={form.submit}
         />
         <TextField
@@ -38,8 +38,8 @@ export default function GradePanel({ form, submission, isWide, onReturn }) {
           label="Comment"
           placeholder="Optional"
           multiline
-          style={!isWide && layout.fill}
-          inputStyle={isWide ? styles.tallComment : styles.footerInput}
+          style={!isStacked && layout.fill}
+          inputStyle={isStacked ? styles.tallComment : styles.footerInput}
         />
       </View>
       {form.submitError && <Notice tone="danger" message={form.submitError.message} />}
@@ -52,7 +52,7 @@ export default function GradePanel({ form, submission, isWide, onReturn }) {
           onPress={form.submit}
         />
       </ButtonRow>
-      {isWide && remainingCount > 0 && (
+      {isStacked && remainingCount > 0 && (
         <AppText
           variant="caption"
           isCentered

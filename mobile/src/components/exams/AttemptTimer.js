@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { checkpointAttempts, getRemainingMs } from '../../stores/attemptStore';
-import styles from '../../styles/exams/attemptStyles';
+import styles, { MAX_CONTROL_FONT_SCALE } from '../../styles/exams/attemptStyles';
 import { tones } from '../../styles/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -33,7 +33,7 @@ export default function AttemptTimer({ attempt }) {
       <AppText
         variant="strong"
         color={foreground}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.timerText}
       >
         {timeLeft}

@@ -8,7 +8,7 @@ import {
   setAnswer,
   toggleReviewMark,
 } from '../../stores/attemptStore';
-import styles from '../../styles/exams/attemptStyles';
+import styles, { MAX_CONTROL_FONT_SCALE } from '../../styles/exams/attemptStyles';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
 import Button from '../Button';
@@ -64,14 +64,16 @@ function QuestionFooter({ attempt: { testId, currentIndex, answers }, onOpenSumm
         variant="secondary"
         label="Previous"
         isDisabled={currentIndex === 0}
-        style={styles.rowButton}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.stepButton}
         onPress={() => openQuestion(testId, currentIndex - 1)}
       />
       <IconButton icon="grid-outline" label="All questions" onPress={onOpenSummary} />
       <Button
         variant={isLast ? 'gold' : 'primary'}
         label={isLast ? 'Finish' : 'Next'}
-        style={styles.rowButton}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.stepButton}
         onPress={isLast ? onOpenSummary : () => openQuestion(testId, currentIndex + 1)}
       />
     </View>
@@ -81,11 +83,13 @@ function QuestionFooter({ attempt: { testId, currentIndex, answers }, onOpenSumm
 function SummaryFooter({ attempt, onCloseSummary }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <ButtonRow>
-      <Button variant="secondary" label="Keep going" onPress={onCloseSummary} />
-      <Button label="Submit test" onPress={() => setIsConfirming(true)} />
+    <>
+      <ButtonRow>
+        <Button variant="secondary" label="Keep going" onPress={onCloseSummary} />
+        <Button label="Submit test" onPress={() => setIsConfirming(true)} />
+      </ButtonRow>
       {isConfirming && <SubmitDialog attempt={attempt} onDismiss={() => setIsConfirming(false)} />}
-    </ButtonRow>
+    </>
   );
 }
 

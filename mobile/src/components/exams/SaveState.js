@@ -2,7 +2,7 @@ import { formatCount, joinDetails } from '@frontbench/rules/text';
 import { View } from 'react-native';
 import { useSyncError } from '../../api/attemptSync';
 import { useIsOnline } from '../../api/hooks';
-import styles from '../../styles/exams/attemptStyles';
+import styles, { MAX_CONTROL_FONT_SCALE } from '../../styles/exams/attemptStyles';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
 import AppText from '../AppText';
@@ -22,7 +22,11 @@ export default function SaveState({ attempt }) {
   return (
     <View style={[layout.row, styles.saveState]}>
       <Icon name={icon} size={16} color={colors.inkMuted} />
-      <AppText variant="caption" style={layout.shrink}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={layout.shrink}
+      >
         {joinDetails(text, imageCount > 0 && `${formatCount(imageCount, 'picture')} to download`)}
       </AppText>
     </View>

@@ -5,9 +5,11 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import LoadingState from '../LoadingState';
 import Touchable from '../Touchable';
+import { useHasLargeText } from '../useHasLargeText';
 
 /** Tiles for the camera and gallery of `picker` (from usePhotoPicker), then `extraSources`. */
 export default function SourceTiles({ picker, extraSources = [], isDisabled = false }) {
+  const hasLargeText = useHasLargeText();
   if (picker.isPreparing) return <LoadingState />;
   const sources = [
     { label: 'Camera', icon: 'camera-outline', onPress: picker.openCamera },
@@ -21,7 +23,7 @@ export default function SourceTiles({ picker, extraSources = [], isDisabled = fa
         <Touchable
           key={label}
           aria-label={label}
-          style={styles.source}
+          style={[styles.source, hasLargeText && styles.largeTextSource]}
           disabled={isDisabled}
           onPress={onPress}
         >

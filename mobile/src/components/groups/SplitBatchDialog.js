@@ -34,6 +34,7 @@ export default function SplitBatchDialog({ batch, hasGroups, onDismiss }) {
         </>
       }
     >
+      {hasGroups && <Notice message="This replaces the batch’s current groups." />}
       <AppText>
         {formatCount(batch.studentCount, 'student')} will be placed at random in groups of equal
         size.
@@ -44,7 +45,6 @@ export default function SplitBatchDialog({ batch, hasGroups, onDismiss }) {
         label="Number of groups"
         hint={`A group needs ${MIN_PEER_ATTEMPTS} students for a leaderboard.`}
       />
-      {hasGroups && <Notice message="This replaces the batch’s current groups." />}
       {form.submitError && <Notice tone="danger" message={form.submitError.message} />}
     </Dialog>
   );

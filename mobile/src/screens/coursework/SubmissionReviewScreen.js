@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReviewSubmission, useSubmission } from '../../api/assignments';
 import Button from '../../components/Button';
+import GradeDialogButton from '../../components/coursework/GradeDialogButton';
 import GradePanel from '../../components/coursework/GradePanel';
 import ReturnDialog from '../../components/coursework/ReturnDialog';
 import SubmissionPages from '../../components/coursework/SubmissionPages';
@@ -12,11 +13,13 @@ import RecordLoader from '../../components/forms/RecordLoader';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import Screen from '../../components/Screen';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { useIsWide } from '../../hooks/useIsWide';
 import styles from '../../styles/coursework/reviewStyles';
 
 function SubmissionReview({ submission, onReviewed }) {
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
   const [isReturning, setIsReturning] = useState(false);
   // A refetch must not swap the pages silently: the teacher opts in to each new version.
   const [viewedVersion, setViewedVersion] = useState(submission.version);
@@ -36,14 +39,8 @@ function SubmissionReview({ submission, onReviewed }) {
     setViewedVersion(submission.version);
   }
 
-  const panel = (
-    <GradePanel
-      form={form}
-      submission={submission}
-      isWide={isWide}
-      onReturn={() => setIsReturning(true)}
-    />
-  );
+  const panelProps = { form, submission, onReturn: () => setIsReturning(true) };
+  const FooterPanel = hasLargeText ? GradeDialogButton : GradePanel;
   return (
     <Screen
       title={submission.studentName}
@@ -54,7 +51,7 @@ function SubmissionReview({ submission, onReviewed }) {
       )}
       isScrollable={false}
       isFullWidth
-      footer={!isWide && !isReplaced && panel}
+      footer={!isWide && !isReplaced && <FooterPanel {...panelProps} />}
     >
       {isReplaced ? (
         <EmptyState
@@ -72,7 +69,7 @@ function SubmissionReview({ submission, onReviewed }) {
               style={styles.panel}
               contentContainerStyle={styles.panelContent}
             >
-              {panel}
+              <GradePanel isStacked {...panelProps} />
             </ScrollView>
           )}
           {isReturning && (

@@ -21,13 +21,15 @@ import { layout } from '../../styles/layout';
 
 function StudentCheckbox({ student, isChecked, onToggle }) {
   return (
-    <Touchable role="checkbox" aria-checked={isChecked} style={listStyles.row} onPress={onToggle}>
-      <Avatar name={student.name} photoUrl={student.photoUrl} />
-      <View style={layout.fill}>
-        <AppText variant="strong">{student.name}</AppText>
-      </View>
-      <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={24} />
-    </Touchable>
+    <View style={listStyles.rowContainer}>
+      <Touchable role="checkbox" aria-checked={isChecked} style={listStyles.row} onPress={onToggle}>
+        <Avatar name={student.name} photoUrl={student.photoUrl} />
+        <View style={layout.fill}>
+          <AppText variant="strong">{student.name}</AppText>
+        </View>
+        <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={24} />
+      </Touchable>
+    </View>
   );
 }
 

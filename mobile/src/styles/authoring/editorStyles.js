@@ -10,6 +10,7 @@ export default StyleSheet.create({
   preview: { gap: spacing.md, marginTop: spacing.sm },
   fieldPair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   pairedField: { flexGrow: 1, flexBasis: 120 },
+  fullWidthField: { width: '100%' },
   dateField: { flexGrow: 1, flexBasis: 240 },
   inlineButton: { alignSelf: 'flex-start' },
   toolRow: {

@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 
+/** Limits the controls around a question, which would otherwise leave it little of the screen. */
+export const MAX_CONTROL_FONT_SCALE = 1.3;
+
 export default StyleSheet.create({
   timer: {
     flexDirection: 'row',
@@ -15,8 +18,7 @@ export default StyleSheet.create({
   progress: { height: 4, borderRadius: 0 },
   content: { flexGrow: 1, padding: spacing.lg, paddingBottom: spacing.sm, gap: spacing.md },
   questionActions: { marginHorizontal: -spacing.md, marginTop: -spacing.xs },
-  // Sized by its label, so that large text wraps the row instead of being cut off.
-  rowButton: { flexGrow: 1, minWidth: '38%' },
+  stepButton: { flexGrow: 1, minWidth: '38%' },
   saveState: {
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,

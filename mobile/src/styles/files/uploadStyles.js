@@ -17,4 +17,5 @@ export default StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.white,
   },
+  largeTextSource: { flexBasis: 'auto', minWidth: '40%', paddingHorizontal: spacing.sm },
 });
