@@ -8,6 +8,7 @@ import {
 import {
   createBatchWithMembers,
   createStudentInBatch,
+  insertRow,
 } from '../../server/test/support/factories.js';
 import { createImage, uploadFile } from '../../server/test/support/files.js';
 import { LAPTOP_VIEWPORT } from '../support/chromium.js';
@@ -62,6 +63,19 @@ test('acceptance check 7: a photographed doubt is open, then answered with a not
   await expect(
     getVisibleText(studentPage.getByRole('main'), 'Take torques about the centre.'),
   ).toBeVisible();
+});
+
+test('a missing batch is scrolled into view on a small phone', async ({ server, openApp }) => {
+  const { student } = await createBatchWithMembers(server);
+  const { batch: otherBatch } = await createBatchWithMembers(server);
+  await insertRow(server, 'enrollments', { batchId: otherBatch.id, studentId: student.id });
+  const page = await openApp(student, 'ask-doubt', { viewport: { width: 320, height: 520 } });
+  await takePhoto(page, 800, 600);
+  await getButton(page, 'Use photo').click();
+
+  await getButton(page, 'Submit doubt').click();
+
+  await expect(getVisibleText(page, 'Choose a batch.')).toBeInViewport();
 });
 
 test('a photo is rotated, then cropped by mouse and by touch', async ({ server, openApp }) => {

@@ -62,10 +62,18 @@ export default function DoubtForm({ title, batches, onCrop, onSent }) {
     [subscribe],
   );
 
-  const { isSubmitting } = form.formState;
+  const { isSubmitting, submitCount, errors } = form.formState;
+  const hasBatchError = Boolean(errors.batchId);
+  const scrollRef = useRef(null);
+  // Chips take no focus, so nothing else brings their error into view.
+  useEffect(() => {
+    if (hasBatchError) scrollRef.current?.scrollToEnd();
+  }, [hasBatchError, submitCount]);
+
   return (
     <Screen
       title={title}
+      scrollRef={scrollRef}
       footer={
         <>
           {isSubmitting && <ProgressBar label="Uploading photo" fraction={uploadProgress} />}
