@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { addDays } from './dates.js';
 import { PLAN_KIND_LABELS } from './feePlans.js';
 import {
+  createDateTimeField,
   createRequiredTextField,
   createTextField,
   dateField,
-  dateTimeField,
   idField,
   MAX_TITLE_LENGTH,
   nameField,
@@ -28,6 +28,8 @@ const discountField = z
 const amountField = discountField.min(1, 'Enter an amount above zero.');
 const rateField = z.int(RATE_MESSAGE).min(0, RATE_MESSAGE).max(FULL_RATE_BP, RATE_MESSAGE);
 const reasonField = createRequiredTextField(200, 'Give a reason.');
+// The office chooses a date, which its form converts to the end of that day.
+const dueTimeField = createDateTimeField('Choose a date.');
 const discountLabelField = createTextField(60);
 /** An id chosen by the client, so that a repeated request creates nothing new. */
 const idempotentIdField = idField.optional();
@@ -40,7 +42,7 @@ export const newInvoiceSchema = z
     description: createRequiredTextField(MAX_TITLE_LENGTH, 'Say what this fee is for.'),
     amountMinor: amountField,
     currency: z.string().trim().toUpperCase().optional(),
-    dueAt: dateTimeField,
+    dueAt: dueTimeField,
     discountMinor: discountField.default(0),
     taxRateBp: rateField.default(0),
   })
@@ -89,7 +91,7 @@ export const discountSchema = z.object({
   label: discountLabelField.default(''),
 });
 
-export const splitSchema = z.object({ amountMinor: amountField, balanceDueAt: dateTimeField });
+export const splitSchema = z.object({ amountMinor: amountField, balanceDueAt: dueTimeField });
 
 export const reasonSchema = z.object({ reason: reasonField });
 

@@ -8,9 +8,13 @@ export const MAX_PAGE_SIZE = 200;
 export const idField = z.guid('Choose a valid item.').toLowerCase();
 
 /** An ISO 8601 time with an offset. It stays a string, so forms and routes share one schema. */
-export const dateTimeField = z.iso
-  .datetime({ offset: true, error: 'Choose a date and time.' })
-  .regex(/^20\d\d/, 'Choose a year between 2000 and 2099.');
+export function createDateTimeField(missingMessage) {
+  return z.iso
+    .datetime({ offset: true, error: missingMessage })
+    .regex(/^20\d\d/, 'Choose a year between 2000 and 2099.');
+}
+
+export const dateTimeField = createDateTimeField('Choose a date and time.');
 
 /** A calendar date, YYYY-MM-DD, in the institute's time zone. */
 export const dateField = z.iso

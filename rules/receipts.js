@@ -13,10 +13,11 @@ const RECEIPT_STYLE = `
   p { color: ${colors.inkMuted}; margin: 0; white-space: pre-line }
   table { border-collapse: collapse; margin-bottom: 20px; width: 100% }
   th, td { padding: 5px 0; vertical-align: top }
-  th { color: ${colors.inkMuted}; font-weight: 400; text-align: left }
+  th { color: ${colors.inkMuted}; font-weight: 400; text-align: left; white-space: nowrap }
   td { padding-left: 16px; text-align: right }
   .lines tr { border-top: 1px solid ${colors.border} }
   .lines th, .lines td { color: inherit; padding-block: 10px }
+  .lines th { white-space: normal }
   .lines td { white-space: nowrap }
   .lines tr:last-child > * { border-top: 2px solid; font-size: 18px; font-weight: 700 }`;
 

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { MINUTE_MS } from './dates.js';
-import { dateField, dateTimeField, idField, pageQuerySchema, titleField } from './fields.js';
+import {
+  createRequiredTextField,
+  dateField,
+  dateTimeField,
+  idField,
+  MAX_TITLE_LENGTH,
+  pageQuerySchema,
+} from './fields.js';
 
 export const EARLY_START_MIN = 15;
 export const MAX_SESSION_MIN = 480;
@@ -9,7 +16,7 @@ export const MAX_SERIES_DAYS = 366;
 const DURATION_MESSAGE = `Enter a whole number of minutes, from 1 to ${MAX_SESSION_MIN}.`;
 
 const sessionFields = {
-  title: titleField,
+  title: createRequiredTextField(MAX_TITLE_LENGTH, 'Enter a topic.'),
   startAt: dateTimeField,
   durationMin: z
     .int(DURATION_MESSAGE)

@@ -53,10 +53,15 @@ export function addStudents(context, admin, batchId, { studentIds }) {
 async function assertCanMove(context, admin, { studentId, fromBatchId, toBatchId }) {
   if (fromBatchId === toBatchId) throw new ValidationError('Choose another batch.', 'batchId');
   await assertBatchTeacher(context, admin, toBatchId);
-  const isEnrolled = await context.db.hasRows(
-    sql`select from batch_students where batch_id = ${fromBatchId} and student_id = ${studentId}`,
+  const currentBatchIds = await context.db.findValues(
+    sql`select batch_id from batch_students where student_id = ${studentId}`,
   );
-  if (!isEnrolled) throw new NotFoundError('This student is not in the batch.');
+  if (!currentBatchIds.includes(fromBatchId))
+    throw new NotFoundError('This student is not in the batch.');
+  if (currentBatchIds.includes(toBatchId)) {
+    const message = 'This student is already in that batch. Remove them from this one instead.';
+    throw new ValidationError(message, 'batchId');
+  }
 }
 
 export async function previewMove(context, admin, move) {

@@ -56,6 +56,14 @@ describe('students', () => {
     await addToOtherBatch(teacher).expect(400);
   });
 
+  test('a move to a batch that the student is already in is refused', async () => {
+    await addToOtherBatch(student).expect(204);
+
+    const { body } = await moveStudent().expect(400);
+
+    expect(body.fields.batchId).toContain('already in that batch');
+  });
+
   test('a moved student is in the new batch only', async () => {
     await moveStudent().expect(204);
 
