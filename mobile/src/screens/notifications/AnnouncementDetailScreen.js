@@ -17,7 +17,7 @@ function AnnouncementMenu({ announcementId }) {
   async function handleDelete() {
     const isConfirmed = await confirmAction({
       title: 'Delete this announcement?',
-      message: 'Alerts and e-mails that were already sent cannot be taken back.',
+      message: 'It is removed for everyone. E-mails that were already sent cannot be taken back.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
