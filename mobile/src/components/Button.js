@@ -2,6 +2,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useIsOnline } from '../api/hooks';
 import styles from '../styles/components/buttonStyles';
+import { layout } from '../styles/layout';
 import { colors } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -66,7 +67,7 @@ export default function Button({
           isCentered
           selectable={false}
           maxFontSizeMultiplier={maxFontSizeMultiplier}
-          style={styles.label}
+          style={layout.shrink}
         >
           {label}
         </AppText>

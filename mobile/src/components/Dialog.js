@@ -31,6 +31,7 @@ export default function Dialog({ title, actions, onDismiss, children }) {
               style={[styles.dialog, { width, maxHeight }]}
             >
               <ScrollView
+                persistentScrollbar
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.dialogSection, styles.dialogContent]}
               >

@@ -3,8 +3,9 @@ import { CONTENT_MAX_WIDTH, spacing } from './theme';
 
 /** Layout primitives, so that most screens need no style sheet of their own. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // Without minWidth, a browser lets a long word overflow its row.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   stack: { gap: spacing.md },
   tightStack: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 export { colors };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 // `control` is a pill at one line of text, and leaves room for the corners of a wrapped label.
 export const radii = { sm: 12, md: 16, lg: 20, control: 24, header: 28, pill: 999 };
 

@@ -21,3 +21,11 @@ test.each([
   const [{ body }] = server.getRequests(`PUT /me/${channel}`);
   expect(body).toEqual({ [channel]: address, code: '123456' });
 });
+
+test('shows the current phone number as Profile formats it', async () => {
+  const user = { ...student, phone: '+919876543210', formattedPhone: '098765 43210' };
+
+  await renderApp({ user, path: 'profile/contact/phone' });
+
+  expect(await screen.findByRole('heading', { name: '098765 43210' })).toBeVisible();
+});

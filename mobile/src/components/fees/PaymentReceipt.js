@@ -50,7 +50,7 @@ function ReceiptCard({ receipt }) {
         <AppText variant="display" maxFontSizeMultiplier={1.3}>
           {formatMoney(receipt.amountMinor, receipt.currency)}
         </AppText>
-        <AppText variant="strong" color={colors.boardLight}>
+        <AppText variant="strong" color={colors.boardLight} isCentered>
           Paid · {title}
         </AppText>
       </View>

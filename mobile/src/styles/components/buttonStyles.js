@@ -27,7 +27,6 @@ export default StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  label: { flexShrink: 1 },
   iconButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
