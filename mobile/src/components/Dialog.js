@@ -32,6 +32,7 @@ export default function Dialog({ title, actions, onDismiss, children }) {
             >
               <ScrollView
                 persistentScrollbar
+                style={styles.dialogScroller}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.dialogSection, styles.dialogContent]}
               >

@@ -3,6 +3,8 @@ import { colors, radii, spacing } from '../theme';
 
 export default StyleSheet.create({
   dialog: { alignSelf: 'center' },
+  // A ScrollView grows by default, which on phones would stretch the dialog to its maximum height.
+  dialogScroller: { flexGrow: 0 },
   dialogSection: { paddingHorizontal: 20, gap: spacing.md },
   dialogContent: { paddingBottom: spacing.md },
   dialogActions: {
