@@ -16,10 +16,15 @@ const VARIANTS = {
   gold: { ...FILLED, color: colors.board },
   danger: { ...FILLED, color: colors.white },
   secondary: { color: colors.board, inactiveStyle: styles.inactiveOutlined },
-  text: { color: colors.boardLight },
-  dangerText: { color: colors.danger },
+  text: { isTextOnly: true, color: colors.boardLight },
+  dangerText: { isTextOnly: true, color: colors.danger },
   // Shares a row with the screen's title.
-  header: { color: colors.goldOnDark, inactiveColor: colors.borderOnDark, maxFontScale: 1.3 },
+  header: {
+    isTextOnly: true,
+    color: colors.goldOnDark,
+    inactiveColor: colors.borderOnDark,
+    maxFontScale: 1.3,
+  },
 };
 
 /**
@@ -40,38 +45,46 @@ export default function Button({
 }) {
   const isOnline = useIsOnline();
   const isInactive = isDisabled || isLoading || (requiresNetwork && !isOnline);
-  const { color: activeColor, inactiveColor = colors.inkMuted, inactiveStyle } = VARIANTS[variant];
+  const {
+    color: activeColor,
+    inactiveColor = colors.inkMuted,
+    inactiveStyle,
+    isTextOnly,
+  } = VARIANTS[variant];
   const color = isInactive ? inactiveColor : activeColor;
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      accessibilityLabel={label}
-      disabled={isInactive}
-      rippleColor={activeColor + RIPPLE_ALPHA}
-      style={[
-        styles.button,
-        styles[variant],
-        isCompact && styles.compact,
-        isInactive && inactiveStyle,
-        style,
-      ]}
-      {...touchableProps}
-    >
-      <View style={styles.content}>
-        {isLoading && <ActivityIndicator aria-hidden color={color} />}
-        {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
-        <AppText
-          variant="strong"
-          color={color}
-          isCentered
-          selectable={false}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
-          style={layout.shrink}
+    // The fill is on its own view, because TouchableRipple animates its background in a browser.
+    <View style={[styles.button, styles[variant], isInactive && inactiveStyle, style]}>
+      <TouchableRipple
+        borderless
+        role="button"
+        accessibilityLabel={label}
+        disabled={isInactive}
+        rippleColor={activeColor + RIPPLE_ALPHA}
+        style={styles.touchable}
+        {...touchableProps}
+      >
+        <View
+          style={[
+            styles.content,
+            isCompact && styles.compactContent,
+            isTextOnly && styles.textOnlyContent,
+          ]}
         >
-          {label}
-        </AppText>
-      </View>
-    </TouchableRipple>
+          {isLoading && <ActivityIndicator aria-hidden color={color} />}
+          {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
+          <AppText
+            variant="strong"
+            color={color}
+            isCentered
+            selectable={false}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={layout.shrink}
+          >
+            {label}
+          </AppText>
+        </View>
+      </TouchableRipple>
+    </View>
   );
 }
