@@ -7,6 +7,7 @@ import { assertRole } from '../access/index.js';
 import { recordAuditEntry } from '../audit.js';
 import { deleteCourseworkFiles } from '../coursework/erasure.js';
 import { deleteFilesWhere } from '../files/cleanup.js';
+import { notifyParentsOfErasure } from '../parents/linkAlerts.js';
 import { revokeUserTokens } from '../tokens.js';
 import { assertNotLastAdmin, getUser } from './users.js';
 
@@ -52,6 +53,7 @@ function eraseIfRequested(context, actor, userId, requestedBefore) {
     if (!user) return false;
 
     await revokeUserTokens(transaction, userId);
+    await notifyParentsOfErasure(transaction, userId);
     await deleteCourseworkFiles(transaction, userId);
     const threadIds = await deleteChatThreads(transaction, userId);
     // The profile photo is attached to the user's own id.

@@ -1,3 +1,4 @@
+import { sql } from '../../db/index.js';
 import { notifyEach } from '../notifications/notify.js';
 
 function buildAlert(eventName, link, content) {
@@ -62,4 +63,18 @@ export function notifyLinkRemoved(context, actor, link) {
       body: 'They cannot see your scores, attendance or fees.',
     }),
   ]);
+}
+
+/** Call it before the student is deleted. The alert outlives them, so it holds no name. */
+export async function notifyParentsOfErasure(context, studentId) {
+  const links = await context.db.findAll(sql`
+    select id, parent_id from parent_links where student_id = ${studentId} and status = 'active'`);
+  const alerts = links.map((link) =>
+    buildAlert('erased', link, {
+      userId: link.parentId,
+      title: 'A child’s account was deleted',
+      body: 'They asked for their data to be deleted, so your link to them has ended.',
+    }),
+  );
+  await notifyEach(context, alerts);
 }

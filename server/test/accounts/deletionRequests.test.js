@@ -1,6 +1,7 @@
 import { DAY_MS } from '@frontbench/rules/dates';
 import { sql } from '../../db/index.js';
-import { createUser } from '../support/factories.js';
+import { createLinkedParent, createUser } from '../support/factories.js';
+import { getNotificationTitles } from '../support/notifications.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 
@@ -58,6 +59,15 @@ test('two runs of the job record one erasure', async () => {
   await Promise.all([runErasureJobAfter(28), runErasureJobAfter(0)]);
 
   expect(await server.db.findValues(sql`select category from audit_entries`)).toEqual(['erasures']);
+});
+
+test("a student's erasure notifies their linked parent", async () => {
+  const student = await createRequester();
+  const parent = await createLinkedParent(server, student);
+
+  await runErasureJobAfter(28);
+
+  expect(await getNotificationTitles(server, parent)).toEqual(['A child’s account was deleted']);
 });
 
 test('erasure ends the token and the socket', async () => {
