@@ -14,12 +14,6 @@ export const attendanceQuerySchema = pageQuerySchema.extend({
   month: monthField.optional(),
 });
 
-/** Adds `monthCount` months to a YYYY-MM month. */
-export function addMonths(month, monthCount) {
-  const [year, monthNumber] = month.split('-').map(Number);
-  return new Date(Date.UTC(year, monthNumber - 1 + monthCount)).toISOString().slice(0, 7);
-}
-
 export function hasSessionEnded(session) {
   return session.status === 'ended' || session.status === 'recorded';
 }

@@ -105,6 +105,19 @@ export function addDays(localDate, dayCount) {
   return new Date(Date.parse(localDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** The last date of the month that is `monthOffset` months after a YYYY-MM-DD date. */
+export function getMonthEnd(localDate, monthOffset = 0) {
+  const [year, month] = localDate.split('-').map(Number);
+  return new Date(Date.UTC(year, month + monthOffset, 0)).toISOString().slice(0, 10);
+}
+
+/** The same day `monthCount` months later, or the last day of a shorter month. */
+export function addMonths(localDate, monthCount) {
+  const monthEnd = getMonthEnd(localDate, monthCount);
+  const sameDay = monthEnd.slice(0, 8) + localDate.slice(8);
+  return sameDay < monthEnd ? sameDay : monthEnd;
+}
+
 /** The ISO weekday of a YYYY-MM-DD date: 1 is Monday, 7 is Sunday. */
 export function getIsoWeekday(localDate) {
   return new Date(localDate).getUTCDay() || 7;

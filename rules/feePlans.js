@@ -1,4 +1,4 @@
-import { addDays, formatLongDate, fromLocalDateTime } from './dates.js';
+import { addDays, addMonths, formatLongDate, fromLocalDateTime, getMonthEnd } from './dates.js';
 import { divideAmount } from './money.js';
 
 export const PLAN_KIND_LABELS = { once: 'Once', instalments: 'Instalments', monthly: 'Monthly' };
@@ -8,18 +8,6 @@ export const MONTHLY_NOTICE_DAYS = 10;
 /** An invoice is due by the end of its date in the institute's time zone. */
 export function getDueTime(dueDate, timeZone) {
   return fromLocalDateTime(`${dueDate}T23:59`, timeZone);
-}
-
-function getMonthEnd(localDate, monthOffset = 0) {
-  const [year, month] = localDate.split('-').map(Number);
-  return new Date(Date.UTC(year, month + monthOffset, 0)).toISOString().slice(0, 10);
-}
-
-/** The same day `monthCount` months later, or the last day of a shorter month. */
-export function addMonths(localDate, monthCount) {
-  const monthEnd = getMonthEnd(localDate, monthCount);
-  const sameDay = monthEnd.slice(0, 8) + localDate.slice(8);
-  return sameDay < monthEnd ? sameDay : monthEnd;
 }
 
 function buildMonthlySchedule({ name, amountMinor, dueDates: [firstDueDate], monthCount }) {

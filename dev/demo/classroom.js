@@ -1,12 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from '../../server/db/index.js';
+import { withTemporaryDirectory } from '../../server/services/files/temporaryDirectory.js';
 import { joinSegments } from '../../server/services/recordings/remuxer/joinSegments.js';
 import {
   attachRecording,
   storeRecordingFiles,
 } from '../../server/services/recordings/storedRecordings.js';
-import { withTemporaryDirectory } from '../../server/services/recordings/temporaryDirectory.js';
 import { createSlideVideo, encodeSlide } from './slideVideo.js';
 import { createRandom, insertRows } from './support.js';
 

@@ -4,8 +4,8 @@ import { snakeCase } from 'es-toolkit/string';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { raw, sql } from '../../server/db/index.js';
+import { withTemporaryDirectory } from '../../server/services/files/temporaryDirectory.js';
 import { storeUpload } from '../../server/services/files/uploads.js';
-import { withTemporaryDirectory } from '../../server/services/recordings/temporaryDirectory.js';
 
 export const DEMO_TIME_ZONE = 'Asia/Kolkata';
 

@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { formatDayAndTime, formatTimeAgo, fromLocalDateTime, toLocalDateTime } from '../dates.js';
+import {
+  addMonths,
+  formatDayAndTime,
+  formatTimeAgo,
+  fromLocalDateTime,
+  toLocalDateTime,
+} from '../dates.js';
 
 const TIME_ZONE = 'Asia/Kolkata';
 const NOW = new Date('2027-01-07T12:00:00Z');
@@ -39,4 +45,16 @@ test.each([
   ['2027-01-06T09:30:00Z', 'Yesterday'],
 ])('formatTimeAgo(%s) is "%s"', (time, expected) => {
   expect(formatTimeAgo(time, TIME_ZONE, NOW)).toBe(expected);
+});
+
+test('addMonths crosses the end of a year', () => {
+  expect(addMonths('2026-12-01', 1)).toBe('2027-01-01');
+});
+
+test('subtracting months undoes adding them', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -240, max: 240 }), (monthCount) => {
+      expect(addMonths(addMonths('2027-01-01', monthCount), -monthCount)).toBe('2027-01-01');
+    }),
+  );
 });

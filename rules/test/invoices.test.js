@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { addMonths, buildPlanSchedule } from '../feePlans.js';
+import { addMonths } from '../dates.js';
+import { buildPlanSchedule } from '../feePlans.js';
 import { calculateInstalmentPrice, calculatePrice, splitPrice } from '../invoices.js';
 import { applyRate, FULL_RATE_BP, MAX_AMOUNT_MINOR } from '../money.js';
 import { renderReceiptHtml } from '../receipts.js';

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../dates.js';
-import { addPlayedRange } from '../recordings.js';
+import { addPlayedRange, getResumeSeconds } from '../recordings.js';
 
 function buildReading(clockSeconds, seconds, isAdvancing = true) {
   return { timeMs: clockSeconds * SECOND_MS, seconds, isAdvancing };
@@ -26,4 +26,12 @@ test.each([
   ['a seek after a long pause', buildReading(0, 0, false), buildReading(600, 300)],
 ])('%s is not playback', (description, previous, current) => {
   expect(addPlayedRange([], previous, current)).toEqual([]);
+});
+
+test.each([
+  [300, 300],
+  [599, 0],
+  [900, 0],
+])('a ten-minute recording left at %i s resumes at %i s', (savedSeconds, expectedSeconds) => {
+  expect(getResumeSeconds(savedSeconds, 600)).toBe(expectedSeconds);
 });

@@ -1,5 +1,5 @@
-import { addMonths, ATTENDED_FRACTION } from '@frontbench/rules/attendance';
-import { getDayStart } from '@frontbench/rules/dates';
+import { ATTENDED_FRACTION } from '@frontbench/rules/attendance';
+import { addMonths, getDayStart } from '@frontbench/rules/dates';
 import { empty, findPage, sql } from '../../db/index.js';
 import { assertCanViewStudent, selectVisibleBatchIds } from '../access/index.js';
 import { getInstitute } from '../institute.js';
@@ -7,8 +7,10 @@ import { getInstitute } from '../institute.js';
 async function buildMonthFilter(context, month) {
   if (!month) return empty;
   const { timeZone } = await getInstitute(context);
-  const getMonthStart = (yearMonth) => getDayStart(`${yearMonth}-01`, timeZone);
-  return sql`and start_at >= ${getMonthStart(month)} and start_at < ${getMonthStart(addMonths(month, 1))}`;
+  const firstDate = `${month}-01`;
+  return sql`
+    and start_at >= ${getDayStart(firstDate, timeZone)}
+    and start_at < ${getDayStart(addMonths(firstDate, 1), timeZone)}`;
 }
 
 /** A student's marked sessions, newest first. A teacher sees those of their own batches. */

@@ -1,5 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { buildStrokePath } from '@frontbench/rules/drawings';
@@ -8,6 +6,7 @@ import { colors } from '@frontbench/rules/palette';
 import sharp from 'sharp';
 import { ValidationError } from '../../errors.js';
 import { getReadableFile } from '../files/downloads.js';
+import { withTemporaryDirectory } from '../files/temporaryDirectory.js';
 import { storeUpload } from '../files/uploads.js';
 
 function buildOverlay(strokes, size) {
@@ -30,8 +29,7 @@ export async function storeDrawing(context, user, { fileUrl, strokes }) {
   const image = sharp(await buffer(await context.storage.read(file.key)));
   const overlay = buildOverlay(strokes, await image.metadata());
 
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'frontbench-drawing-'));
-  try {
+  return withTemporaryDirectory(async (outputDirectory) => {
     const outputPath = path.join(outputDirectory, 'drawing.jpg');
     const { size } = await image
       .flatten({ background: colors.white })
@@ -40,7 +38,5 @@ export async function storeDrawing(context, user, { fileUrl, strokes }) {
       .toFile(outputPath);
     const name = `${path.parse(file.name).name} (marked).jpg`;
     return (await storeUpload(context, user, { path: outputPath, name, size })).url;
-  } finally {
-    await rm(outputDirectory, { recursive: true });
-  }
+  });
 }

@@ -3,10 +3,10 @@ import path from 'node:path';
 import { chunk as splitIntoGroups, groupBy } from 'es-toolkit/array';
 import { sql, withTransaction } from '../../db/index.js';
 import { lockSession } from '../classroom/heldSessions.js';
+import { withTemporaryDirectory } from '../files/temporaryDirectory.js';
 import { getChunkKey, scheduleRecordingJoin } from './chunks.js';
 import { runRemuxer } from './remuxer.js';
 import { publishRecording, storeRecordingFiles } from './storedRecordings.js';
-import { withTemporaryDirectory } from './temporaryDirectory.js';
 
 const CONCURRENT_READS = 16;
 

@@ -5,6 +5,7 @@ import { NotFoundError, ValidationError } from '../../errors.js';
 import { getSession } from '../batches/sessions.js';
 import { getTaughtSession } from '../classroom/admission.js';
 import { assertCanMarkAsHeld, markSessionHeld } from '../classroom/heldSessions.js';
+import { withTemporaryDirectory } from '../files/temporaryDirectory.js';
 import { deleteChunks } from './chunks.js';
 import { runRemuxer } from './remuxer.js';
 import {
@@ -12,7 +13,6 @@ import {
   publishRecording,
   storeRecordingFiles,
 } from './storedRecordings.js';
-import { withTemporaryDirectory } from './temporaryDirectory.js';
 
 /** Drops the live capture, and the positions that refer to the previous recording. */
 async function discardCapture(transaction, sessionId) {

@@ -125,8 +125,7 @@ test('a join that was lost with its node is resumed', async () => {
 });
 
 describe('after a node is killed during a join', () => {
-  const createDirectory = (taskId) =>
-    mkdtemp(path.join(tmpdir(), `frontbench-recording-${taskId}-`));
+  const createDirectory = (taskId) => mkdtemp(path.join(tmpdir(), `frontbench-task-${taskId}-`));
 
   test("the retry removes the first attempt's temporary directory", async () => {
     const directory = await createDirectory(session.id);

@@ -1,6 +1,5 @@
-import { formatDate } from '@frontbench/rules/dates';
+import { addMonths, formatDate } from '@frontbench/rules/dates';
 import {
-  addMonths,
   buildPlanSchedule,
   MONTHLY_NOTICE_DAYS,
   PLAN_KIND_LABELS,

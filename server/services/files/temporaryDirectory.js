@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DAY_MS } from '@frontbench/rules/dates';
 
-const NAME_PREFIX = 'frontbench-recording-';
+const NAME_PREFIX = 'frontbench-task-';
 
 const removeDirectory = (directory) => rm(directory, { recursive: true, force: true });
 
