@@ -172,6 +172,16 @@ test('uploads a file attached offline after reconnecting', async () => {
   expect(await screen.findByText('1 KB · Uploaded')).toBeVisible();
 });
 
+test('says that a file attached offline is saved', async () => {
+  await renderAssignment();
+  await screen.findByText('Pending');
+  await setOnline(false);
+
+  await attachDocuments({ name: 'notes.pdf' });
+
+  expect(await screen.findByText(/Your files are saved/)).toBeVisible();
+});
+
 test('uploads again when the server has deleted an old upload', async () => {
   const { server } = await renderAssignment();
   server.routes[SUBMIT_ROUTE] = failWith(400, 'Not found.', { code: 'file_missing' });

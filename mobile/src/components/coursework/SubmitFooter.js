@@ -1,3 +1,4 @@
+import { useIsOnline } from '../../api/hooks';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -7,12 +8,16 @@ import Notice from '../Notice';
 const EXPIRED_UPLOAD_MESSAGE = 'Your files are being uploaded again. Tap Submit when they finish.';
 
 function UploadHint({ items }) {
+  const isOnline = useIsOnline();
   if (items.every((item) => item.status === 'uploaded')) return null;
+  const waitingMessage = isOnline
+    ? 'Stay here while your files upload, then submit.'
+    : 'Your files are saved. They upload when you are here and online.';
   return (
     <AppText variant="caption" isCentered>
       {items.some((item) => item.status === 'failed')
         ? 'Retry or remove what did not upload.'
-        : 'Stay here while your files upload, then submit.'}
+        : waitingMessage}
     </AppText>
   );
 }
