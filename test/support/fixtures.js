@@ -64,6 +64,10 @@ export function getField(page, label) {
 }
 
 export async function expectNoSeriousAxeFindings(page) {
+  // A colour that is in mid-transition can fail the contrast check.
+  await page.waitForFunction(
+    () => !document.getAnimations().some((animation) => animation instanceof CSSTransition),
+  );
   const { violations } = await new AxeBuilder({ page }).analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

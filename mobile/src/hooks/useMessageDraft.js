@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { uploadFile } from '../api/files';
-import { createUploadItem } from '../components/files/useUploads';
 import { documentStore } from '../device/fileStore';
+import { createUploadItem } from '../stores/createUploadItem';
 import {
   editDraft,
   EMPTY_DRAFT,

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_EDGE } from '@frontbench/rules/files';
-import { randomUUID } from 'expo-crypto';
 import { documentStore } from '../device/fileStore';
+import { createUploadItem } from './createUploadItem';
 import { createUserStore } from './createUserStore';
 
 /** Keeps enough pixels for one question cropped from a whole page to stay legible. */
@@ -11,12 +11,7 @@ const EMPTY_DRAFT = { batchId: null, note: '', originalPhoto: null, croppedPhoto
 /** Each photo is `{ id, storeKey, name, contentType, width, height }`, in documentStore. */
 export const useDoubtDraftStore = createUserStore('doubtDraft', () => EMPTY_DRAFT);
 
-async function storePhoto({ uri, ...photo }) {
-  const id = randomUUID();
-  const storeKey = `/uploads/${id}.jpg`;
-  await documentStore.copyFrom(storeKey, uri);
-  return { ...photo, id, storeKey };
-}
+const storePhoto = (photo) => createUploadItem(documentStore, photo);
 
 async function applyChanges(changes) {
   const previousDraft = useDoubtDraftStore.getState();

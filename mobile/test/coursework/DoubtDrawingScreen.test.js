@@ -1,6 +1,7 @@
 import { drawStroke } from '../support/deviceMocks';
+import { screen } from '@testing-library/react-native';
 import { teacher } from '../support/records';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp, typeInto } from '../support/renderApp';
 import { answeredDoubt, PAGE_FILE_ID, pageFile } from './records';
 
 test('sends a drawing that has no text', async () => {
@@ -17,4 +18,21 @@ test('sends a drawing that has no text', async () => {
     fileUrl: pageFile.url,
     strokes: [{ color: 'red' }],
   });
+});
+
+test('keeps a typed explanation after the screen is closed', async () => {
+  await renderApp({
+    user: teacher,
+    path: `doubts/${answeredDoubt.id}`,
+    routes: { 'GET /doubts/:id': { ...answeredDoubt, replies: [] } },
+  });
+  await pressButton('Draw on this photo');
+  await typeInto('Add an explanation', 'Resolve the forces first.');
+
+  await pressButton('Back');
+  await pressButton('Draw on this photo');
+
+  expect(await screen.findByLabelText('Add an explanation')).toHaveDisplayValue(
+    'Resolve the forces first.',
+  );
 });

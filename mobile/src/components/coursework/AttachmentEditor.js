@@ -2,12 +2,12 @@ import { MAX_ASSIGNMENT_FILES } from '@frontbench/rules/assignments';
 import { getUploadLimits, MEGABYTE, UPLOAD_TYPES } from '@frontbench/rules/files';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { pickDocuments } from '../../device/documentPicker';
 import { useUser } from '../../stores/authStore';
 import { layout } from '../../styles/layout';
 import AppText from '../AppText';
 import SourceTiles from '../files/SourceTiles';
 import UploadList from '../files/UploadList';
+import { chooseDocuments } from '../files/chooseDocuments';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 
 /** Adds, previews, reorders and removes the items of `uploads` (from useUploads). */
@@ -29,11 +29,7 @@ export default function AttachmentEditor({ uploads, recoveryTarget, isSubmitting
   }, [picker.isPreparing, setIsPreparing]);
 
   async function addDocuments() {
-    try {
-      await uploads.addFiles(await pickDocuments({ types: UPLOAD_TYPES, allowsMultiple: true }));
-    } catch {
-      uploads.addProblems(['Could not open that file. Try again, or choose another.']);
-    }
+    await uploads.addFiles(await chooseDocuments({ types: UPLOAD_TYPES, allowsMultiple: true }));
   }
 
   return (

@@ -3,6 +3,7 @@ import { useContext, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { documentStore } from '../../device/fileStore';
 import { recoverPendingImages } from '../../device/photoPicker';
+import { createUploadItem } from '../../stores/createUploadItem';
 import { useIsHydrated } from '../../stores/createUserStore';
 import {
   MAX_UNCROPPED_EDGE,
@@ -11,7 +12,7 @@ import {
 } from '../../stores/doubtDraftStore';
 import { usePickerStore } from '../../stores/pickerStore';
 import { updateSubmissionDraft, useSubmissionDraftStore } from '../../stores/submissionDraftStore';
-import { appendUploadItem, createUploadItem } from '../files/useUploads';
+import { appendUploadItem } from '../files/useUploads';
 import { preparePhotos } from '../photos/preparePhotos';
 import { showErrorToast } from '../toasts';
 

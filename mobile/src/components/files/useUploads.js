@@ -1,21 +1,13 @@
-import { findFileProblem, PDF_TYPE } from '@frontbench/rules/files';
+import { findFileProblem } from '@frontbench/rules/files';
 import { formatCount } from '@frontbench/rules/text';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { cacheStore } from '../../device/fileStore';
+import { createUploadItem } from '../../stores/createUploadItem';
 import { useUploadQueue } from './useUploadQueue';
 
 /** Converts a server file, `{ url, name, contentType, size }`, to an uploaded item. */
 export function toUploadItem({ url, name, contentType, size }) {
   return { id: url, url, name, contentType, size };
-}
-
-/** Copies a local file into `fileStore` and returns its item, which is queued for upload. */
-export async function createUploadItem(fileStore, { uri, name, contentType, size }) {
-  const id = randomUUID();
-  const storeKey = `/uploads/${id}.${contentType === PDF_TYPE ? 'pdf' : 'jpg'}`;
-  await fileStore.copyFrom(storeKey, uri);
-  return { id, storeKey, name, contentType, size };
 }
 
 /** Numbers a repeated name, as every camera photo has: "Photo.jpg", "Photo 2.jpg". */

@@ -4,17 +4,17 @@ import {
   MEGABYTE,
   PDF_TYPE,
 } from '@frontbench/rules/files';
-import { pickDocuments } from '../../device/documentPicker';
 import PictureButton from '../authoring/PictureButton';
 import Button from '../Button';
 import UploadList from '../files/UploadList';
+import { chooseDocuments } from '../files/chooseDocuments';
 import FieldFrame from '../forms/FieldFrame';
 import { MATERIAL_TYPES } from './materialTypes';
 
 export default function MaterialFilesField({ form, type, uploads }) {
   const { label, noun, icon } = MATERIAL_TYPES[type];
   const buttonLabel = `${uploads.items.length > 0 ? 'Replace' : 'Choose'} ${noun}`;
-  const choosePdf = async () => uploads.addFiles(await pickDocuments({ types: [PDF_TYPE] }));
+  const choosePdf = async () => uploads.addFiles(await chooseDocuments({ types: [PDF_TYPE] }));
 
   if (type === 'note') {
     return (
@@ -23,7 +23,12 @@ export default function MaterialFilesField({ form, type, uploads }) {
         <PictureButton
           variant="secondary"
           label="Add pictures"
-          pickerOptions={{ onPicked: uploads.addFiles, allowsMultiple: true }}
+          isDisabled={uploads.remainingCount === 0}
+          pickerOptions={{
+            onPicked: uploads.addFiles,
+            allowsMultiple: true,
+            maxCount: uploads.remainingCount,
+          }}
         />
       </FieldFrame>
     );

@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { uploadRecording } from '../../api/classroom';
 import { useApiMutation, useIsOnline } from '../../api/hooks';
-import { pickDocuments } from '../../device/documentPicker';
 import { removeTemporaryFile } from '../../device/temporaryFiles';
 import uploadStyles from '../../styles/files/uploadStyles';
 import { colors } from '../../styles/theme';
@@ -14,6 +13,7 @@ import { confirmAction } from '../confirmAction';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import ProgressBar from '../ProgressBar';
+import { chooseDocuments } from '../files/chooseDocuments';
 import { showErrorToast } from '../toasts';
 
 function confirmReplacement(file) {
@@ -52,7 +52,7 @@ export default function VideoUploadRow({ session }) {
   }
 
   async function chooseVideo() {
-    const [file] = await pickDocuments({ types: VIDEO_TYPES });
+    const [file] = await chooseDocuments({ types: VIDEO_TYPES });
     if (!file) return;
     const isConfirmed = !isReplacement || (await confirmReplacement(file));
     if (isConfirmed) await upload.mutateAsync(file).catch(reportFailure);

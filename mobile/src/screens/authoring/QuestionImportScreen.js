@@ -12,8 +12,7 @@ import QuestionCard from '../../components/exams/QuestionCard';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import StatTiles from '../../components/StatTiles';
-import { showErrorToast } from '../../components/toasts';
-import { pickDocuments } from '../../device/documentPicker';
+import { chooseDocuments } from '../../components/files/chooseDocuments';
 import { appendQuestions } from '../../stores/testDraftStore';
 import styles from '../../styles/authoring/editorStyles';
 import { layout } from '../../styles/layout';
@@ -43,13 +42,9 @@ function QuestionImport({ draftKey, draft, returnToEditor }) {
     : fileImport.error?.message;
 
   async function chooseFile() {
-    try {
-      // Phones report no type for .gift, and several different ones for .csv.
-      const [file] = await pickDocuments({ types: ['*/*'] });
-      if (file) fileImport.mutate(file);
-    } catch {
-      showErrorToast('Could not open that file. Try again, or choose another.');
-    }
+    // Phones report no type for .gift, and several different ones for .csv.
+    const [file] = await chooseDocuments({ types: ['*/*'] });
+    if (file) fileImport.mutate(file);
   }
 
   function addQuestions() {

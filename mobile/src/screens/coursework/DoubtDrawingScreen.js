@@ -33,6 +33,7 @@ export default function DoubtDrawingScreen({ navigation, route }) {
         <MessageComposer
           placeholder="Add an explanation"
           maxLength={MAX_REPLY_LENGTH}
+          draftKey={`drawing:${route.params.doubtId}`}
           allowsEmpty={hasStrokes}
           onSend={sendDrawing}
         />
