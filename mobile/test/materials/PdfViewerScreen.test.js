@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { mockDownloads, pdf, PDF_CONTENT } from './support';
 import { student } from '../support/records';
 import { pressButton, renderApp, typeInto } from '../support/renderApp';
@@ -53,6 +53,25 @@ test('asks for the password again after the web view restarts', async () => {
   await postFromPage({ type: 'passwordRequired', isRetry: false });
 
   expect(screen.getByLabelText('PDF password')).toBeVisible();
+});
+
+describe('when the viewer page posts nothing for 10 s', () => {
+  beforeEach(async () => {
+    mockDownloads(pdf);
+    await renderApp({ user: student, path: `pdf?fileUrl=${pdf.fileUrl}` });
+    await screen.findByTestId('web-view');
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+  });
+
+  test('says what to do', () => {
+    expect(screen.getByText('Check your connection, then try again.')).toBeVisible();
+  });
+
+  test('removes the message if the page loads later', async () => {
+    await postFromPage({ type: 'ready' });
+
+    expect(screen.queryByText('Check your connection, then try again.')).toBeNull();
+  });
 });
 
 test('says when a PDF is damaged', async () => {

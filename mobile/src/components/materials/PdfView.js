@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useIsOnline } from '../../api/hooks';
 import WebFrame from '../../device/WebFrame';
 import { layout } from '../../styles/layout';
@@ -20,7 +20,7 @@ function PasswordPrompt({ isRetry, onSubmit }) {
       title="This PDF has a password"
       message={isRetry ? 'That password is not right. Try again.' : 'Enter it to open the PDF.'}
       action={
-        <View style={[layout.row, styles.narrowContent]}>
+        <View style={[styles.narrowContent, styles.passwordForm]}>
           <TextBox
             label="PDF password"
             placeholder="Password"
@@ -30,7 +30,6 @@ function PasswordPrompt({ isRetry, onSubmit }) {
             isInvalid={isRetry}
             onChangeText={setPassword}
             onSubmitEditing={() => onSubmit(password)}
-            style={layout.fill}
           />
           <Button label="Open" onPress={() => onSubmit(password)} />
         </View>
@@ -51,9 +50,25 @@ function PdfFailure({ message, onRetry }) {
   );
 }
 
+function PendingState({ session, onRetry }) {
+  const { passwordRequest, submitPassword, hasViewerTimedOut } = session;
+  if (passwordRequest) {
+    return <PasswordPrompt isRetry={passwordRequest.isRetry} onSubmit={submitPassword} />;
+  }
+  if (!hasViewerTimedOut) return <LoadingState />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="The PDF viewer has not loaded"
+      message="Check your connection, then try again."
+      action={<Button label="Try again" onPress={onRetry} />}
+    />
+  );
+}
+
 function PdfSession({ fileUrl, size, onRetry }) {
   const session = usePdfSession(fileUrl, size);
-  const { frameProps, position, passwordRequest, progress, errorMessage } = session;
+  const { frameProps, position, progress, errorMessage } = session;
   if (errorMessage) return <PdfFailure message={errorMessage} onRetry={onRetry} />;
 
   return (
@@ -62,16 +77,12 @@ function PdfSession({ fileUrl, size, onRetry }) {
       {position ? (
         <PdfToolbar {...position} onGoToPage={session.goToPage} onZoom={session.zoomBy} />
       ) : (
-        <View style={styles.cover}>
-          {passwordRequest ? (
-            <PasswordPrompt isRetry={passwordRequest.isRetry} onSubmit={session.submitPassword} />
-          ) : (
-            <LoadingState />
-          )}
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.cover}>
+          <PendingState session={session} onRetry={onRetry} />
           {!frameProps && progress > 0 && (
             <ProgressBar label="Downloading" fraction={progress} style={styles.narrowContent} />
           )}
-        </View>
+        </ScrollView>
       )}
     </View>
   );

@@ -5,6 +5,7 @@ import { getPdfViewerUrl } from '../../device/pdfViewerPage';
 import { getLastPageNumber, storeLastPageNumber } from '../../stores/readingPositionStore';
 
 const DAMAGED_MESSAGE = 'This PDF is damaged, or this device cannot show it.';
+const VIEWER_LOAD_TIMEOUT_MS = 10_000;
 
 /** The app's side of pdfViewer/page.js: it supplies the file's bytes and tracks the page's state. */
 export function usePdfSession(fileUrl, size) {
@@ -16,6 +17,8 @@ export function usePdfSession(fileUrl, size) {
   const [position, setPosition] = useState(null);
   const [passwordRequest, setPasswordRequest] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
+  // loading, timedOut or loaded.
+  const [viewerStatus, setViewerStatus] = useState('loading');
 
   // Only an ApiError, which has a status, carries a message written for users.
   const handleError = (error) =>
@@ -34,11 +37,19 @@ export function usePdfSession(fileUrl, size) {
     return () => controller.abort();
   }, [fileUrl, size]);
 
+  // An iframe reports no failure. It stays mounted after the timeout, as it may only be slow.
+  useEffect(() => {
+    if (!source || viewerStatus !== 'loading') return undefined;
+    const timer = setTimeout(() => setViewerStatus('timedOut'), VIEWER_LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [source, viewerStatus]);
+
   const postToPage = (type, fields) => frameRef.current?.postMessage({ type, ...fields });
 
   const messageHandlers = {
     ready() {
       loadCountRef.current += 1;
+      setViewerStatus('loaded');
       setPosition(null);
       postToPage('open', { size: source.reader.size, pageNumber: getLastPageNumber(fileUrl) });
     },
@@ -70,6 +81,7 @@ export function usePdfSession(fileUrl, size) {
     position,
     passwordRequest,
     errorMessage,
+    hasViewerTimedOut: viewerStatus === 'timedOut',
     goToPage: (pageNumber) => postToPage('goToPage', { pageNumber }),
     zoomBy: (factor) => postToPage('zoom', { factor }),
     submitPassword(password) {

@@ -4,6 +4,7 @@ import { colors, spacing } from '../theme';
 export default StyleSheet.create({
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.page },
   narrowContent: { width: 280, alignSelf: 'center' },
+  passwordForm: { gap: spacing.sm },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
