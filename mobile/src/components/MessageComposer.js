@@ -14,6 +14,7 @@ import IconButton from './IconButton';
 import Notice from './Notice';
 import { usePhotoPicker } from './photos/usePhotoPicker';
 import RemoteImage from './RemoteImage';
+import { useHasLargeText } from './useHasLargeText';
 
 const CHARACTERS_PER_ROW = 28;
 const MAX_ROW_COUNT = 4;
@@ -81,6 +82,7 @@ export default function MessageComposer({
   onSend,
 }) {
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const { draft, isSending, sendError, sendDraft, setText, attachPhoto, removePhoto } =
     useMessageDraft(draftKey, onSend);
   const { text, photo, attempt } = draft;
@@ -128,7 +130,7 @@ export default function MessageComposer({
           isRound
           multiline
           label={placeholder}
-          placeholder={placeholder}
+          placeholder={hasLargeText ? 'Message' : placeholder}
           maxLength={maxLength}
           readOnly={isDisabled}
           value={text}

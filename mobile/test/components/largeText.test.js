@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import Button from '../../src/components/Button';
 import ListRow from '../../src/components/ListRow';
+import MessageComposer from '../../src/components/MessageComposer';
 
 function setFontScale(fontScale) {
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
@@ -27,4 +28,12 @@ test('a row title has no line limit with large text', () => {
   render(<ListRow title="Rotational motion" />);
 
   expect(screen.getByText('Rotational motion').props.numberOfLines).toBeUndefined();
+});
+
+test('a message composer has a one-word placeholder with large text', () => {
+  setFontScale(2);
+
+  render(<MessageComposer placeholder="Message the class" onSend={jest.fn()} />);
+
+  expect(screen.getByLabelText('Message the class').props.placeholder).toBe('Message');
 });
