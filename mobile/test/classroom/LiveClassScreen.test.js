@@ -177,6 +177,15 @@ describe('a student', () => {
     expect(screen.getByText('The teacher removed you from this class.')).toBeVisible();
     expect(screen.queryByTestId('web-view')).toBeNull();
   });
+
+  test('can go back after being removed', async () => {
+    const { socket } = await enterClass(student);
+    await socket.emitFromServer('class:closed', { sessionId, reason: 'removed' });
+
+    await pressButton('Go back');
+
+    expect(screen.queryByText('Not in this class')).toBeNull();
+  });
 });
 
 describe('a teacher', () => {

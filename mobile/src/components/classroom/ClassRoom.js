@@ -1,4 +1,5 @@
 import { isStaff } from '@frontbench/rules/roles';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { invalidatePath } from '../../api/hooks';
 import { useUser } from '../../stores/authStore';
@@ -13,6 +14,7 @@ import { useRoomPage } from './useRoomPage';
 
 /** One visit to a live class, from joining until it ends or the connection is given up. */
 export default function ClassRoom({ session, isStartedHere, onRejoin }) {
+  const navigation = useNavigation();
   const user = useUser();
   const liveClass = useLiveClass(session.id);
   const room = useRoomPage(session.id, liveClass, isStartedHere);
@@ -34,6 +36,7 @@ export default function ClassRoom({ session, isStartedHere, onRejoin }) {
           icon="exit-outline"
           title="Not in this class"
           message={liveClass.refusalMessage}
+          action={<Button label="Go back" onPress={() => navigation.goBack()} />}
         />
       )}
       {status === 'left' && (
