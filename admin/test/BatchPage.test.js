@@ -51,6 +51,24 @@ describe('moving a student', () => {
   });
 });
 
+test('a refused move shows its reason once', async () => {
+  const message = 'This student is already in that batch.';
+  const refusal = failWith(400, message, { fields: { batchId: message } });
+  const { user } = renderBatch({
+    'GET /batches': toPage([{ ...batch, id: createId(10), name: 'Morning batch' }]),
+    'GET /batches/:id/students/:studentId/move': refusal,
+    'POST /batches/:id/students/:studentId/move': refusal,
+  });
+  await clickButton(user, /Move Asha Verma/);
+  await user.click(await screen.findByRole('radio', { name: /Morning batch/ }));
+  await screen.findByText(message);
+
+  await clickButton(user, 'Move student');
+
+  await waitFor(() => expect(screen.queryByText(/^Selected:/)).toBeNull());
+  expect(screen.getAllByText(message)).toHaveLength(1);
+});
+
 test('an enrolled student cannot be added again', async () => {
   const { user } = renderBatch({ 'GET /users': toPage([student]) });
 

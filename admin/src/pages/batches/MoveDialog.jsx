@@ -4,6 +4,7 @@ import { moveStudent } from '../../api/batches';
 import { useApiQuery } from '../../api/hooks';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { BatchPicker } from '../../components/forms/BatchPicker';
+import { useFieldError } from '../../components/forms/Field';
 import { SelectField } from '../../components/forms/SelectField';
 import { QueryState } from '../../components/QueryState';
 import { PriceList } from '../fees/components/PriceList';
@@ -42,7 +43,8 @@ function FeePreview({ batch, student }) {
     params: { batchId },
     enabled: Boolean(batchId),
   });
-  if (!batchId) return null;
+  const batchError = useFieldError('batchId');
+  if (!batchId || batchError) return null;
   return (
     <QueryState query={query}>{(totals) => <FeeChoice batch={batch} totals={totals} />}</QueryState>
   );
