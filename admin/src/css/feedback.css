@@ -75,6 +75,12 @@
   margin-top: 8px;
 }
 
+.crash-page {
+  display: grid;
+  place-content: center;
+  min-height: 100dvh;
+}
+
 .loading-state {
   padding: 56px 16px;
   color: var(--boardLight);
