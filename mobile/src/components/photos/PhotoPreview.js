@@ -16,7 +16,7 @@ export default function PhotoPreview({ fileUrl, label, isThumbnail, style = styl
         fileUrl={fileUrl}
         label={label}
         isThumbnail={isThumbnail}
-        resizeMode="contain"
+        resizeMode={isThumbnail ? 'cover' : 'contain'}
         style={styles.image}
       />
     </Touchable>
