@@ -29,7 +29,9 @@ const MessageItem = memo(function MessageItem({ message, previousSentAt }) {
         text={text}
         footnote={joinDetails(formatTime(sentAt), isOwn && (readAt ? 'Read' : 'Sent'))}
       >
-        {Boolean(imageUrl) && <PhotoPreview fileUrl={imageUrl} label="Photo" isThumbnail />}
+        {Boolean(imageUrl) && (
+          <PhotoPreview fileUrl={imageUrl} label="Photo" isThumbnail resizeMode="cover" />
+        )}
       </ChatBubble>
     </View>
   );

@@ -4,7 +4,13 @@ import RemoteImage from '../RemoteImage';
 import Touchable from '../Touchable';
 
 /** An image that opens the viewer. Its default size suits a chat bubble. */
-export default function PhotoPreview({ fileUrl, label, isThumbnail, style = styles.bubbleSize }) {
+export default function PhotoPreview({
+  fileUrl,
+  label,
+  isThumbnail,
+  resizeMode = 'contain',
+  style = styles.bubbleSize,
+}) {
   const navigation = useNavigation();
   return (
     <Touchable
@@ -16,7 +22,7 @@ export default function PhotoPreview({ fileUrl, label, isThumbnail, style = styl
         fileUrl={fileUrl}
         label={label}
         isThumbnail={isThumbnail}
-        resizeMode={isThumbnail ? 'cover' : 'contain'}
+        resizeMode={resizeMode}
         style={styles.image}
       />
     </Touchable>
