@@ -27,3 +27,8 @@ export const joinBatchSchema = z.object({
     .min(1, 'Enter the code from your teacher.')
     .toUpperCase(),
 });
+
+/** Includes the course, since batches of different courses often share a name. */
+export function formatBatchName({ courseTitle, name }) {
+  return `${courseTitle}, ${name}`;
+}

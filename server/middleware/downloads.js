@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
 
 const UNSATISFIABLE_RANGE = -1;
-// Node 22 and newer report the second code if the client left before the stream began.
+// Node 24, unlike 20, reports the second code if the client left before the stream began.
 const CLIENT_ABORT_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
 
 /** `destinations` end with the response. Clients abort routinely: a player does on every seek. */

@@ -1,3 +1,4 @@
+import { formatBatchName } from '@frontbench/rules/batches';
 import { STAFF_ROLES } from '@frontbench/rules/roles';
 import { findPage, sql, withTransaction } from '../../db/index.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
@@ -10,8 +11,6 @@ import { applyMoveCredits, calculateMoveCredits, deleteMoveCredits } from '../fe
 import { notifyUsers } from '../notifications/notify.js';
 import { recordAccessChange } from './people.js';
 import { matchesPersonSearch } from './personSearch.js';
-
-const formatBatchName = (batch) => `${batch.courseTitle}, ${batch.name}`;
 
 /** The share lock makes a concurrent role change wait, and then end the new membership. */
 async function lockUsersWithRole({ db }, userIds, roles, refusalMessage) {
@@ -56,8 +55,9 @@ async function assertCanMove(context, admin, { studentId, fromBatchId, toBatchId
   const currentBatchIds = await context.db.findValues(
     sql`select batch_id from batch_students where student_id = ${studentId}`,
   );
-  if (!currentBatchIds.includes(fromBatchId))
+  if (!currentBatchIds.includes(fromBatchId)) {
     throw new NotFoundError('This student is not in the batch.');
+  }
   if (currentBatchIds.includes(toBatchId)) {
     const message = 'This student is already in that batch. Remove them from this one instead.';
     throw new ValidationError(message, 'batchId');

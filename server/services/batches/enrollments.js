@@ -1,3 +1,4 @@
+import { formatBatchName } from '@frontbench/rules/batches';
 import { containsText, findPage, sql, withTransaction } from '../../db/index.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
 import { assertBatchTeacher, assertRole } from '../access/index.js';
@@ -54,7 +55,7 @@ export async function removeStudent(context, user, batchId, studentId) {
     await notifyUsers(transaction, [studentId], {
       eventKey: `batch-removed:${batchId}:${now.getTime()}`,
       kind: 'courses',
-      title: `You are no longer in ${batch.courseTitle}, ${batch.name}`,
+      title: `You are no longer in ${formatBatchName(batch)}`,
       body: 'If this is a mistake, ask the office.',
       target: { type: 'course', id: batch.courseId },
     });

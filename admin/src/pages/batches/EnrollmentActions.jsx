@@ -1,7 +1,7 @@
+import { formatBatchName } from '@frontbench/rules/batches';
 import { removeStudent } from '../../api/batches';
 import { ConfirmButton } from '../../components/dialogs/ConfirmButton';
 import { DialogButton } from '../../components/dialogs/DialogButton';
-import { formatBatchName } from './formatBatchName';
 import { MoveDialog } from './MoveDialog';
 
 export function EnrollmentActions({ batch, student }) {

@@ -1,3 +1,4 @@
+import { formatBatchName } from '@frontbench/rules/batches';
 import { MOVE_FEE_LABELS, moveSchema } from '@frontbench/rules/office';
 import { useWatch } from 'react-hook-form';
 import { moveStudent } from '../../api/batches';
@@ -9,7 +10,6 @@ import { SelectField } from '../../components/forms/SelectField';
 import { QueryState } from '../../components/QueryState';
 import { PriceList } from '../fees/components/PriceList';
 import { useFormatMoney } from '../fees/components/useFormatMoney';
-import { formatBatchName } from './formatBatchName';
 
 function FeeChoice({ batch, totals: { billedMinor, newFeeMinor, creditMinor } }) {
   const formatMoney = useFormatMoney();

@@ -1,3 +1,4 @@
+import { formatBatchName } from '@frontbench/rules/batches';
 import { IoAdd, IoClose, IoDocumentTextOutline } from 'react-icons/io5';
 import { useApiQuery } from '../../api/hooks';
 import { Button } from '../../components/Button';
@@ -8,7 +9,6 @@ import { Page } from '../../components/Page';
 import { FilterBar, FilterSelect } from '../../components/tables/Filters';
 import { PagedTable } from '../../components/tables/PagedTable';
 import { useFilters } from '../../hooks/useFilters';
-import { formatBatchName } from '../batches/formatBatchName';
 import { INVOICE_COLUMNS, STUDENT_COLUMN } from './components/invoiceColumns';
 import { NewInvoiceDialog } from './dialogs/NewInvoiceDialog';
 
